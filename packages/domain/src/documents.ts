@@ -1,0 +1,158 @@
+import * as v from 'valibot';
+
+import { JOURNEY_STATUSES } from './journey-status';
+
+// These schemas describe documents after `decodeDocument`: `id` is present and times are epoch milliseconds.
+
+export const REMINDER_MINUTES_OPTIONS = [15, 30, 60] as const;
+export const APPEARANCES = ['light', 'dark', 'auto'] as const;
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+export const PAYMENT_STATUSES = ['pending', 'approved', 'paid', 'disputed'] as const;
+
+export type Appearance = (typeof APPEARANCES)[number];
+export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+const NullableString = v.nullish(v.string(), null);
+const NullableNumber = v.nullish(v.number(), null);
+
+export const ProfileSchema = v.object({
+  id: v.string(),
+  role: v.picklist(['driver', 'owner']),
+  display_name: v.string(),
+  email: v.string(),
+  authorised: v.boolean(),
+  notify_offers: v.boolean(),
+  reminder_minutes: v.number(),
+  appearance: v.picklist(APPEARANCES),
+  push_token: NullableString,
+  push_platform: v.nullish(v.picklist(PUSH_PLATFORMS), null),
+});
+export type Profile = v.InferOutput<typeof ProfileSchema>;
+
+/** The profile fields that a user writes directly. */
+export type Preferences = Pick<Profile, 'notify_offers' | 'reminder_minutes' | 'appearance'>;
+
+export const OperatorSettingsSchema = v.object({
+  name: v.string(),
+  time_zone: v.string(),
+  currency: v.string(),
+  country: v.string(),
+  dispatch_phone: v.string(),
+  vehicle_classes: v.array(v.string()),
+});
+export type OperatorSettings = v.InferOutput<typeof OperatorSettingsSchema>;
+
+export const JourneySummarySchema = v.object({
+  pickup_time: v.number(),
+  duration_minutes: v.number(),
+  pickup_address: v.string(),
+  dest_address: v.string(),
+  passengers: v.number(),
+  vehicle_class: v.string(),
+  fare_minor: v.number(),
+  currency: v.string(),
+  notes: v.nullish(v.string(), ''),
+});
+export type JourneySummary = v.InferOutput<typeof JourneySummarySchema>;
+
+/** The fields of a journey document that an owner edits. */
+export const JourneyDetailsSchema = v.object({
+  ...JourneySummarySchema.entries,
+  pickup_lat: NullableNumber,
+  pickup_lng: NullableNumber,
+  dest_lat: NullableNumber,
+  dest_lng: NullableNumber,
+  passenger_name: v.string(),
+});
+export type JourneyDetails = v.InferOutput<typeof JourneyDetailsSchema>;
+
+export const JourneySchema = v.object({
+  ...JourneyDetailsSchema.entries,
+  id: v.string(),
+  created_by: v.string(),
+  driver_id: NullableString,
+  status: v.picklist(JOURNEY_STATUSES),
+  version: v.number(),
+  updated_at: v.number(),
+  reassignment_request: v.nullish(v.object({ reason: v.string(), requested_at: v.number() }), null),
+});
+export type Journey = v.InferOutput<typeof JourneySchema>;
+
+export const JourneyContactSchema = v.object({ id: v.string(), passenger_phone: v.string() });
+export type JourneyContact = v.InferOutput<typeof JourneyContactSchema>;
+
+export const OfferSchema = v.object({
+  id: v.string(),
+  journey_id: v.string(),
+  driver_id: v.string(),
+  state: v.picklist(['pending', 'accepted', 'declined', 'expired', 'withdrawn']),
+  journey_summary: JourneySummarySchema,
+  created_at: v.number(),
+  expires_at: v.number(),
+  decline_reason: NullableString,
+  withdrawal_reason: v.nullish(
+    v.picklist(['journey_assigned', 'journey_cancelled', 'replaced', 'access_removed']),
+    null,
+  ),
+  /** The id of the offer that carries the edited terms, when `withdrawal_reason` is `replaced`. */
+  replaced_by: NullableString,
+});
+export type Offer = v.InferOutput<typeof OfferSchema>;
+export type WithdrawalReason = NonNullable<Offer['withdrawal_reason']>;
+
+const ChangedValueSchema = v.nullable(v.union([v.string(), v.number()]));
+
+const FieldChangeSchema = v.object({
+  field: v.keyof(JourneyDetailsSchema),
+  old_value: ChangedValueSchema,
+  new_value: ChangedValueSchema,
+});
+export type FieldChange = v.InferOutput<typeof FieldChangeSchema>;
+
+export const ChangeNoticeSchema = v.object({
+  id: v.string(),
+  journey_id: v.string(),
+  driver_id: v.string(),
+  notice_type: v.picklist(['assigned', 'edited', 'removed', 'cancelled']),
+  changes: v.array(FieldChangeSchema),
+  journey_summary: JourneySummarySchema,
+  created_at: v.number(),
+  acknowledged_at: NullableNumber,
+});
+export type ChangeNotice = v.InferOutput<typeof ChangeNoticeSchema>;
+
+export const EarningSchema = v.object({
+  id: v.string(),
+  journey_id: v.string(),
+  driver_id: v.string(),
+  amount_minor: v.number(),
+  currency: v.string(),
+  payment_status: v.picklist(PAYMENT_STATUSES),
+  journey_summary: JourneySummarySchema,
+  completed_at: v.number(),
+  updated_at: v.number(),
+});
+export type Earning = v.InferOutput<typeof EarningSchema>;
+
+export const MessageSchema = v.object({
+  id: v.string(),
+  journey_id: v.string(),
+  driver_id: NullableString,
+  sender: v.picklist(['driver', 'passenger']),
+  body: v.string(),
+  sent_at: v.number(),
+});
+export type Message = v.InferOutput<typeof MessageSchema>;
+
+export const LivePositionSchema = v.object({
+  id: v.string(),
+  journey_id: v.string(),
+  driver_id: v.string(),
+  lat: v.number(),
+  lng: v.number(),
+  accuracy_m: v.number(),
+  speed_mps: NullableNumber,
+  recorded_at: v.number(),
+});
+export type LivePosition = v.InferOutput<typeof LivePositionSchema>;

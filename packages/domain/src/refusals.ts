@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+
+/** The `details` of the HttpsError with which a callable refuses a request. */
+export const RefusalSchema = v.object({
+  reason: v.picklist([
+    'unauthenticated',
+    'not_authorised',
+    'not_owner',
+    'invalid_request',
+    'not_found',
+    'rate_limited',
+    'mail_unavailable',
+    'attempts_exceeded',
+    'code_expired',
+    'code_invalid',
+    'not_configured',
+    'offer_unavailable',
+    'schedule_conflict',
+    'not_assignee',
+    'version_conflict',
+    'status_not_allowed',
+    'declaration_required',
+    'start_window_not_open',
+    'active_trip_exists',
+    'driver_not_authorised',
+    'confirmation_required',
+    'email_in_use',
+    'self_update_forbidden',
+  ]),
+  /** With `invalid_request`: the name of the invalid field. */
+  field: v.optional(v.string()),
+  /** With `rate_limited`: when the next request is allowed. */
+  retry_at: v.optional(v.number()),
+  /** With `schedule_conflict`: every journey that conflicts. */
+  journey_ids: v.optional(v.array(v.string())),
+});
+
+export type Refusal = v.InferOutput<typeof RefusalSchema>;
+export type RefusalReason = Refusal['reason'];

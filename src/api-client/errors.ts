@@ -1,0 +1,26 @@
+import type { Refusal, RefusalReason } from '@landau/domain';
+
+/** The server received the request, refused it and wrote nothing. */
+export class RefusalError extends Error {
+  readonly reason: RefusalReason;
+  readonly details: Refusal;
+
+  constructor(message: string, details: Refusal) {
+    super(message);
+    this.name = 'RefusalError';
+    this.reason = details.reason;
+    this.details = details;
+  }
+}
+
+/** The request got no definite response. It may have been applied, and it can be repeated. */
+export class ConnectionError extends Error {
+  constructor(message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'ConnectionError';
+  }
+}
+
+export function isRefusal(error: unknown, reason: RefusalReason): error is RefusalError {
+  return error instanceof RefusalError && error.reason === reason;
+}
