@@ -1,0 +1,101 @@
+import { SECOND_MS } from '@landau/domain';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import { translate } from '@/locales/translate';
+import type { FixListener, LocationFix, LocationService, PermissionStatus } from '@/services/location-service';
+
+const TASK_NAME = 'landau-trip-location';
+
+// Android requires both intervals to elapse and iOS ignores timeInterval, so shouldRecordPoint does the sampling.
+const UPDATE_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  distanceInterval: 0,
+  timeInterval: 2 * SECOND_MS,
+};
+
+function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    speedMps: coords.speed,
+    deviceTimeMs: timestamp,
+  };
+}
+
+function getPermissionStatus({ granted, canAskAgain }: Location.PermissionResponse): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'requestable' : 'blocked';
+}
+
+async function stopLocationTask(): Promise<void> {
+  // Stopping a task that is not running throws.
+  if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
+}
+
+/** Must be called at module scope of the entry point, because a headless launch renders nothing. */
+export function defineLocationTask(onFixes: FixListener): void {
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+    if (error) throw new Error(`${TASK_NAME}: location error ${error.code}: ${error.message}`);
+    await onFixes(data.locations.map(convertLocation));
+  });
+}
+
+export function createLocationService(): LocationService {
+  let subscription: Location.LocationSubscription | undefined;
+
+  function removeSubscription(): void {
+    subscription?.remove();
+    subscription = undefined;
+  }
+
+  async function stopUpdates(): Promise<void> {
+    removeSubscription();
+    await stopLocationTask();
+  }
+
+  return {
+    async getPermission() {
+      const [foreground, background, isServiceEnabled] = await Promise.all([
+        Location.getForegroundPermissionsAsync(),
+        Location.getBackgroundPermissionsAsync(),
+        Location.hasServicesEnabledAsync(),
+      ]);
+      return {
+        foreground: getPermissionStatus(foreground),
+        background: getPermissionStatus(background),
+        isPrecise: foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
+        isServiceEnabled,
+      };
+    },
+    async requestPermission(scope) {
+      if (scope === 'foreground') await Location.requestForegroundPermissionsAsync();
+      else await Location.requestBackgroundPermissionsAsync();
+    },
+    async startBackgroundUpdates() {
+      await Location.startLocationUpdatesAsync(TASK_NAME, {
+        ...UPDATE_OPTIONS,
+        activityType: Location.ActivityType.AutomotiveNavigation,
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: {
+          notificationTitle: translate('trip.sharing.notificationTitle'),
+          notificationBody: translate('trip.sharing.notificationBody'),
+          killServiceOnDestroy: false,
+        },
+      });
+      removeSubscription();
+    },
+    // startLocationUpdatesAsync would keep tracking in the background, which the user has not permitted.
+    async startForegroundUpdates(listener) {
+      await stopUpdates();
+      subscription = await Location.watchPositionAsync(
+        // Dismissing Android's settings dialog returns the app to the foreground, which would start updates and show it again.
+        { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
+        (location) => listener([convertLocation(location)]).catch(console.error),
+      );
+    },
+    stopUpdates,
+  };
+}

@@ -1,0 +1,83 @@
+import { isActiveStatus, JOURNEY_STATUSES, JourneySummarySchema, STAGES } from '@landau/domain';
+import * as v from 'valibot';
+
+const StageChangeSchema = v.object({
+  request_id: v.string(),
+  journey_id: v.string(),
+  from_status: v.picklist(JOURNEY_STATUSES),
+  to_status: v.picklist(STAGES),
+  /** The version of the journey that this change applies to. */
+  version: v.number(),
+  occurred_at: v.number(),
+  declaration: v.nullable(v.object({ rested: v.boolean(), unimpaired: v.boolean(), fit: v.boolean() })),
+  /** Names the journey after the driver has lost access to it. */
+  route: v.pick(JourneySummarySchema, ['pickup_address', 'dest_address']),
+});
+export type StageChange = v.InferOutput<typeof StageChangeSchema>;
+
+const JourneyRevisionSchema = v.object({ id: v.string(), status: v.picklist(JOURNEY_STATUSES), version: v.number() });
+export type JourneyRevision = v.InferOutput<typeof JourneyRevisionSchema>;
+
+/** Stored as one value, so that a stage change and the start or end of tracking are a single write. */
+export const StageStateSchema = v.object({
+  /** Oldest first. */
+  pendingChanges: v.array(StageChangeSchema),
+  /** The server refused the first pending change with `version_conflict`. */
+  isPaused: v.boolean(),
+  /** Changes that the server will never apply, kept until the driver dismisses them. */
+  unrecordedChanges: v.array(StageChangeSchema),
+  /** The newest revision of each of the driver's journeys, from either a snapshot or a response. */
+  serverRevisions: v.array(v.object({ ...JourneyRevisionSchema.entries, hasTripEnded: v.optional(v.boolean()) })),
+  activeTrip: v.nullable(v.object({ journeyId: v.string(), startedAtMs: v.number() })),
+});
+export type StageState = v.InferOutput<typeof StageStateSchema>;
+export type ActiveTrip = NonNullable<StageState['activeTrip']>;
+
+export const EMPTY_STAGE_STATE: StageState = {
+  pendingChanges: [],
+  isPaused: false,
+  unrecordedChanges: [],
+  serverRevisions: [],
+  activeTrip: null,
+};
+
+export function getJourneyChanges(changes: StageChange[], journeyId: string): StageChange[] {
+  return changes.filter((change) => change.journey_id === journeyId);
+}
+
+export function findServerRevision(state: Pick<StageState, 'serverRevisions'>, journeyId: string) {
+  return state.serverRevisions.find((revision) => revision.id === journeyId);
+}
+
+/** Returns `journey` with the status and version that it has once every queued change is applied. */
+export function applyStageChanges<Revision extends JourneyRevision>(
+  state: Pick<StageState, 'pendingChanges' | 'serverRevisions'>,
+  journey: Revision,
+): Revision {
+  const lastChange = getJourneyChanges(state.pendingChanges, journey.id).at(-1);
+  if (lastChange) return { ...journey, status: lastChange.to_status, version: lastChange.version + 1 };
+
+  // A response can arrive before the snapshot that contains its change.
+  const revision = findServerRevision(state, journey.id);
+  const isStale = revision !== undefined && revision.version > journey.version;
+  return isStale ? { ...journey, status: revision.status, version: revision.version } : journey;
+}
+
+export function findActiveJourneyId(state: StageState): string | undefined {
+  return state.serverRevisions.find(
+    (revision) => !revision.hasTripEnded && isActiveStatus(applyStageChanges(state, revision).status),
+  )?.id;
+}
+
+/** Returns the change that paused the queue, once the version to resume on is known. Otherwise returns null. */
+export function getConflictingChange(state: StageState): StageChange | null {
+  const [change] = state.pendingChanges;
+  if (!state.isPaused || !change) return null;
+  const revision = findServerRevision(state, change.journey_id);
+  return revision && revision.version > change.version ? change : null;
+}
+
+/** The server rejects a journey's points until it has the start of the trip. */
+export function isTripStartPending(state: StageState, journeyId: string): boolean {
+  return getJourneyChanges(state.pendingChanges, journeyId).some((change) => change.from_status === 'assigned');
+}

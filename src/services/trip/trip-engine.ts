@@ -1,0 +1,115 @@
+import { SECOND_MS, type Declaration, type Journey, type Stage, type StageRefusalReason } from '@landau/domain';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { withTimeout } from '@/api-client/with-timeout';
+
+import type { LocationFix, LocationScope } from '../location-service';
+import { createPointQueue } from './point-queue';
+import { createPointRecorder } from './point-recorder';
+import { createStageQueue } from './stage-queue';
+import type { JourneyRevision } from './stage-state';
+import { dismissUnrecordedChanges, rebaseChanges, replaceServerRevisions } from './stage-transitions';
+import { createTracker } from './tracker';
+import { createTripStore, type TripDependencies, type TripState } from './trip-store';
+import { createTripUploader } from './trip-uploader';
+
+/** Android ends a background job after 15 s. */
+const TASK_UPLOAD_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** One user's stage queue, point queue and location tracking. A method rejects only when storage fails. */
+export interface TripEngine {
+  store: StoreApi<TripState>;
+  /** Reads the stored queues, and starts or stops tracking to match them. Sends nothing. */
+  load(): Promise<void>;
+  /** Sends both queues now, without waiting for a scheduled retry. Never rejects. */
+  flush(): Promise<void>;
+  /** Resolves to null once the change is stored, or to the reason why it is not allowed. Sending continues afterwards. */
+  changeStage(journey: Journey, toStatus: Stage, declaration?: Declaration): Promise<StageRefusalReason | null>;
+  /** Resumes the stage queue after a version conflict. */
+  resumeStageQueue(): Promise<void>;
+  dismissUnrecordedChanges(journeyId: string): Promise<void>;
+  /** Stores the fixes that pass the sampling rule, then waits briefly for their upload. Needs no prior `load`. */
+  recordFixes(fixes: LocationFix[]): Promise<void>;
+  /** Takes the server-confirmed list of the user's journeys from `assigned` through `on_board`. */
+  syncJourneys(journeys: readonly JourneyRevision[]): Promise<void>;
+  /** Reads the permission again and restarts tracking. Call it whenever the app comes to the foreground. */
+  refreshTracking(): Promise<void>;
+  requestPermission(scope: LocationScope): Promise<void>;
+  /** Disposes of the engine and stops tracking. The queues stay stored under the user. */
+  stop(): Promise<void>;
+  /** Ends all sending and writing, and leaves location updates running, as the end of the process does. */
+  dispose(): void;
+}
+
+/** A user must have at most one engine that is not disposed, because an engine caches the stored queues. */
+export function createTripEngine(dependencies: TripDependencies): TripEngine {
+  const store = createTripStore();
+  const abortController = new AbortController();
+  const context = { ...dependencies, store, signal: abortController.signal };
+  const stageQueue = createStageQueue(context);
+  const pointQueue = createPointQueue(context);
+  const uploader = createTripUploader(context, stageQueue, pointQueue);
+  const recordPoints = createPointRecorder(context, pointQueue);
+  const reconcileTracking = createTracker(context, recordFixes);
+
+  const unsubscribeFromStore = store.subscribe((state, previousState) => {
+    // Reading the stored trip starts nothing: Android refuses to start its foreground service from a headless launch.
+    if (!previousState.isLoaded || state.stages.activeTrip === previousState.stages.activeTrip) return;
+    void reconcileTracking();
+    if (state.stages.activeTrip === null) void uploader.flush();
+  });
+
+  async function recordFixes(fixes: LocationFix[]): Promise<void> {
+    if (context.signal.aborted) return;
+    // Holding the stage queue's lock keeps a point from being recorded after the completion time.
+    await stageQueue.runExclusive(async ({ activeTrip }) => {
+      if (activeTrip) await recordPoints(fixes, activeTrip);
+    });
+    if (store.getState().stages.activeTrip === null) await reconcileTracking();
+
+    // After a timeout the upload continues, and the queue keeps whatever it does not deliver.
+    await withTimeout('recordFixes', uploader.flushThrottled(), TASK_UPLOAD_TIMEOUT_MS).catch(() => {});
+    if (store.getState().stages.activeTrip === null) await reconcileTracking();
+  }
+
+  async function refreshTracking(): Promise<void> {
+    await stageQueue.readState();
+    await reconcileTracking();
+  }
+
+  function dispose(): void {
+    unsubscribeFromStore();
+    abortController.abort();
+  }
+
+  return {
+    store,
+    async load() {
+      await Promise.all([refreshTracking(), pointQueue.readBatch()]);
+    },
+    flush: uploader.flush,
+    async changeStage(journey, toStatus, declaration) {
+      const refusalReason = await stageQueue.enqueueChange(journey, toStatus, declaration ?? null);
+      void uploader.flush();
+      return refusalReason;
+    },
+    async resumeStageQueue() {
+      await stageQueue.updateState(rebaseChanges);
+      void uploader.flush();
+    },
+    dismissUnrecordedChanges: (journeyId) =>
+      stageQueue.updateState((state) => dismissUnrecordedChanges(state, journeyId)),
+    recordFixes,
+    syncJourneys: (journeys) => stageQueue.updateState((state) => replaceServerRevisions(state, journeys)),
+    refreshTracking,
+    async requestPermission(scope) {
+      await dependencies.location.requestPermission(scope);
+      await refreshTracking();
+    },
+    async stop() {
+      dispose();
+      await reconcileTracking();
+    },
+    dispose,
+  };
+}
