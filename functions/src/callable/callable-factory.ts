@@ -1,0 +1,61 @@
+import { REQUEST_SCHEMAS, type CallableName, type ParsedRequest, type Profile } from '@landau/domain';
+import { onCall } from 'firebase-functions/v2/https';
+import * as v from 'valibot';
+
+import type { Adapters } from '../adapters/adapters';
+import { collections } from '../database/collections';
+import { runTransaction } from '../database/transactions';
+import type { CallContext, Handler, PublicHandler } from './handler';
+import { createFieldRefusal, createRefusal } from './refusal';
+
+function parseRequest<Name extends CallableName>(name: Name, data: unknown): ParsedRequest<Name> {
+  const result = v.safeParse(REQUEST_SCHEMAS[name], data ?? {}, { abortEarly: true });
+  if (result.success) return result.output;
+
+  const [issue] = result.issues;
+  const innermostField = issue.path?.map(({ key }) => key).findLast((key) => typeof key === 'string');
+  throw createFieldRefusal(innermostField ?? 'data', issue.message);
+}
+
+async function readAuthorisedProfile(userId: string): Promise<Profile> {
+  const profile = (await collections.profiles.doc(userId).get()).data();
+  if (!profile?.authorised) throw createRefusal('not_authorised', `User ${userId} is not authorised`);
+  return profile;
+}
+
+async function readOwnerProfile(userId: string): Promise<Profile> {
+  const profile = await readAuthorisedProfile(userId);
+  if (profile.role !== 'owner') throw createRefusal('not_owner', `Expected role owner, found ${profile.role}`);
+  return profile;
+}
+
+/** Returns the wrappers that add authentication, the profile check and request parsing to a handler. */
+export function createCallableFactory(adapters: Adapters) {
+  function definePublicCallable<Name extends CallableName>(name: Name, handler: PublicHandler<Name>) {
+    return onCall(async ({ data }) => handler(parseRequest(name, data), adapters));
+  }
+
+  function restrictCallables(readCallerProfile: (userId: string) => Promise<Profile>) {
+    return <Name extends CallableName>(name: Name, handler: Handler<Name>) =>
+      onCall(async ({ auth, data }) => {
+        if (!auth) throw createRefusal('unauthenticated', `${name} requires a signed-in user`);
+        const runHandler = async (context: CallContext) => handler(parseRequest(name, data), context);
+
+        return runTransaction(async (context) => {
+          // Reading the profile beside the handler saves a round trip. Its refusal still takes precedence, and
+          // discards the handler's writes.
+          const callerProfile = readCallerProfile(auth.uid);
+          const response = runHandler({ ...context, callerId: auth.uid, callerProfile, adapters });
+          await Promise.allSettled([callerProfile, response]);
+          await callerProfile;
+          return response;
+        });
+      });
+  }
+
+  return {
+    definePublicCallable,
+    defineUserCallable: restrictCallables(readAuthorisedProfile),
+    defineOwnerCallable: restrictCallables(readOwnerProfile),
+  };
+}

@@ -1,0 +1,72 @@
+import type { CollectionReference, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+
+import { firestore } from './collections';
+import { encodeDocument } from './encode-document';
+
+export interface TransactionContext {
+  transaction: Transaction;
+  /** The server's clock at the start of this attempt. */
+  nowMs: number;
+}
+
+export function runTransaction<Result>(body: (context: TransactionContext) => Promise<Result>): Promise<Result> {
+  return firestore.runTransaction((transaction) => body({ transaction, nowMs: Date.now() }));
+}
+
+/** Runs one transaction per id. A failure is reported at the end, so that it does not block the remaining ids. */
+export async function runTransactionPerId(
+  ids: Iterable<string>,
+  body: (context: TransactionContext, id: string) => Promise<void>,
+): Promise<void> {
+  const errors: unknown[] = [];
+  for (const id of ids) {
+    await runTransaction((context) => body(context, id)).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} transactions failed: ${errors.join('; ')}`);
+}
+
+export async function readDocument<Document>(
+  { transaction }: TransactionContext,
+  reference: DocumentReference<Document>,
+): Promise<Document | undefined> {
+  return (await transaction.get(reference)).data();
+}
+
+/** Reads `ids` in one round trip, and returns the documents that exist, keyed by id. */
+export async function readDocuments<Document>(
+  { transaction }: TransactionContext,
+  collection: CollectionReference<Document>,
+  ids: string[],
+): Promise<Map<string, Document>> {
+  const documents = new Map<string, Document>();
+  if (ids.length === 0) return documents;
+
+  for (const snapshot of await transaction.getAll(...ids.map((id) => collection.doc(id)))) {
+    const document = snapshot.data();
+    if (document) documents.set(snapshot.id, document);
+  }
+  return documents;
+}
+
+export async function queryDocuments<Document>(
+  { transaction }: TransactionContext,
+  query: Query<Document>,
+): Promise<Document[]> {
+  return (await transaction.get(query)).docs.map((snapshot) => snapshot.data());
+}
+
+export function setDocument<Document>(
+  { transaction }: TransactionContext,
+  reference: DocumentReference<Document>,
+  fields: Omit<Document, 'id'>,
+): void {
+  transaction.set(reference.withConverter(null), encodeDocument(fields));
+}
+
+export function updateDocument<Document>(
+  { transaction }: TransactionContext,
+  reference: DocumentReference<Document>,
+  fields: Partial<NoInfer<Document>>,
+): void {
+  transaction.update(reference, encodeDocument(fields));
+}

@@ -1,0 +1,26 @@
+import { getJourneySummary, type ChangeNotice, type FieldChange, type Journey } from '@landau/domain';
+
+import { collections } from '../database/collections';
+import { setDocument, type TransactionContext } from '../database/transactions';
+import { enqueueDriverPush } from '../notifications/push-outbox';
+
+/** Writes a change notice and its push for the driver of `journey`, if it has one. */
+export function notifyDriver(
+  context: TransactionContext,
+  noticeType: ChangeNotice['notice_type'],
+  journey: Journey,
+  changes: FieldChange[] = [],
+): void {
+  if (journey.driver_id === null) return;
+
+  setDocument(context, collections.changeNotices.doc(), {
+    journey_id: journey.id,
+    driver_id: journey.driver_id,
+    notice_type: noticeType,
+    changes,
+    journey_summary: getJourneySummary(journey),
+    created_at: context.nowMs,
+    acknowledged_at: null,
+  });
+  enqueueDriverPush(context, noticeType, journey, journey.driver_id);
+}

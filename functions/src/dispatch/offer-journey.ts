@@ -1,0 +1,36 @@
+import { getOfferExpiry, isOfferExpiryAllowed } from '@landau/domain';
+
+import type { Handler } from '../callable/handler';
+import { createFieldRefusal } from '../callable/refusal';
+import { collections } from '../database/collections';
+import { readDocuments } from '../database/transactions';
+import { assertActionAllowed, assertDriverAuthorised } from '../journeys/journey-checks';
+import { readJourney } from '../journeys/journey-reads';
+import { transitionJourney } from '../journeys/transition-journey';
+import { issueOffers, markExpiredOffers, readPendingOffers } from '../offers/offer-store';
+
+export const offerJourney: Handler<'offerJourney'> = async ({ journey_id, driver_ids, expires_at }, context) => {
+  const { nowMs } = context;
+  if (expires_at !== null && !isOfferExpiryAllowed(expires_at, nowMs)) {
+    throw createFieldRefusal('expires_at', `Expected a time in the 7 days after ${nowMs}, received ${expires_at}`);
+  }
+
+  const journey = await readJourney(context, journey_id);
+  assertActionAllowed(journey, 'offer');
+  const isDraft = journey.status === 'draft';
+  const [profiles, pendingOffers] = await Promise.all([
+    readDocuments(context, collections.profiles, driver_ids),
+    isDraft ? [] : readPendingOffers(context, 'journey_id', journey.id),
+  ]);
+  for (const driverId of driver_ids) assertDriverAuthorised(driverId, profiles.get(driverId));
+
+  const openOffers = markExpiredOffers(context, pendingOffers);
+  const newDriverIds = [...new Set(driver_ids)].filter((id) => !openOffers.some(({ driver_id }) => driver_id === id));
+  const expiresAtMs = expires_at ?? getOfferExpiry(journey.pickup_time, nowMs);
+  const offers = [...openOffers, ...issueOffers(context, journey, newDriverIds, expiresAtMs)];
+
+  return {
+    version: isDraft ? transitionJourney(context, journey, { status: 'offered' }) : journey.version,
+    offer_ids: driver_ids.flatMap((id) => offers.find(({ driver_id }) => driver_id === id)?.id ?? []),
+  };
+};

@@ -1,0 +1,59 @@
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
+
+import { createGorushSender } from './adapters/gorush';
+import { createSmtpMailer } from './adapters/smtp';
+import { createWebhookSender } from './adapters/webhooks';
+import { buildHandlers } from './build-handlers';
+
+const region = defineString('FUNCTIONS_REGION', { description: 'The region of the functions, such as europe-west2' });
+const mailFrom = defineString('MAIL_FROM', { description: 'The sender of sign-in codes' });
+const pushGatewayUrl = defineString('PUSH_GATEWAY_URL', {
+  default: '',
+  description: 'The URL of the gorush endpoint, ending in /api/push (optional)',
+});
+const iosBundleId = defineString('IOS_BUNDLE_ID', {
+  default: '',
+  description: 'The bundle id of the iOS app (required with PUSH_GATEWAY_URL)',
+});
+const relayNumber = defineString('RELAY_NUMBER', {
+  default: '',
+  description: 'The number of the phone relay, in E.164 (optional)',
+});
+const passengerChannelUrl = defineString('PASSENGER_CHANNEL_URL', {
+  default: '',
+  description: 'The URL that receives passenger events (optional)',
+});
+
+/** Such as `smtps://user:password@mail.example.com`. */
+const smtpUrl = defineSecret('SMTP_URL');
+// Each of these is a random value, such as the output of `openssl rand -base64 32`.
+const loginCodeKey = defineSecret('LOGIN_CODE_KEY');
+const webhookSecret = defineSecret('OPERATOR_WEBHOOK_SECRET');
+const pushGatewayToken = defineSecret('PUSH_GATEWAY_TOKEN');
+
+setGlobalOptions({ region, secrets: [smtpUrl, loginCodeKey, webhookSecret, pushGatewayToken] });
+
+// The Firebase CLI loads this module at deployment, when parameters have no values yet, so each adapter is a getter.
+export = buildHandlers({
+  get mailer() {
+    return createSmtpMailer({ url: smtpUrl.value(), from: mailFrom.value() });
+  },
+  get sendPush() {
+    const url = pushGatewayUrl.value();
+    return url ? createGorushSender({ url, token: pushGatewayToken.value(), iosBundleId: iosBundleId.value() }) : null;
+  },
+  get sendPassengerEvent() {
+    const url = passengerChannelUrl.value();
+    return url ? createWebhookSender({ url, secret: webhookSecret.value() }) : null;
+  },
+  get relayNumber() {
+    return relayNumber.value() || null;
+  },
+  get loginCodeKey() {
+    return loginCodeKey.value();
+  },
+  get webhookSecret() {
+    return webhookSecret.value();
+  },
+});

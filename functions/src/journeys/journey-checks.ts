@@ -1,0 +1,36 @@
+import { findScheduleConflicts, isActionAllowed, type Journey, type JourneyAction, type Profile } from '@landau/domain';
+
+import { createRefusal } from '../callable/refusal';
+
+export function assertVersion(journey: Journey, version: number): void {
+  if (journey.version === version) return;
+  throw createRefusal(
+    'version_conflict',
+    `Expected version ${journey.version} for journey ${journey.id}, received ${version}`,
+  );
+}
+
+export function assertActionAllowed(journey: Journey, action: JourneyAction): void {
+  if (isActionAllowed(action, journey.status)) return;
+  throw createRefusal(
+    'status_not_allowed',
+    `Status ${journey.status} of journey ${journey.id} does not allow ${action}`,
+  );
+}
+
+export function assertAssignee(journey: Journey, userId: string): void {
+  if (journey.driver_id === userId) return;
+  throw createRefusal('not_assignee', `User ${userId} is not the driver of journey ${journey.id}`);
+}
+
+export function assertDriverAuthorised(driverId: string, profile: Profile | undefined): void {
+  if (!profile?.authorised) throw createRefusal('driver_not_authorised', `Driver ${driverId} is not authorised`);
+}
+
+export function assertConflictsConfirmed(journey: Journey, schedule: Journey[], confirmedIds: string[]): void {
+  const conflictIds = findScheduleConflicts(journey, schedule).map(({ id }) => id);
+  if (conflictIds.every((id) => confirmedIds.includes(id))) return;
+  throw createRefusal('schedule_conflict', `Journey ${journey.id} conflicts with ${conflictIds.join(', ')}`, {
+    journey_ids: conflictIds,
+  });
+}

@@ -1,0 +1,63 @@
+import { getJourneySummary, getStageIndex, getStageRefusalReason, isActiveStatus, type Journey } from '@landau/domain';
+
+import type { CallContext, Handler } from '../callable/handler';
+import { createRefusal } from '../callable/refusal';
+import { collections } from '../database/collections';
+import { readDocument, setDocument, type TransactionContext } from '../database/transactions';
+import { assertAssignee, assertVersion } from '../journeys/journey-checks';
+import { readJourney, readSchedule } from '../journeys/journey-reads';
+import { clampEventTime, transitionJourney } from '../journeys/transition-journey';
+
+/** An owner may continue any trip, but only its driver can declare fitness and so start it. */
+async function assertCallerMayChangeStage({ callerId, callerProfile }: CallContext, journey: Journey): Promise<void> {
+  const isOwner = (await callerProfile).role === 'owner';
+  const hasStarted = getStageIndex(journey.status) > getStageIndex('assigned');
+  if (!(isOwner && hasStarted)) assertAssignee(journey, callerId);
+}
+
+function createEarning(context: TransactionContext, journey: Journey, completedAtMs: number): void {
+  if (journey.driver_id === null) throw new Error(`Journey ${journey.id} has status ${journey.status} and no driver`);
+
+  setDocument(context, collections.earnings.doc(journey.id), {
+    journey_id: journey.id,
+    driver_id: journey.driver_id,
+    amount_minor: journey.fare_minor,
+    currency: journey.currency,
+    payment_status: 'pending',
+    payment_event_at: null,
+    journey_summary: getJourneySummary(journey),
+    completed_at: completedAtMs,
+    updated_at: context.nowMs,
+  });
+}
+
+export const changeStage: Handler<'changeStage'> = async (request, context) => {
+  const { callerId, nowMs } = context;
+  const { to_status: toStatus, declaration } = request;
+
+  // A repeat returns its original version, so that the caller's next change still detects an edit made since.
+  const eventId = `${request.journey_id}:${callerId}:${request.request_id}`;
+  const recordedEvent = await readDocument(context, collections.statusEvents.doc(eventId));
+  if (recordedEvent) return { version: recordedEvent.version };
+
+  const journey = await readJourney(context, request.journey_id);
+  await assertCallerMayChangeStage(context, journey);
+  assertVersion(journey, request.version);
+
+  const isStart = journey.status === 'assigned';
+  const hasActiveTrip = isStart && (await readSchedule(context, callerId)).some(({ status }) => isActiveStatus(status));
+  const occurredAtMs = clampEventTime(journey, request.occurred_at, nowMs);
+  const reason = getStageRefusalReason(journey, { toStatus, declaration, occurredAtMs, hasActiveTrip });
+  if (reason) throw createRefusal(reason, `Journey ${journey.id} cannot change from ${journey.status} to ${toStatus}`);
+
+  if (isStart && declaration) {
+    setDocument(context, collections.fitnessDeclarations.doc(), {
+      ...declaration,
+      journey_id: journey.id,
+      driver_id: callerId,
+      declared_at: occurredAtMs,
+    });
+  }
+  if (toStatus === 'completed') createEarning(context, journey, occurredAtMs);
+  return { version: transitionJourney(context, journey, { status: toStatus, atMs: occurredAtMs, eventId }) };
+};
