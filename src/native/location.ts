@@ -91,7 +91,7 @@ export function createLocationService(): LocationService {
     async startForegroundUpdates(listener) {
       await stopUpdates();
       subscription = await Location.watchPositionAsync(
-        // Dismissing Android's settings dialog returns the app to the foreground, which would start updates and show it again.
+        // Closing Android's settings dialog is a return to the foreground, which would show the dialog again.
         { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
         (location) => listener([convertLocation(location)]).catch(console.error),
       );

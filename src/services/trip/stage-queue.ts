@@ -79,6 +79,7 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
     updateState,
     enqueueChange: (journey, toStatus, declaration) =>
       runExclusive(async (state) => {
+        if (signal.aborted) throw new Error(`enqueueChange: the trip engine of user ${userId} is disposed`);
         const currentJourney = applyStageChanges(state, journey);
         const occurredAtMs = clock.getTime();
         const hasActiveTrip = state.activeTrip !== null;

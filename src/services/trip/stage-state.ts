@@ -1,4 +1,4 @@
-import { isActiveStatus, JOURNEY_STATUSES, JourneySummarySchema, STAGES } from '@landau/domain';
+import { isActiveStatus, isScheduledStatus, JOURNEY_STATUSES, JourneySummarySchema, STAGES } from '@landau/domain';
 import * as v from 'valibot';
 
 const StageChangeSchema = v.object({
@@ -54,6 +54,8 @@ export function applyStageChanges<Revision extends JourneyRevision>(
   state: Pick<StageState, 'pendingChanges' | 'serverRevisions'>,
   journey: Revision,
 ): Revision {
+  if (!isScheduledStatus(journey.status)) return journey;
+
   const lastChange = getJourneyChanges(state.pendingChanges, journey.id).at(-1);
   if (lastChange) return { ...journey, status: lastChange.to_status, version: lastChange.version + 1 };
 

@@ -100,7 +100,10 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
     dismissUnrecordedChanges: (journeyId) =>
       stageQueue.updateState((state) => dismissUnrecordedChanges(state, journeyId)),
     recordFixes,
-    syncJourneys: (journeys) => stageQueue.updateState((state) => replaceServerRevisions(state, journeys)),
+    async syncJourneys(journeys) {
+      await stageQueue.updateState((state) => replaceServerRevisions(state, journeys));
+      void uploader.flush();
+    },
     refreshTracking,
     async requestPermission(scope) {
       await dependencies.location.requestPermission(scope);

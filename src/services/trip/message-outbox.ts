@@ -1,0 +1,106 @@
+import { RefusalSchema } from '@landau/domain';
+import { Mutex } from 'async-mutex';
+import { nanoid } from 'nanoid';
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { RefusalError } from '@/api-client/errors';
+
+import { createStoredValue, getUserKey } from '../storage';
+import type { TripDependencies } from './trip-store';
+
+const OutgoingMessageSchema = v.object({
+  id: v.string(),
+  journey_id: v.string(),
+  body: v.string(),
+  sent_at: v.number(),
+  /** `sent` lasts from the response until the thread's listener has the message. */
+  status: v.picklist(['sending', 'sent', 'failed']),
+  refusalReason: v.optional(RefusalSchema.entries.reason),
+});
+export type OutgoingMessage = v.InferOutput<typeof OutgoingMessageSchema>;
+
+/** Keeps the driver's messages until the server has them. Only the driver repeats one, since its text can go stale. */
+export interface MessageOutbox {
+  store: StoreApi<{ messages: OutgoingMessage[] }>;
+  load(): Promise<void>;
+  /** Resolves once the message is stored, and rejects when it cannot be. Sending continues afterwards. */
+  addMessage(journeyId: string, body: string): Promise<void>;
+  retryMessage(message: OutgoingMessage): Promise<void>;
+  removeMessages(messageIds: string[]): Promise<void>;
+}
+
+export function createMessageOutbox({
+  userId,
+  storage,
+  clock,
+  call,
+}: Omit<TripDependencies, 'location'>): MessageOutbox {
+  const storedMessages = createStoredValue(
+    storage,
+    getUserKey(userId, 'trip/messages'),
+    v.array(OutgoingMessageSchema),
+  );
+  const store: MessageOutbox['store'] = createStore(() => ({ messages: [] }));
+  const mutex = new Mutex();
+  let isLoaded = false;
+
+  async function readMessages(): Promise<OutgoingMessage[]> {
+    if (!isLoaded) {
+      // A request that was in flight when the process ended has an unknown outcome, and can be repeated.
+      const messages = ((await storedMessages.read()) ?? []).map((message): OutgoingMessage =>
+        message.status === 'sending' ? { ...message, status: 'failed' } : message,
+      );
+      store.setState({ messages });
+      isLoaded = true;
+    }
+    return store.getState().messages;
+  }
+
+  function updateMessages(update: (messages: OutgoingMessage[]) => OutgoingMessage[]): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const messages = update(await readMessages());
+      await storedMessages.write(messages);
+      store.setState({ messages });
+    });
+  }
+
+  /** The status is not written: after a restart, a stored `sending` already reads as `failed`. */
+  function setStatus(id: string, status: OutgoingMessage['status'], refusalReason?: OutgoingMessage['refusalReason']) {
+    return mutex.runExclusive(() =>
+      store.setState(({ messages }) => ({
+        messages: messages.map((message) => (message.id === id ? { ...message, status, refusalReason } : message)),
+      })),
+    );
+  }
+
+  async function sendMessage({ id, journey_id, body }: OutgoingMessage): Promise<void> {
+    await setStatus(id, 'sending');
+    try {
+      await call('sendPassengerMessage', { message_id: id, journey_id, body });
+      await setStatus(id, 'sent');
+    } catch (error) {
+      await setStatus(id, 'failed', error instanceof RefusalError ? error.reason : undefined);
+    }
+  }
+
+  return {
+    store,
+    async load() {
+      await mutex.runExclusive(readMessages);
+    },
+    async addMessage(journeyId, body) {
+      const message: OutgoingMessage = {
+        id: nanoid(),
+        journey_id: journeyId,
+        body,
+        sent_at: clock.getTime(),
+        status: 'sending',
+      };
+      await updateMessages((messages) => [...messages, message]);
+      void sendMessage(message);
+    },
+    retryMessage: sendMessage,
+    removeMessages: (messageIds) => updateMessages((messages) => messages.filter(({ id }) => !messageIds.includes(id))),
+  };
+}

@@ -1,0 +1,40 @@
+import { getEndpointCoordinates, getShortAddress, type Endpoint, type JourneyDetails } from '@landau/domain';
+
+export type NavigationApp = 'appleMaps' | 'systemMap' | 'googleMaps' | 'waze';
+
+export interface NavigationLink {
+  app: NavigationApp;
+  url: string;
+}
+
+export interface NavigationLinks {
+  systemLink: NavigationLink;
+  /** Each of these works only if its app is installed. */
+  appLinks: NavigationLink[];
+}
+
+/** encodeURIComponent keeps parentheses, which delimit the label of a `geo:` URL. */
+function encodeText(text: string): string {
+  return encodeURIComponent(text).replaceAll('(', '%28').replaceAll(')', '%29');
+}
+
+/** Returns links to the coordinates of `endpoint`, or to its address when it has none. */
+export function getNavigationLinks(journey: JourneyDetails, endpoint: Endpoint, platform: string): NavigationLinks {
+  const address = journey[`${endpoint}_address`];
+  const coordinates = getEndpointCoordinates(journey, endpoint);
+  // toFixed avoids exponent notation for a longitude near the prime meridian.
+  const target = coordinates ? `${coordinates.lat.toFixed(6)},${coordinates.lng.toFixed(6)}` : encodeText(address);
+  const wazeLink: NavigationLink = { app: 'waze', url: `waze://?${coordinates ? 'll' : 'q'}=${target}&navigate=yes` };
+
+  if (platform === 'ios') {
+    return {
+      systemLink: { app: 'appleMaps', url: `https://maps.apple.com/?daddr=${target}&dirflg=d` },
+      appLinks: [{ app: 'googleMaps', url: `comgooglemaps://?daddr=${target}&directionsmode=driving` }, wazeLink],
+    };
+  }
+  const label = coordinates ? `(${encodeText(getShortAddress(address))})` : '';
+  return {
+    systemLink: { app: 'systemMap', url: `geo:0,0?q=${target}${label}` },
+    appLinks: [{ app: 'googleMaps', url: `google.navigation:q=${target}&mode=d` }, wazeLink],
+  };
+}

@@ -1,0 +1,47 @@
+import { ConnectionError } from '@/api-client/errors';
+import { createMessageOutbox } from '@/services/trip/message-outbox';
+
+import { createFaultyStorage, drainMicrotasks, failOperation } from './trip-fixture';
+
+function createOutbox(storage, call) {
+  return createMessageOutbox({ userId: 'driver-1', storage, clock: { getTime: () => 1000 }, call });
+}
+
+const sendHangingRequest = () => new Promise(() => {});
+
+test('a retry repeats the id of the failed request', async () => {
+  const call = jest.fn().mockRejectedValueOnce(new ConnectionError('Response lost'));
+  const outbox = createOutbox(createFaultyStorage(), call);
+  await outbox.addMessage('journey-1', 'I am outside');
+  await drainMicrotasks();
+
+  await outbox.retryMessage(outbox.store.getState().messages[0]);
+
+  expect(call.mock.calls[1]).toEqual(call.mock.calls[0]);
+  expect(outbox.store.getState().messages).toMatchObject([{ status: 'sent' }]);
+});
+
+test('a message that was in flight at a restart reads as failed, and is not sent again', async () => {
+  const storage = createFaultyStorage();
+  await createOutbox(storage, sendHangingRequest).addMessage('journey-1', 'I am outside');
+  const call = jest.fn();
+  const outbox = createOutbox(storage, call);
+
+  await outbox.load();
+
+  expect(outbox.store.getState().messages).toMatchObject([{ body: 'I am outside', status: 'failed' }]);
+  expect(call).not.toHaveBeenCalled();
+});
+
+test('a failed read does not overwrite the stored messages', async () => {
+  const storage = createFaultyStorage();
+  await createOutbox(storage, sendHangingRequest).addMessage('journey-1', 'First');
+  const outbox = createOutbox(storage, sendHangingRequest);
+  failOperation(storage, 'getItem');
+  await expect(outbox.load()).rejects.toThrow('getItem failed');
+  failOperation(storage, null);
+
+  await outbox.addMessage('journey-1', 'Second');
+
+  expect(outbox.store.getState().messages).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
+});
