@@ -13,14 +13,14 @@ export function runTransaction<Result>(body: (context: TransactionContext) => Pr
   return firestore.runTransaction((transaction) => body({ transaction, nowMs: Date.now() }));
 }
 
-/** Runs one transaction per id. A failure is reported at the end, so that it does not block the remaining ids. */
-export async function runTransactionPerId(
-  ids: Iterable<string>,
-  body: (context: TransactionContext, id: string) => Promise<void>,
+/** Runs one transaction per item. A failure is reported at the end, so that it does not block the remaining items. */
+export async function runTransactionPerItem<Item>(
+  items: Iterable<Item>,
+  body: (context: TransactionContext, item: Item) => Promise<void>,
 ): Promise<void> {
   const errors: unknown[] = [];
-  for (const id of ids) {
-    await runTransaction((context) => body(context, id)).catch((error: unknown) => errors.push(error));
+  for (const item of items) {
+    await runTransaction((context) => body(context, item)).catch((error: unknown) => errors.push(error));
   }
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} transactions failed: ${errors.join('; ')}`);
 }

@@ -1,20 +1,16 @@
-import { decodeDocument, ProfileSchema, type Profile } from '@landau/domain';
+import { decodeDocument, type Profile } from '@landau/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
 import type { Adapters, Push } from '../adapters/adapters';
-import { collections, firestore } from '../database/collections';
 import { readOperatorSettings } from '../database/operator-settings';
 import { PushJobSchema, type PushJob } from '../database/server-documents';
+import { readOwnerProfiles, readProfiles } from '../profiles/read-profiles';
 import { composePushText } from './push-text';
 
-async function readRecipientProfiles({ recipients }: PushJob): Promise<Profile[]> {
-  const references = recipients.flatMap(({ user_id }) => (user_id === null ? [] : collections.profiles.doc(user_id)));
-  const snapshots =
-    references.length > 0
-      ? await firestore.getAll(...references)
-      : (await collections.profiles.where('role', '==', 'owner').get()).docs;
-  return snapshots.filter(({ exists }) => exists).map((snapshot) => v.parse(ProfileSchema, snapshot.data()));
+function readRecipientProfiles({ recipients }: PushJob): Promise<Profile[]> {
+  const userIds = recipients.flatMap(({ user_id }) => user_id ?? []);
+  return userIds.length > 0 ? readProfiles(userIds) : readOwnerProfiles();
 }
 
 /** Returns where the push of `job` goes for `profile`, or null if that user must not or cannot receive it. */

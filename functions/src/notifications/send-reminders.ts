@@ -1,37 +1,49 @@
-import { DAY_MS, getReminderId, getReminderTime, MINUTE_MS, REMINDER_MINUTES_OPTIONS } from '@landau/domain';
+import {
+  DAY_MS,
+  getReminderId,
+  getReminderTime,
+  MINUTE_MS,
+  REMINDER_MINUTES_OPTIONS,
+  type Journey,
+  type Profile,
+} from '@landau/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { collections } from '../database/collections';
-import { readDocument, runTransactionPerId, setDocument, type TransactionContext } from '../database/transactions';
+import { readDocument, runTransactionPerItem, setDocument, type TransactionContext } from '../database/transactions';
+import { readProfiles } from '../profiles/read-profiles';
 import { enqueueDriverPush } from './push-outbox';
 
 const MAX_LEAD_TIME_MS = Math.max(...REMINDER_MINUTES_OPTIONS) * MINUTE_MS;
 
-async function enqueueDueReminder(context: TransactionContext, journeyId: string): Promise<void> {
-  const journey = await readDocument(context, collections.journeys.doc(journeyId));
-  if (journey?.status !== 'assigned' || journey.driver_id === null) return;
+/** A phone with no push token schedules its own reminders. */
+function isReminderDue(journey: Journey, profiles: Profile[], nowMs: number): boolean {
+  const profile = profiles.find(({ id }) => id === journey.driver_id);
+  return !!profile?.push_token && getReminderTime(journey, profile.reminder_minutes) <= nowMs;
+}
 
-  const reminderReference = collections.sentReminders.doc(getReminderId(journey));
-  const [profile, sentReminder] = await Promise.all([
-    readDocument(context, collections.profiles.doc(journey.driver_id)),
-    readDocument(context, reminderReference),
-  ]);
-  // A phone with no push token schedules its own reminders.
-  if (sentReminder || !profile?.push_token) return;
-  if (context.nowMs < getReminderTime(journey, profile.reminder_minutes)) return;
+async function enqueueReminder(context: TransactionContext, dueJourney: Journey): Promise<void> {
+  const reminderReference = collections.sentReminders.doc(getReminderId(dueJourney));
+  if (await readDocument(context, reminderReference)) return;
+
+  // The next run reconsiders a journey that has changed since the query.
+  const journey = await readDocument(context, collections.journeys.doc(dueJourney.id));
+  if (journey?.version !== dueJourney.version || journey.driver_id === null) return;
 
   setDocument(context, reminderReference, { delete_at: journey.pickup_time + DAY_MS });
-  enqueueDriverPush(context, 'reminder', journey, profile.id);
+  enqueueDriverPush(context, 'reminder', journey, journey.driver_id);
 }
 
 export async function sendReminders(): Promise<void> {
   const nowMs = Date.now();
-  const upcomingJourneys = await collections.journeys
+  const snapshot = await collections.journeys
     .where('status', '==', 'assigned')
     .where('pickup_time', '>', Timestamp.fromMillis(nowMs))
     .where('pickup_time', '<=', Timestamp.fromMillis(nowMs + MAX_LEAD_TIME_MS))
-    .select()
     .get();
-  const journeyIds = upcomingJourneys.docs.map(({ id }) => id);
-  await runTransactionPerId(journeyIds, enqueueDueReminder);
+  const upcomingJourneys = snapshot.docs.map((document) => document.data());
+  const profiles = await readProfiles(upcomingJourneys.flatMap(({ driver_id }) => driver_id ?? []));
+
+  const dueJourneys = upcomingJourneys.filter((journey) => isReminderDue(journey, profiles, nowMs));
+  await runTransactionPerItem(dueJourneys, enqueueReminder);
 }

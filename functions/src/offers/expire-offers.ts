@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { collections } from '../database/collections';
-import { runTransactionPerId, type TransactionContext } from '../database/transactions';
+import { runTransactionPerItem, type TransactionContext } from '../database/transactions';
 import { enqueueOwnerPush } from '../notifications/push-outbox';
 import { markExpiredOffers, readPendingOffers } from './offer-store';
 
@@ -21,5 +21,5 @@ export async function expireOffers(): Promise<void> {
     .where('expires_at', '<=', Timestamp.now())
     .get();
   const journeyIds = new Set(dueOffers.docs.map((snapshot) => snapshot.data().journey_id));
-  await runTransactionPerId(journeyIds, expireJourneyOffers);
+  await runTransactionPerItem(journeyIds, expireJourneyOffers);
 }
