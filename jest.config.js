@@ -54,6 +54,8 @@ function createAppProject(platform) {
 }
 
 module.exports = {
+  // All workers share one set of emulators, which needs processor time too.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', ['domain', 'services', 'dev', 'config']),

@@ -1,0 +1,30 @@
+import { addCalendarDays, createZonedCalendar, MINUTE_MS } from '@landau/domain';
+
+import { DEV_OPERATOR } from '../config';
+
+const ROUNDING_MS = 5 * MINUTE_MS;
+const MORNING_TIME = '06:00';
+
+/** Every journey that is timed from now ends at least 30 minutes before this offset. */
+const SHIFT_MINUTES = 9 * 60;
+
+/** Both functions return a multiple of five minutes when `offsetMinutes` is one. */
+export interface PickupTimes {
+  getTimeFromNow(offsetMinutes: number): number;
+  /** Counts from 06:00 tomorrow, or from the end of the current shift when that is later. */
+  getTimeTomorrow(offsetMinutes: number): number;
+}
+
+export function createPickupTimes(nowMs: number): PickupTimes {
+  const calendar = createZonedCalendar(DEV_OPERATOR.time_zone);
+  const roundedNowMs = Math.ceil(nowMs / ROUNDING_MS) * ROUNDING_MS;
+  const tomorrow = addCalendarDays(calendar.getWallTime(nowMs).date, 1);
+  const morningMs = Math.max(
+    ...calendar.findInstants({ date: tomorrow, time: MORNING_TIME }),
+    roundedNowMs + SHIFT_MINUTES * MINUTE_MS,
+  );
+  return {
+    getTimeFromNow: (offsetMinutes) => roundedNowMs + offsetMinutes * MINUTE_MS,
+    getTimeTomorrow: (offsetMinutes) => morningMs + offsetMinutes * MINUTE_MS,
+  };
+}
