@@ -1,7 +1,7 @@
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 
 function isTimeField(field: string): boolean {
-  return field.endsWith('_at') || field === 'pickup_time';
+  return field === 'pickup_time' || field === 'at' || field.endsWith('_at');
 }
 
 function encodeValue(field: string, value: unknown): unknown {
@@ -16,7 +16,7 @@ function encodeValue(field: string, value: unknown): unknown {
   );
 }
 
-/** The inverse of `decodeDocument`: omits `id`, and stores `pickup_time` and every `*_at` field as a Timestamp. */
+/** The inverse of `decodeDocument`: omits `id`, and stores `pickup_time`, `at` and every `*_at` field as a Timestamp. */
 export function encodeDocument(document: object): DocumentData {
   const entries = Object.entries(document).filter(([field]) => field !== 'id');
   return Object.fromEntries(entries.map(([field, value]) => [field, encodeValue(field, value)]));

@@ -10,7 +10,7 @@ import { writeDocument } from './documents';
 import { registerAppCleanup } from './firebase-apps';
 
 /** Allows for the emulator's cold starts and lock timeouts. */
-const CALL_TIMEOUT_MS = 90_000;
+export const CALL_TIMEOUT_MS = 90_000;
 
 /** Returns a signed-out `FirebaseConnection` that is closed after the last test of the file. */
 export function createTestConnection() {
