@@ -26,16 +26,18 @@ interface FakePushOptions {
   token?: string | null;
   /** `register` turns `undetermined` into `granted`. */
   permission?: NotificationPermission;
+  /** `openExactAlarmSettings` turns false into true. */
+  allowsExactAlarms?: boolean;
 }
 
 export function createFakePushService({
   token = FAKE_PUSH_TOKEN,
-  permission: initialPermission = 'granted',
+  permission = 'granted',
+  allowsExactAlarms = true,
 }: FakePushOptions = {}): FakePushService {
   const offerListeners = new Set<(offerId: string) => void>();
   const pressEmitter = createPressEmitter();
   const reminders = new Map<string, ScheduledReminder>();
-  let permission = initialPermission;
   let registeredToken: string | null = null;
 
   return {
@@ -59,6 +61,10 @@ export function createFakePushService({
     listReminderIds: async () => [...reminders.keys()],
     async cancelReminder(id) {
       reminders.delete(id);
+    },
+    canScheduleExactAlarms: async () => allowsExactAlarms,
+    async openExactAlarmSettings() {
+      allowsExactAlarms = true;
     },
 
     emitOffer: (offerId) => offerListeners.forEach((listener) => listener(offerId)),
