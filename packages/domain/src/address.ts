@@ -1,7 +1,7 @@
 /** A part that locates a unit inside a building and so names no street or landmark. */
 const UNIT_PART =
-  /^(?:(?:flat|apartment|apt|suite|ste|unit|floor|level|room|office|no)\b\.? ?#?(?:[a-z]?\d[\w/.-]*|[a-z])|\S+ floor(?: flat)?|penthouse|basement(?: flat)?|#\w+)$/i;
-const HOUSE_NUMBER_PART = /^\d+[a-z]?(?:[-–/]\d+[a-z]?)?$/i;
+  /^(?:(?:flat|apartment|apt|suite|ste|unit|floor|level|room|office)\b\.? ?(?:#|no\.? ?)?(?:[a-z]?\d[\w/.-]*|[a-z])|\S+ floor(?: flat)?|(?:top|ground|garden|basement) flat|penthouse|basement|#\w+)$/i;
+const HOUSE_NUMBER_PART = /^(?:no\.? ?)?\d+[a-z]?(?:[-–/]\d+[a-z]?)?$/i;
 
 export interface AddressParts {
   /** The street or landmark, for a list row. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type { JourneyDetails } from './documents';
 import { LatitudeSchema, LongitudeSchema } from './field-schemas';
 import type { Endpoint } from './journey-fields';
+import { normalizeTypedText } from './typed-text';
 
 const EARTH_RADIUS_M = 6_371_000;
 
@@ -19,12 +20,7 @@ function parseDegrees(degrees = '', hemisphere = ''): number {
 
 /** Parses a latitude and longitude in decimal degrees, as map apps copy them. Returns null for any other text. */
 export function parseCoordinates(text: string): Coordinates | null {
-  const normalizedText = text
-    .replace(/[()[\]°]/g, '')
-    .replace(/[−–]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toUpperCase();
+  const normalizedText = normalizeTypedText(text.replace(/[()[\]°]/g, '')).toUpperCase();
   const match = POINT_DECIMAL_PAIR.exec(normalizedText) ?? COMMA_DECIMAL_PAIR.exec(normalizedText);
   // `51,47` is more likely one number with a decimal comma than a pair of whole degrees.
   if (!match || /^[+-]?\d+,\d+$/.test(normalizedText)) return null;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { countCharacters, LIMITS } from './limits';
+import { normalizeTypedText } from './typed-text';
 
 /** The last instant that a Firestore Timestamp can hold: 9999-12-31T23:59:59.999Z. */
 const MAX_EPOCH_MS = 253_402_300_799_999;
@@ -16,7 +17,7 @@ export const LongitudeSchema = v.pipe(v.number(), v.minValue(-180), v.maxValue(1
 
 export const EmailSchema = v.pipe(
   v.string(),
-  v.trim(),
+  v.transform(normalizeTypedText),
   v.toLowerCase(),
   v.maxLength(LIMITS.maxEmailLength),
   v.rfcEmail(),

@@ -1,4 +1,5 @@
 import { LIMITS } from './limits';
+import { normalizeTypedText } from './typed-text';
 
 // ISO 4217 exponents other than 2. `Intl.NumberFormat` follows CLDR, which differs for currencies such as IQD and IDR.
 const ZERO_DECIMAL_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
@@ -6,6 +7,9 @@ const THREE_DECIMAL_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 /** Plain digits, or groups with one repeated separator. Groups of two allow Indian numbering (`1,25,000`). */
 const WHOLE_NUMBER = /^(?:\d+|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
+
+/** A currency symbol, or three letters that could be a currency code. */
+const CURRENCY_LABEL = /[$£¥\u20a0-\u20bf]|^[a-z]{3}$/i;
 
 export type FareError =
   'empty' | 'negative' | 'not_a_number' | 'wrong_currency' | 'ambiguous' | 'too_precise' | 'too_large';
@@ -35,9 +39,14 @@ export function formatFareInput(fareMinor: number, currency: string): string {
 }
 
 function isCurrencyLabel(label: string, currency: string): boolean {
-  const symbol = createMoneyFormatter('en', currency)(0).replace(/[\d.\s]/g, '');
-  // `A$` and `CA$` are typed as `$`.
-  return [currency, symbol, symbol.replace(/[A-Z]/g, '')].includes(label.toUpperCase());
+  const numberFormat = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' });
+  const symbol = numberFormat
+    .format(0)
+    .replace(/[\d.\s]/g, '')
+    .toUpperCase();
+  // A symbol may follow any prefix of its code: `$`, `A$`, `AU$` or `AUD $`.
+  const symbolLabels = [0, 1, 2, 3].map((prefixLength) => currency.slice(0, prefixLength) + symbol);
+  return [currency, ...symbolLabels].includes(label.replace(' ', '').toUpperCase());
 }
 
 function parseAmount(amountText: string, decimalCount: number): FareResult {
@@ -66,7 +75,8 @@ function parseAmount(amountText: string, decimalCount: number): FareResult {
 
 /** Parses a fare as people type it: `85`, `85,50`, `£1,250.00` or `1.250,00`. */
 export function parseFare(text: string, currency: string): FareResult {
-  const normalizedText = text.normalize('NFKC').replace(/’/g, "'").trim();
+  // A dash after the decimal mark, as in `85,-`, means a whole amount.
+  const normalizedText = normalizeTypedText(text).replace(/(\d[.,])-+(?!\d)/, '$1');
   if (normalizedText === '') return { error: 'empty' };
   if (/^\D*[-−–]\D*\d/.test(normalizedText)) return { error: 'negative' };
 
@@ -75,6 +85,7 @@ export function parseFare(text: string, currency: string): FareResult {
 
   const [, prefix = '', amountText = '', suffix = ''] = match;
   const labels = [prefix.trim(), suffix.trim()].filter((label) => label !== '');
-  if (!labels.every((label) => isCurrencyLabel(label, currency))) return { error: 'wrong_currency' };
+  const unknownLabel = labels.find((label) => !isCurrencyLabel(label, currency));
+  if (unknownLabel) return { error: CURRENCY_LABEL.test(unknownLabel) ? 'wrong_currency' : 'not_a_number' };
   return parseAmount(amountText, getCurrencyDecimals(currency));
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
+import { normalizeTypedText } from './typed-text';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -13,7 +14,7 @@ const CODE_RATE_LIMITS = [
 
 /** Returns the digits of a code that was typed or pasted with separators, such as `123 456`. */
 export function normalizeCode(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '');
+  return normalizeTypedText(text).replace(/\D/g, '');
 }
 
 /** Returns when an address may request its next code, or null if it may now. `requestTimesMs` is oldest first. */

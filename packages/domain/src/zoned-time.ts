@@ -69,8 +69,12 @@ export function createZonedCalendar(timeZone: string): ZonedCalendar {
   }
 
   function findInstants(wallTime: WallTime): number[] {
-    const candidates = [...new Set(getCandidateInstants(wallTime))];
-    return candidates.filter((timeMs) => parseAsUtc(getWallTime(timeMs)) === parseAsUtc(wallTime));
+    if (Number.isNaN(parseAsUtc(wallTime))) return [];
+    // The comparison is by text, because `Date.parse` reads 30 February as a day in March.
+    return [...new Set(getCandidateInstants(wallTime))].filter((timeMs) => {
+      const { date, time } = getWallTime(timeMs);
+      return date === wallTime.date && time === wallTime.time;
+    });
   }
 
   function getDayStart(day: Date): number {
