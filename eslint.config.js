@@ -9,7 +9,7 @@ const REACT_LAYERS = ['./src/screens', './src/components', './src/navigation', '
 module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', 'functions/lib', 'dev/functions/lib', 'coverage', 'ios', 'android']),
   expoConfig,
-  { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  { files: ['**/*.{js,jsx}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {

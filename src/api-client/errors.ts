@@ -1,4 +1,5 @@
 import type { Refusal, RefusalReason } from '@landau/domain';
+import { FirebaseError } from 'firebase/app';
 
 /** The server received the request, refused it and wrote nothing. */
 export class RefusalError extends Error {
@@ -23,4 +24,9 @@ export class ConnectionError extends Error {
 
 export function isRefusal(error: unknown, reason: RefusalReason): error is RefusalError {
   return error instanceof RefusalError && error.reason === reason;
+}
+
+/** The security rules rejected a Firestore read or write. */
+export function isPermissionDenied(error: unknown): boolean {
+  return error instanceof FirebaseError && error.code === 'permission-denied';
 }

@@ -7,7 +7,7 @@ import { updateDocument } from '../database/transactions';
 import { assertConflictsConfirmed } from '../journeys/journey-checks';
 import { readJourney, readSchedule } from '../journeys/journey-reads';
 import { transitionJourney } from '../journeys/transition-journey';
-import { assertOfferOpen, readCallerOffer, readPendingOffers, withdrawOffers } from './offer-store';
+import { assertAnswerAllowed, readCallerOffer, readPendingOffers, withdrawOffers } from './offer-store';
 
 export const acceptOffer: Handler<'acceptOffer'> = async (request, context) => {
   const { callerId, nowMs } = context;
@@ -16,7 +16,7 @@ export const acceptOffer: Handler<'acceptOffer'> = async (request, context) => {
     const { driver_id, status } = await readJourney(context, offer.journey_id);
     if (driver_id === callerId && status !== 'cancelled') return { journey_id: offer.journey_id };
   }
-  assertOfferOpen(offer, nowMs);
+  assertAnswerAllowed(offer, request.valid_until, nowMs);
 
   const [journey, pendingOffers, schedule] = await Promise.all([
     readJourney(context, offer.journey_id),

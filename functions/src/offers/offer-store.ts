@@ -8,7 +8,7 @@ import {
 } from '@landau/domain';
 
 import type { CallContext } from '../callable/handler';
-import { createRefusal } from '../callable/refusal';
+import { createFieldRefusal, createRefusal } from '../callable/refusal';
 import { collections } from '../database/collections';
 import {
   queryDocuments,
@@ -35,9 +35,12 @@ export function readPendingOffers(
   return queryDocuments(context, collections.offers.where(field, '==', id).where('state', '==', 'pending'));
 }
 
-export function assertOfferOpen(offer: Offer, nowMs: number): void {
+export function assertAnswerAllowed(offer: Offer, validUntilMs: number | null, nowMs: number): void {
   const reason = getOfferUnavailableReason(offer, nowMs);
   if (reason !== null) throw createRefusal('offer_unavailable', `Offer ${offer.id} is unavailable: ${reason}`);
+  if (validUntilMs !== null && validUntilMs < nowMs) {
+    throw createFieldRefusal('valid_until', `The request expired at ${validUntilMs} and was handled at ${nowMs}`);
+  }
 }
 
 export function issueOffers(

@@ -45,7 +45,7 @@ export const JourneyEditSchema = v.partial(JourneyFieldsSchema);
 export type JourneyEdit = v.InferOutput<typeof JourneyEditSchema>;
 
 const DETAIL_FIELDS = v.keyof(JourneyDetailsSchema).options;
-const ENDPOINTS = ['pickup', 'dest'] as const;
+export const ENDPOINTS = ['pickup', 'dest'] as const;
 export type Endpoint = (typeof ENDPOINTS)[number];
 
 export function getJourneySummary(journey: JourneySummary): JourneySummary {

@@ -18,6 +18,9 @@ const VersionSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 const NameSchema = createRequiredTextSchema(LIMITS.maxNameLength);
 const ConflictIdsSchema = v.nullish(v.array(IdSchema), []);
 
+/** An answer that arrives after `valid_until` is refused, so the app can then be certain that it had no effect. */
+const OFFER_ANSWER_ENTRIES = { offer_id: IdSchema, valid_until: v.nullish(EpochMsSchema, null) };
+
 export const REQUEST_SCHEMAS = {
   requestCode: v.object({ email: EmailSchema }),
   verifyCode: v.object({
@@ -35,8 +38,8 @@ export const REQUEST_SCHEMAS = {
       ['platform'],
     ),
   ),
-  acceptOffer: v.object({ offer_id: IdSchema, confirmed_conflict_ids: ConflictIdsSchema }),
-  declineOffer: v.object({ offer_id: IdSchema, reason: v.nullish(createTextSchema(LIMITS.maxReasonLength)) }),
+  acceptOffer: v.object({ ...OFFER_ANSWER_ENTRIES, confirmed_conflict_ids: ConflictIdsSchema }),
+  declineOffer: v.object({ ...OFFER_ANSWER_ENTRIES, reason: v.nullish(createTextSchema(LIMITS.maxReasonLength)) }),
   requestReassignment: v.object({ journey_id: IdSchema, reason: createRequiredTextSchema(LIMITS.maxReasonLength) }),
   changeStage: v.object({
     journey_id: IdSchema,

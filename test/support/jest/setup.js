@@ -12,6 +12,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// The test renderer has no native handles, so this hook can only warn.
+jest.mock('@gorhom/bottom-sheet/src/hooks/useScrollableSetter', () => ({ useScrollableSetter() {} }));
+
 global.fetch = global.nodeFetch;
 
 // Reanimated installs a requestAnimationFrame with no delay, with which a running countdown starves other timers.

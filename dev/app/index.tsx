@@ -1,0 +1,39 @@
+import 'react-native-get-random-values';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { App } from '@/app';
+import { deviceService } from '@/native/device';
+import { hapticsService } from '@/native/haptics';
+import { lifecycleService } from '@/native/lifecycle';
+import { linkingService } from '@/native/linking';
+import { createNetworkService } from '@/native/network';
+import { createSystemUiService } from '@/native/system-ui';
+import { createServices } from '@/runtime/create-services';
+
+import { createEmulatorConnection } from '../emulator-connection';
+import { browserLinking, browserSystemUi, completeBrowserTextInput } from '../stand-ins/browser';
+import { createFakePushService } from '../stand-ins/push';
+
+const isPreview = Platform.OS === 'web';
+if (isPreview) completeBrowserTextInput();
+
+const services = createServices({
+  firebase: createEmulatorConnection({
+    appName: 'landau-dev',
+    persistence: isPreview ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+  }),
+  storage: AsyncStorage,
+  device: deviceService,
+  network: createNetworkService(),
+  lifecycle: lifecycleService,
+  haptics: hapticsService,
+  linking: isPreview ? browserLinking : linkingService,
+  systemUi: isPreview ? browserSystemUi : createSystemUiService(),
+  push: createFakePushService(),
+});
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,34 @@
+import { CLOSED_STATUSES, JourneySchema, SCHEDULED_STATUSES } from '@landau/domain';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+
+import { createCollectionQuery, createDocumentQuery } from '../live-query';
+
+export type JourneySortField = 'pickup_time' | 'fare_minor';
+
+/** The driver's journeys from `assigned` through `on_board`. */
+export function createAssignedJourneysQuery(driverId: string) {
+  return createCollectionQuery(`assigned-journeys/${driverId}`, JourneySchema, (firestore) =>
+    query(
+      collection(firestore, 'journeys'),
+      where('driver_id', '==', driverId),
+      where('status', 'in', SCHEDULED_STATUSES),
+    ),
+  );
+}
+
+/** The driver's completed and cancelled journeys, in descending order of `sortField`. */
+export function createClosedJourneysQuery(driverId: string, sortField: JourneySortField, maxCount: number) {
+  return createCollectionQuery(`closed-journeys/${driverId}/${sortField}/${maxCount}`, JourneySchema, (firestore) =>
+    query(
+      collection(firestore, 'journeys'),
+      where('driver_id', '==', driverId),
+      where('status', 'in', CLOSED_STATUSES),
+      orderBy(sortField, 'desc'),
+      limit(maxCount),
+    ),
+  );
+}
+
+export function createJourneyQuery(journeyId: string) {
+  return createDocumentQuery(`journeys/${journeyId}`, JourneySchema);
+}

@@ -1,0 +1,64 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/theme-context';
+import { translate } from '@/locales/translate';
+
+import { IconButton } from './button';
+
+/** Keeps its children clear of the system bars and the keyboard. */
+export function ScreenFrame({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const frameStyle = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.fill, frameStyle]}>
+      {/* Android is edge-to-edge and does not resize the window, so it needs the padding as iOS does. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The scrolling body of a screen: a column of cards inside the gutters. */
+export function ScrollContent({ children }: PropsWithChildren) {
+  return (
+    <ScrollView style={styles.fill} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Holds a screen's main actions under the thumb. */
+export function ScreenFooter({ children }: PropsWithChildren) {
+  return <View style={styles.footer}>{children}</View>;
+}
+
+export function BackButton() {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.backButton}>
+      <IconButton icon="chevron-back" label={translate('common.back')} onPress={navigation.goBack} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  backButton: { alignSelf: 'flex-start', marginHorizontal: -SPACING.md },
+});

@@ -1,0 +1,17 @@
+import { WrappingRow } from './row';
+import { Text } from './text';
+
+export function SectionHeading({ title, detail }: { title: string; detail?: string }) {
+  return (
+    <WrappingRow accessible role="heading">
+      <Text variant="small" weight="semibold" color="secondaryText">
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="small" color="secondaryText">
+          {detail}
+        </Text>
+      ) : null}
+    </WrappingRow>
+  );
+}

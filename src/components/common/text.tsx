@@ -1,0 +1,21 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
+import { useTheme } from '@/context/theme-context';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  weight?: keyof typeof FONT_FAMILIES;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+/** Shrinks, and so wraps, when it shares a row with other content. */
+export function Text({ variant = 'body', weight, color = 'text', align, style, ...textProps }: TextProps) {
+  const { colors } = useTheme();
+  const themedStyle = { color: colors[color], textAlign: align, flexShrink: 1 };
+  const weightStyle = weight && { fontFamily: FONT_FAMILIES[weight] };
+
+  return <NativeText {...textProps} style={[TEXT_VARIANTS[variant], themedStyle, weightStyle, style]} />;
+}

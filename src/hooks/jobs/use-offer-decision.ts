@@ -1,0 +1,77 @@
+import {
+  findScheduleConflicts,
+  getOfferUnavailableReason,
+  type Offer,
+  type OfferUnavailableReason,
+} from '@landau/domain';
+import { useState } from 'react';
+
+import { useRuntime } from '@/context/runtime-context';
+import type { AnswerOutcome } from '@/services/offer-answers';
+
+import { useClockValue } from '../use-clock-value';
+import { useIsOffline } from '../use-is-offline';
+import { useSchedule } from './use-assigned-journeys';
+import { useAnswerOutcomeListener, usePendingAnswer } from './use-offer-answers';
+
+export type OfferStatus =
+  | { type: 'open' | 'still_open' | 'sending' | 'checking' | 'accepted' }
+  /** `reason` is null when the server has refused an answer and the listener has yet to say why. */
+  | { type: 'unavailable'; reason: OfferUnavailableReason | null };
+
+/** The state and the actions of Offer detail. */
+export function useOfferDecision(offer: Offer) {
+  const { offerAnswers } = useRuntime();
+  const isOffline = useIsOffline();
+  const schedule = useSchedule();
+  const pendingAnswer = usePendingAnswer(offer.id);
+  const unavailableReason = useClockValue((nowMs) => getOfferUnavailableReason(offer, nowMs));
+  const [lastOutcome, setLastOutcome] = useState<AnswerOutcome['type']>();
+  const [requestedSheet, setRequestedSheet] = useState<'decline' | 'conflict' | null>(null);
+
+  useAnswerOutcomeListener((offerId, outcome) => {
+    if (offerId !== offer.id) return;
+    setLastOutcome(outcome.type);
+    if (outcome.type === 'conflict') setRequestedSheet('conflict');
+  });
+
+  function getStatus(): OfferStatus {
+    if (schedule.some((journey) => journey.id === offer.journey_id)) return { type: 'accepted' };
+    if (pendingAnswer) return { type: pendingAnswer.phase };
+    if (lastOutcome === 'accepted') return { type: 'accepted' };
+    if (lastOutcome === 'declined') return { type: 'unavailable', reason: 'declined' };
+    if (lastOutcome === 'unavailable' || unavailableReason) return { type: 'unavailable', reason: unavailableReason };
+    return { type: lastOutcome === 'open' ? 'still_open' : 'open' };
+  }
+
+  const status = getStatus();
+  const isOpen = status.type === 'open' || status.type === 'still_open';
+  const conflicts = findScheduleConflicts({ ...offer.journey_summary, id: offer.journey_id }, schedule);
+
+  /** Confirms only the conflicts that the driver can see, so the server refuses when it knows of another. */
+  function confirmAccept(): void {
+    setRequestedSheet(null);
+    offerAnswers.acceptOffer(
+      offer.id,
+      conflicts.map((journey) => journey.id),
+    );
+  }
+
+  return {
+    status,
+    isOpen,
+    isOffline,
+    schedule,
+    conflicts,
+    pendingAction: pendingAnswer?.action,
+    openSheet: isOpen ? requestedSheet : null,
+    closeSheet: () => setRequestedSheet(null),
+    requestAccept: () => (conflicts.length > 0 ? setRequestedSheet('conflict') : confirmAccept()),
+    confirmAccept,
+    requestDecline: () => setRequestedSheet('decline'),
+    confirmDecline(reason: string | null) {
+      setRequestedSheet(null);
+      offerAnswers.declineOffer(offer.id, reason);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+
+import { Icon, type IconName } from '@/components/common/icon';
+import { useJobBadges } from '@/hooks/jobs/use-job-badges';
+import { translate, type TranslationKey } from '@/locales/translate';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+
+import { JobsTabs } from './jobs-tabs';
+import { MainTabBar } from './main-tab-bar';
+import type { MainTabParams } from './routes';
+import { useAnswerAlerts } from './use-answer-alerts';
+import { useArrivalAlerts } from './use-arrival-alerts';
+import { useNotificationPresses } from './use-notification-presses';
+
+const Tabs = createBottomTabNavigator<MainTabParams>();
+
+function getTabOptions(titleKey: TranslationKey, selectedIcon: IconName, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title: translate(titleKey),
+    tabBarIcon: ({ focused, size }) => (
+      <Icon name={focused ? selectedIcon : icon} size={size} color={focused ? 'primary' : 'secondaryText'} />
+    ),
+  };
+}
+
+/** The first route of the signed-in stack. It stays mounted under every other screen, so it hosts the app-wide alerts. */
+export function MainTabs() {
+  const { offerCount, noticeCount, offerLabel, noticeLabel } = useJobBadges();
+  useArrivalAlerts();
+  useAnswerAlerts();
+  useNotificationPresses();
+
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <MainTabBar {...props} />}>
+      <Tabs.Screen
+        name="Jobs"
+        component={JobsTabs}
+        options={{
+          ...getTabOptions('common.tabs.jobs', 'car-sport', 'car-sport-outline'),
+          tabBarBadge: offerCount + noticeCount || undefined,
+          tabBarAccessibilityLabel: [translate('common.tabs.jobs'), offerLabel, noticeLabel].filter(Boolean).join(', '),
+        }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getTabOptions('common.tabs.settings', 'settings', 'settings-outline')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { OfferScreen } from '@/screens/jobs/offer-screen';
+import { JourneyScreen } from '@/screens/trip/journey-screen';
+
+import { MainTabs } from './main-tabs';
+import type { RootStackParams } from './routes';
+import { useStackOptions } from './use-stack-options';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** `getId` makes another offer or journey open on a new screen, so an open screen never swaps its content. */
+export function RootStack() {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Offer" component={OfferScreen} getId={({ params }) => params.offerId} />
+      <Stack.Screen name="Journey" component={JourneyScreen} getId={({ params }) => params.journeyId} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthStackParams = {
+  Email: undefined;
+  Code: { email: string; resendTimeMs: number };
+};
+
+export type JobsTabParams = {
+  Offers: undefined;
+  Assigned: undefined;
+  Completed: undefined;
+};
+
+export type MainTabParams = {
+  Jobs: NavigatorScreenParams<JobsTabParams> | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<MainTabParams> | undefined;
+  Offer: { offerId: string };
+  Journey: { journeyId: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<AuthStackParams, Name>;
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types `useNavigation`.
+    interface RootParamList extends RootStackParams {}
+  }
+}
+
+/** Returns the params with which the `Tabs` route shows one of the lists of Jobs. */
+export function getJobsListParams(listName: keyof JobsTabParams): NavigatorScreenParams<MainTabParams> {
+  return { screen: 'Jobs', params: { screen: listName } };
+}

@@ -1,0 +1,24 @@
+import type { FirebaseConnection } from '@/api-client/firebase-connection';
+import type {
+  DeviceService,
+  HapticsService,
+  LifecycleService,
+  LinkingService,
+  NetworkService,
+  SystemUiService,
+} from '@/services/platform';
+import type { PushService } from '@/services/push-service';
+import type { KeyValueStorage } from '@/services/storage';
+
+/** Everything outside the app's own code. An entry point supplies it. */
+export interface PlatformAdapters {
+  firebase: FirebaseConnection;
+  storage: KeyValueStorage;
+  device: DeviceService;
+  network: NetworkService;
+  lifecycle: LifecycleService;
+  haptics: HapticsService;
+  linking: LinkingService;
+  systemUi: SystemUiService;
+  push: PushService;
+}

@@ -1,0 +1,79 @@
+import { Mutex } from 'async-mutex';
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Unsubscribe } from '@/services/platform';
+import { createStoredValue, getDeviceKey } from '@/services/storage';
+
+import type { CoreServices } from './create-services';
+import { createUserRuntime, type UserRuntime } from './user-runtime';
+
+type EndedStatus = 'signed_out' | 'not_authorised';
+
+export type SessionState =
+  { status: 'restoring' | EndedStatus; runtime: null } | { status: 'signed_in'; runtime: UserRuntime };
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  /** Resumes the stored session without waiting for Firebase Auth, which can take 60 s on a connection that hangs. */
+  restore(): Promise<void>;
+  /** Resolves with the status `signed_in` or `not_authorised`. After a rejection, `customToken` can be used again. */
+  signIn(customToken: string): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+export function createSession(services: CoreServices): Session {
+  const { api, storage } = services;
+  const store = createStore<SessionState>(() => ({ status: 'restoring', runtime: null }));
+  const storedUserId = createStoredValue(storage, getDeviceKey('session'), v.string());
+  const transitionMutex = new Mutex();
+  let unsubscribeFromAuth: Unsubscribe | undefined;
+
+  async function closeSession(runtime: UserRuntime, status: EndedStatus): Promise<void> {
+    unsubscribeFromAuth?.();
+    await runtime.close().catch(console.error);
+    await Promise.all([api.signOut(), storedUserId.remove()]).catch(console.error);
+    store.setState({ status, runtime: null });
+  }
+
+  /** Does nothing when the session of `runtime` has already ended. */
+  function endSession(runtime: UserRuntime | null, status: EndedStatus): Promise<void> {
+    return transitionMutex.runExclusive(async () => {
+      if (runtime && runtime === store.getState().runtime) await closeSession(runtime, status);
+    });
+  }
+
+  async function openSession(userId: string): Promise<void> {
+    const runtime: UserRuntime = createUserRuntime(services, userId, () => endSession(runtime, 'not_authorised'));
+    const isAuthorised = await runtime.load().catch((error: unknown) => {
+      runtime.stop();
+      throw error;
+    });
+    if (!isAuthorised) return closeSession(runtime, 'not_authorised');
+
+    await storedUserId.write(userId).catch(console.error);
+    runtime.start();
+    store.setState({ status: 'signed_in', runtime });
+    unsubscribeFromAuth = api.onUserChange((currentUserId) => {
+      if (currentUserId !== userId) void endSession(runtime, 'signed_out');
+    });
+  }
+
+  async function restoreSession(): Promise<void> {
+    if (store.getState().status !== 'restoring') return;
+    try {
+      const userId = await storedUserId.read();
+      if (userId !== undefined) return await openSession(userId);
+    } catch (error) {
+      console.error('restoreSession: the stored session is unusable', error);
+    }
+    store.setState({ status: 'signed_out', runtime: null });
+  }
+
+  return {
+    store,
+    restore: () => transitionMutex.runExclusive(restoreSession),
+    signIn: (customToken) => transitionMutex.runExclusive(async () => openSession(await api.signIn(customToken))),
+    signOut: () => endSession(store.getState().runtime, 'signed_out'),
+  };
+}

@@ -1,0 +1,90 @@
+import { createProfileQuery, operatorQuery } from '@/api-client/queries/account';
+import { createOfferAnswers, type OfferAnswers } from '@/services/offer-answers';
+import { createPendingWrites, type PendingWrites } from '@/services/pending-writes';
+import type { Unsubscribe } from '@/services/platform';
+
+import { startConnectionTriggers } from './connection-triggers';
+import type { CoreServices } from './create-services';
+import { createOfflineCache } from './offline-cache';
+import { createServerConnection, type ServerConnection } from './server-connection';
+
+/** Everything that runs for one signed-in user. */
+export interface UserRuntime extends ServerConnection {
+  userId: string;
+  pendingWrites: PendingWrites;
+  offerAnswers: OfferAnswers;
+  /**
+   * Loads the stored state, and resolves to whether the user is authorised.
+   * It uses the network only when the profile or the operator's settings are not stored.
+   */
+  load(): Promise<boolean>;
+  start(): void;
+  /** Cancels every listener and timer. Stored data stays. */
+  stop(): void;
+  /** Stops, and removes what must not outlast the session. The user is still signed in to Firebase while it runs. */
+  close(): Promise<void>;
+}
+
+export function createUserRuntime(
+  services: CoreServices,
+  userId: string,
+  onAuthorisationLost: () => void,
+): UserRuntime {
+  const { api, clock, storage } = services;
+  const serverConnection = createServerConnection(services, userId, onAuthorisationLost);
+  const { call, listeners, connection } = serverConnection;
+  const offlineCache = createOfflineCache({ userId, storage, listeners, connection });
+  const pendingWrites = createPendingWrites(api, storage, userId);
+  const offerAnswers = createOfferAnswers({ userId, api, call, clock, storage });
+  const profileQuery = createProfileQuery(userId);
+  const subscriptions: Unsubscribe[] = [];
+
+  async function fetchAccount(): Promise<boolean> {
+    const profile = await profileQuery.fetchFromServer(api.getFirestore());
+    if (!profile?.authorised) return false;
+    const operator = await operatorQuery.fetchFromServer(api.getFirestore());
+    if (!operator) throw new Error(`fetchAccount: ${operatorQuery.key} does not exist`);
+
+    listeners.setData(profileQuery, profile);
+    listeners.setData(operatorQuery, operator);
+    await offlineCache.save();
+    return true;
+  }
+
+  function stop(): void {
+    subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    offerAnswers.stop();
+    connection.stop();
+    listeners.stopAll();
+  }
+
+  return {
+    ...serverConnection,
+    userId,
+    pendingWrites,
+    offerAnswers,
+    async load() {
+      await Promise.all([clock.loadOffset(), offlineCache.load(), pendingWrites.load(), offerAnswers.load()]);
+      const isAccountStored = listeners.getData(profileQuery)?.authorised && listeners.getData(operatorQuery);
+      return isAccountStored ? true : fetchAccount();
+    },
+    start() {
+      offlineCache.startSaving();
+      listeners.retain(profileQuery, (profile) => {
+        if (!profile?.authorised) onAuthorisationLost();
+      });
+      subscriptions.push(
+        startConnectionTriggers(services, connection),
+        connection.store.subscribe(({ status }) => {
+          if (status === 'online') pendingWrites.flush();
+        }),
+      );
+      offerAnswers.resume();
+    },
+    stop,
+    async close() {
+      stop();
+      await offlineCache.clear();
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { addCalendarDays, createMoneyFormatter, type ZonedCalendar } from '@landau/domain';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { translate } from '@/locales/translate';
+import type { DeviceService } from '@/services/platform';
+
+/** Formats times in the operator's time zone and in the phone's 12 or 24 hour style. */
+export interface Formatter {
+  calendar: ZonedCalendar;
+  /** The operator's current date, as `yyyy-MM-dd`. */
+  today: string;
+  /** The city that names the operator's zone, or null when the phone is in the same zone. */
+  foreignZoneName: string | null;
+  /** `14:30` */
+  formatTime(timeMs: number): string;
+  /** `Today`, `Tomorrow`, `Mon 11 Jan` */
+  formatDay(timeMs: number): string;
+  /** `Today, 14:30` */
+  formatDateTime(timeMs: number): string;
+  /** For use inside a sentence: `at 14:30`, `tomorrow at 06:00`, `on Mon 11 Jan at 06:00` */
+  formatTimePhrase(timeMs: number): string;
+  formatMoney(amountMinor: number, currency: string): string;
+}
+
+interface FormatterOptions {
+  calendar: ZonedCalendar;
+  today: string;
+  timeZone: string;
+  regionalSettings: ReturnType<DeviceService['getRegionalSettings']>;
+}
+
+export function createFormatter({ calendar, today, timeZone, regionalSettings }: FormatterOptions): Formatter {
+  const { locale, uses24HourClock } = regionalSettings;
+  const timeFormat = new Intl.DateTimeFormat(locale, {
+    timeZone,
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
+  });
+  const moneyFormatters: Record<string, (amountMinor: number) => string> = {};
+  const relativeDays: Record<string, 'yesterday' | 'today' | 'tomorrow'> = {
+    [addCalendarDays(today, -1)]: 'yesterday',
+    [today]: 'today',
+    [addCalendarDays(today, 1)]: 'tomorrow',
+  };
+  const zoneCity = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+
+  const formatTime = (timeMs: number) => timeFormat.format(timeMs);
+
+  function formatDay(timeMs: number): string {
+    const { date } = calendar.getWallTime(timeMs);
+    const relativeDay = relativeDays[date];
+    if (relativeDay) return translate(`common.day.${relativeDay}`);
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return format(parseISO(date), isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  }
+
+  return {
+    calendar,
+    today,
+    foreignZoneName: regionalSettings.timeZone === timeZone ? null : zoneCity,
+    formatTime,
+    formatDay,
+    formatDateTime: (timeMs) => translate('common.dateTime', { day: formatDay(timeMs), time: formatTime(timeMs) }),
+    formatTimePhrase(timeMs) {
+      const relativeDay = relativeDays[calendar.getWallTime(timeMs).date] ?? 'otherDay';
+      return translate(`common.timePhrase.${relativeDay}`, { day: formatDay(timeMs), time: formatTime(timeMs) });
+    },
+    formatMoney(amountMinor, currency) {
+      moneyFormatters[currency] ??= createMoneyFormatter(locale, currency);
+      return moneyFormatters[currency](amountMinor);
+    },
+  };
+}

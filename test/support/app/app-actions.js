@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { waitUntil } from '../backend';
+import { createTestPhone } from './test-phone';
+
+export function waitUntilOnline(phone) {
+  return waitUntil(
+    () => phone.services.session.store.getState().runtime?.connection.store.getState().status === 'online',
+  );
+}
+
+/** Resolves to a phone whose app shows Jobs for `user`, synchronised with the server. */
+export async function launchSignedIn(user, adapterOverrides) {
+  const phone = await createTestPhone(adapterOverrides);
+  phone.startProcess();
+  // The Auth emulator accepts unsigned JSON as a custom token.
+  await phone.services.session.signIn(JSON.stringify({ uid: user.id }));
+  await waitUntilOnline(phone);
+  phone.launchApp();
+  await screen.findByRole('heading', { name: 'Jobs', includeHiddenElements: true });
+  return phone;
+}
+
+/** Waits until the control is on screen and enabled, then presses it. `name` is its label, or a pattern for it. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Opens a main tab or a list of Jobs, whatever its badge adds to its label. */
+export function openTab(title) {
+  return pressControl('tab', new RegExp(`^${title}`));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** The label of an offer or journey row has its passenger count between commas. */
+const ROW_LABEL = /, \d+ passengers?, /;
+
+/** Returns the accessibility label of each offer or journey row, in tree order. */
+export function getRowLabels() {
+  return screen.queryAllByLabelText(ROW_LABEL).map((row) => row.props.accessibilityLabel);
+}
+
+/** Waits for the one offer or journey row whose label matches `pattern`. */
+export function findRow(pattern = /./) {
+  return screen.findByLabelText(new RegExp(`^(?=.*${ROW_LABEL.source}).*(?:${pattern.source})`));
+}
+
+export async function openRow(pattern) {
+  fireEvent.press(await findRow(pattern));
+}
