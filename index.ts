@@ -1,0 +1,32 @@
+// nanoid needs `crypto.getRandomValues`, which Hermes lacks, so this import comes first.
+import 'react-native-get-random-values';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app';
+import { readFirebaseConfig } from '@/config/firebase-config';
+import { deviceService } from '@/native/device';
+import { createFirebaseConnection } from '@/native/firebase-connection';
+import { hapticsService } from '@/native/haptics';
+import { lifecycleService } from '@/native/lifecycle';
+import { linkingService } from '@/native/linking';
+import { createNetworkService } from '@/native/network';
+import { createPushService } from '@/native/push';
+import { createSystemUiService } from '@/native/system-ui';
+import { createServices } from '@/runtime/create-services';
+
+const services = createServices({
+  firebase: createFirebaseConnection(readFirebaseConfig()),
+  storage: AsyncStorage,
+  device: deviceService,
+  network: createNetworkService(),
+  lifecycle: lifecycleService,
+  haptics: hapticsService,
+  linking: linkingService,
+  systemUi: createSystemUiService(),
+  push: createPushService(),
+});
+
+registerRootComponent(() => createElement(App, { services }));
