@@ -10,15 +10,19 @@ import { FONT_ASSETS } from '@/constants/typography';
 import { FormatterProvider } from '@/context/formatter-context';
 import { ReducedMotionProvider } from '@/context/reduced-motion-context';
 import { RuntimeContext } from '@/context/runtime-context';
-import { ServicesContext } from '@/context/services-context';
+import { ServicesContext, useServices } from '@/context/services-context';
 import { ThemeProvider } from '@/context/theme-context';
 import { useProfile } from '@/hooks/use-account';
 import { AuthStack } from '@/navigation/auth-stack';
 import { NavigationRoot } from '@/navigation/navigation-root';
 import { RootStack } from '@/navigation/root-stack';
 import type { Services } from '@/runtime/create-services';
+import { startPushTokenInvalidation } from '@/runtime/push-token';
 
 function SignedOutApp() {
+  const services = useServices();
+  useEffect(() => startPushTokenInvalidation(services), [services]);
+
   return (
     <ThemeProvider appearance="auto">
       <NavigationRoot>

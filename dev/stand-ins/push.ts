@@ -41,6 +41,7 @@ export function createFakePushService({
   let registeredToken: string | null = null;
 
   return {
+    platform: 'android',
     async register() {
       if (permission === 'undetermined') permission = 'granted';
       registeredToken = permission === 'granted' ? token : null;

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { withTimeout } from '@/api-client/with-timeout';
 import { createPressEmitter } from '@/services/press-emitter';
@@ -43,6 +44,7 @@ export function createPushService(): PushService {
   observeReminderPresses(pressEmitter.emitPress);
 
   return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
     async register() {
       // Android shows the permission dialog only once a channel exists.
       await createNotificationChannels();

@@ -6,6 +6,7 @@ import type { Unsubscribe } from '@/services/platform';
 import { startConnectionTriggers } from './connection-triggers';
 import type { CoreServices } from './create-services';
 import { createOfflineCache } from './offline-cache';
+import { createPushRegistration, type PushRegistration } from './push-registration';
 import { createServerConnection, type ServerConnection } from './server-connection';
 
 /** Everything that runs for one signed-in user. */
@@ -13,6 +14,7 @@ export interface UserRuntime extends ServerConnection {
   userId: string;
   pendingWrites: PendingWrites;
   offerAnswers: OfferAnswers;
+  pushRegistration: PushRegistration;
   /**
    * Loads the stored state, and resolves to whether the user is authorised.
    * It uses the network only when the profile or the operator's settings are not stored.
@@ -36,6 +38,7 @@ export function createUserRuntime(
   const offlineCache = createOfflineCache({ userId, storage, listeners, connection });
   const pendingWrites = createPendingWrites(api, storage, userId);
   const offerAnswers = createOfferAnswers({ userId, api, call, clock, storage });
+  const pushRegistration = createPushRegistration(services, serverConnection, userId);
   const profileQuery = createProfileQuery(userId);
   const subscriptions: Unsubscribe[] = [];
 
@@ -63,6 +66,7 @@ export function createUserRuntime(
     userId,
     pendingWrites,
     offerAnswers,
+    pushRegistration,
     async load() {
       await Promise.all([clock.loadOffset(), offlineCache.load(), pendingWrites.load(), offerAnswers.load()]);
       const isAccountStored = listeners.getData(profileQuery)?.authorised && listeners.getData(operatorQuery);
@@ -75,6 +79,7 @@ export function createUserRuntime(
       });
       subscriptions.push(
         startConnectionTriggers(services, connection),
+        pushRegistration.start(),
         connection.store.subscribe(({ status }) => {
           if (status === 'online') pendingWrites.flush();
         }),
@@ -84,7 +89,7 @@ export function createUserRuntime(
     stop,
     async close() {
       stop();
-      await offlineCache.clear();
+      await Promise.all([offlineCache.clear(), pushRegistration.clear()]);
     },
   };
 }

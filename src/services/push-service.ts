@@ -1,4 +1,4 @@
-import type { NotificationContent, NotificationTarget } from '@landau/domain';
+import type { NotificationContent, NotificationTarget, PushPlatform } from '@landau/domain';
 
 import type { Unsubscribe } from './platform';
 
@@ -10,6 +10,8 @@ export interface ReminderPayload extends NotificationContent {
 }
 
 export interface PushService {
+  /** The platform whose push network issues the device token. */
+  platform: PushPlatform;
   /** Asks for permission if it is undetermined. Resolves to the device token, or to null when there is none. */
   register(): Promise<string | null>;
   /** Invalidates the device token, so that pushes stop even when the server cannot be told. Can reject offline. */
