@@ -3,6 +3,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import { Icon, type IconName } from '@/components/common/icon';
 import { useJobBadges } from '@/hooks/jobs/use-job-badges';
 import { translate, type TranslationKey } from '@/locales/translate';
+import { EarningsScreen } from '@/screens/earnings/earnings-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 
 import { JobsTabs } from './jobs-tabs';
@@ -40,6 +41,11 @@ export function MainTabs() {
           tabBarBadge: offerCount + noticeCount || undefined,
           tabBarAccessibilityLabel: [translate('common.tabs.jobs'), offerLabel, noticeLabel].filter(Boolean).join(', '),
         }}
+      />
+      <Tabs.Screen
+        name="Earnings"
+        component={EarningsScreen}
+        options={getTabOptions('common.tabs.earnings', 'wallet', 'wallet-outline')}
       />
       <Tabs.Screen
         name="Settings"

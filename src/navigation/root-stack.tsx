@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { EarningScreen } from '@/screens/earnings/earning-screen';
 import { OfferScreen } from '@/screens/jobs/offer-screen';
 import { JourneyScreen } from '@/screens/trip/journey-screen';
 
@@ -16,6 +17,7 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Offer" component={OfferScreen} getId={({ params }) => params.offerId} />
       <Stack.Screen name="Journey" component={JourneyScreen} getId={({ params }) => params.journeyId} />
+      <Stack.Screen name="Earning" component={EarningScreen} />
     </Stack.Navigator>
   );
 }

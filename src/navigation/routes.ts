@@ -1,3 +1,4 @@
+import type { Earning } from '@landau/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -14,6 +15,7 @@ export type JobsTabParams = {
 
 export type MainTabParams = {
   Jobs: NavigatorScreenParams<JobsTabParams> | undefined;
+  Earnings: undefined;
   Settings: undefined;
 };
 
@@ -21,6 +23,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<MainTabParams> | undefined;
   Offer: { offerId: string };
   Journey: { journeyId: string };
+  /** Takes the list's copy, so that the breakdown also opens offline. */
+  Earning: { earning: Earning };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<AuthStackParams, Name>;
