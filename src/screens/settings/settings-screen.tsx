@@ -1,22 +1,21 @@
-import { Button } from '@/components/common/button';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
-import { useServices } from '@/context/services-context';
-import { useRequest } from '@/hooks/use-request';
+import { AccountCard } from '@/components/settings/account-card';
+import { AppearanceSection } from '@/components/settings/appearance-section';
+import { NotificationsSection } from '@/components/settings/notifications-section';
+import { ReminderSection } from '@/components/settings/reminder-section';
+import { SignOutButton } from '@/components/settings/sign-out-button';
 import { translate } from '@/locales/translate';
 
 export function SettingsScreen() {
-  const signOut = useRequest(useServices().session.signOut);
-
   return (
     <Screen type="tab" title={translate('common.tabs.settings')}>
       <ScrollContent>
-        <Button
-          label={translate('settings.signOut')}
-          variant="outline"
-          isPending={signOut.isPending}
-          onPress={signOut.run}
-        />
+        <AccountCard />
+        <NotificationsSection />
+        <ReminderSection />
+        <AppearanceSection />
+        <SignOutButton />
       </ScrollContent>
     </Screen>
   );
