@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildJourneyFields, createTestJourney, createTestOwner, readDocument, readJourney } from '../support/backend';
+import { expectRefusal } from './support/helpers';
+
+let owner;
+beforeAll(async () => {
+  owner = await createTestOwner();
+});
+
+function buildRequest(fieldOverrides) {
+  return { journey_id: randomUUID(), journey_fields: buildJourneyFields(fieldOverrides) };
+}
+
+test('createJourney stores a draft at version 1, without the phone number', async () => {
+  const request = buildRequest();
+  const { passenger_phone, ...details } = request.journey_fields;
+
+  await expect(owner.call('createJourney', request)).resolves.toEqual({ version: 1 });
+
+  const journey = await readJourney(request.journey_id);
+  expect(journey).toMatchObject({
+    ...details,
+    status: 'draft',
+    version: 1,
+    created_by: owner.id,
+    driver_id: null,
+    reassignment_request: null,
+  });
+  expect(JSON.stringify(journey)).not.toContain(passenger_phone);
+});
+
+test('createJourney accepts a journey with no notes and no coordinates', async () => {
+  const coordinates = { pickup_lat: null, pickup_lng: null, dest_lat: null, dest_lng: null };
+
+  const journey = await createTestJourney(owner, { ...coordinates, notes: null });
+
+  expect(journey).toMatchObject({ ...coordinates, notes: '' });
+});
+
+test.each([
+  ['020 7946 0018', '+442079460018'],
+  ['+44 (0)20 7946 0018', '+442079460018'],
+  ['0044 20 7946 0018', '+442079460018'],
+  ['\u202a+44\u00a020\u20117946\u20110018\u202c', '+442079460018'],
+  ['07700 900123', '+447700900123'],
+  ['+1 (212) 555-0100', '+12125550100'],
+])('createJourney stores the phone number %j as %s', async (typedPhone, expectedPhone) => {
+  const journey = await createTestJourney(owner, { passenger_phone: typedPhone });
+
+  expect((await readDocument(`journeyContacts/${journey.id}`)).passenger_phone).toBe(expectedPhone);
+});
+
+test.each([
+  ['passenger_phone', 'unknown'],
+  ['passenger_phone', '12345'],
+  ['passenger_phone', '07911 12345'],
+  ['passenger_phone', '7946 0018'],
+  ['pickup_address', '  '],
+  ['pickup_time', 0],
+  ['pickup_time', '2027-07-01T10:00:00Z'],
+  ['pickup_lat', 91],
+  ['dest_lng', null],
+  ['duration_minutes', 4],
+  ['passengers', 100],
+  ['fare_minor', 85.5],
+  ['currency', 'EUR'],
+  ['vehicle_class', 'Minibus'],
+  ['status', 'completed'],
+])('createJourney refuses %s %j and writes nothing', async (field, value) => {
+  const request = buildRequest({ [field]: value });
+
+  await expectRefusal(owner.call('createJourney', request), 'invalid_request', { field });
+  expect(await readJourney(request.journey_id)).toBeNull();
+});
+
+test('a repeated createJourney succeeds and writes nothing', async () => {
+  const request = buildRequest();
+  await owner.call('createJourney', request);
+  const journey = await readJourney(request.journey_id);
+
+  await expect(owner.call('createJourney', request)).resolves.toEqual({ version: 1 });
+  expect(await readJourney(journey.id)).toEqual(journey);
+});
+
+test('a repeated createJourney keeps a later edit', async () => {
+  const request = buildRequest();
+  await owner.call('createJourney', request);
+  await owner.call('updateJourney', { ...request, version: 1, journey_fields: { passengers: 4 } });
+
+  await expect(owner.call('createJourney', request)).resolves.toEqual({ version: 2 });
+  expect((await readJourney(request.journey_id)).passengers).toBe(4);
+});
+
+test('createJourney refuses different fields under the id of a new draft', async () => {
+  const { id } = await createTestJourney(owner);
+
+  const response = owner.call('createJourney', { ...buildRequest({ fare_minor: 1 }), journey_id: id });
+
+  await expectRefusal(response, 'invalid_request', { field: 'journey_id' });
+});

@@ -1,0 +1,150 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@landau/domain';
+import { signInWithCustomToken } from 'firebase/auth';
+
+import { createCaller } from '@/api-client/callables';
+
+import {
+  CALL_TIMEOUT_MS,
+  createTestConnection,
+  createTestDriver,
+  readDocument,
+  readMails,
+  readSignInCode,
+  writeDocument,
+} from '../support/backend';
+import { collectOutcomes, expectRefusal } from './support/helpers';
+
+const connection = createTestConnection();
+const call = createCaller(connection, null);
+const requestCode = (email) => call('requestCode', { email }, { timeoutMs: CALL_TIMEOUT_MS });
+const verifyCode = (email, code) => call('verifyCode', { email, code }, { timeoutMs: CALL_TIMEOUT_MS });
+const getLoginCodePath = (email) => `loginCodes/${createHash('sha256').update(email).digest('hex')}`;
+const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
+
+async function issueCode(profileOverrides) {
+  const { id, email } = await createTestDriver(profileOverrides);
+  await requestCode(email);
+  return { id, email, code: await readSignInCode(email) };
+}
+
+test('the mailed code signs in as the profile with that address', async () => {
+  const { id, email, code } = await issueCode();
+
+  const { token } = await verifyCode(email, code);
+
+  expect((await signInWithCustomToken(connection.auth, token)).user.uid).toBe(id);
+});
+
+test.each([' ', '-'])('an address with capitals and spaces, and a code split by %j, sign in', async (separator) => {
+  const { email } = await createTestDriver();
+  const typedEmail = ` ${email.toUpperCase()} `;
+  await requestCode(typedEmail);
+  const code = await readSignInCode(email);
+
+  const response = verifyCode(typedEmail, `${code.slice(0, 3)}${separator}${code.slice(3)}`);
+
+  await expect(response).resolves.toHaveProperty('token');
+});
+
+test('a profile that is not authorised still gets a working code', async () => {
+  const { email, code } = await issueCode({ authorised: false });
+
+  await expect(verifyCode(email, code)).resolves.toHaveProperty('token');
+});
+
+test('only a hash of the code is stored, for ten minutes', async () => {
+  const { email, code } = await issueCode();
+
+  const loginCode = await readDocument(getLoginCodePath(email));
+
+  expect(Object.values(loginCode)).not.toContain(code);
+  expect(loginCode.code_hash).toMatch(/^[0-9a-f]{64}$/);
+  expect(loginCode.expires_at).toBe(loginCode.requested_at[0] + 10 * MINUTE_MS);
+});
+
+test('a code works once', async () => {
+  const { email, code } = await issueCode();
+  await verifyCode(email, code);
+
+  await expectRefusal(verifyCode(email, code), 'code_invalid');
+});
+
+test('a code that was never issued is invalid', async () => {
+  await expectRefusal(verifyCode((await createTestDriver()).email, '004217'), 'code_invalid');
+});
+
+test('an expired code is refused', async () => {
+  const { email, code } = await issueCode();
+  await writeDocument(getLoginCodePath(email), { expires_at: new Date() });
+
+  await expectRefusal(verifyCode(email, code), 'code_expired');
+});
+
+test('the right code works at the fifth attempt', async () => {
+  const { email, code } = await issueCode();
+  for (let index = 0; index < 4; index += 1) await expectRefusal(verifyCode(email, getWrongCode(code)), 'code_invalid');
+
+  await expect(verifyCode(email, code)).resolves.toHaveProperty('token');
+});
+
+test('a code allows five attempts even when they arrive in parallel', async () => {
+  const { email, code } = await issueCode();
+
+  const outcomes = await collectOutcomes(Array.from({ length: 8 }, () => verifyCode(email, getWrongCode(code))));
+
+  expect(outcomes.sort()).toEqual([...Array(3).fill('attempts_exceeded'), ...Array(5).fill('code_invalid')]);
+  await expectRefusal(verifyCode(email, code), 'attempts_exceeded');
+});
+
+test('a second request within 30 seconds is refused with the time of the next one', async () => {
+  const { email } = await issueCode();
+  const { requested_at } = await readDocument(getLoginCodePath(email));
+
+  await expectRefusal(requestCode(email), 'rate_limited', { retry_at: requested_at[0] + 30 * SECOND_MS });
+  expect(await readMails(email)).toHaveLength(1);
+});
+
+test.each([
+  { requestCount: 5, intervalMs: MINUTE_MS, windowMs: HOUR_MS },
+  { requestCount: 20, intervalMs: HOUR_MS, windowMs: DAY_MS },
+])('an address gets $requestCount codes in $windowMs ms', async ({ requestCount, intervalMs, windowMs }) => {
+  const { email } = await issueCode();
+  const firstRequestMs = Date.now() - requestCount * intervalMs;
+  const requestTimes = Array.from(
+    { length: requestCount },
+    (_, index) => new Date(firstRequestMs + index * intervalMs),
+  );
+  await writeDocument(getLoginCodePath(email), { requested_at: requestTimes });
+
+  await expectRefusal(requestCode(email), 'rate_limited', { retry_at: firstRequestMs + windowMs });
+});
+
+test('a new code has its own five attempts', async () => {
+  const { email } = await issueCode();
+  await writeDocument(getLoginCodePath(email), { attempt_count: 5, requested_at: [new Date(Date.now() - MINUTE_MS)] });
+
+  await requestCode(email);
+
+  await expect(verifyCode(email, await readSignInCode(email))).resolves.toHaveProperty('token');
+});
+
+test('signing in resets the rate limits', async () => {
+  const { email, code } = await issueCode();
+  await verifyCode(email, code);
+
+  await requestCode(email);
+
+  expect(await readMails(email)).toHaveLength(2);
+});
+
+test('an address with no profile gets no mail, and the same responses as any other', async () => {
+  const email = `${randomUUID()}@example.com`;
+
+  await expect(requestCode(email)).resolves.toBeNull();
+  await expectRefusal(requestCode(email), 'rate_limited');
+  for (let index = 0; index < 5; index += 1) await expectRefusal(verifyCode(email, '123456'), 'code_invalid');
+  await expectRefusal(verifyCode(email, '123456'), 'attempts_exceeded');
+  expect(await readMails(email)).toEqual([]);
+});
