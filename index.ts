@@ -12,10 +12,12 @@ import { createFirebaseConnection } from '@/native/firebase-connection';
 import { hapticsService } from '@/native/haptics';
 import { lifecycleService } from '@/native/lifecycle';
 import { linkingService } from '@/native/linking';
+import { createLocationService, defineLocationTask } from '@/native/location';
 import { createNetworkService } from '@/native/network';
 import { createPushService } from '@/native/push';
 import { createSystemUiService } from '@/native/system-ui';
 import { createServices } from '@/runtime/create-services';
+import { recordBackgroundFixes } from '@/runtime/trip-task';
 
 const services = createServices({
   firebase: createFirebaseConnection(readFirebaseConfig()),
@@ -27,6 +29,9 @@ const services = createServices({
   linking: linkingService,
   systemUi: createSystemUiService(),
   push: createPushService(),
+  location: createLocationService(),
 });
+
+defineLocationTask((fixes) => recordBackgroundFixes(services, fixes));
 
 registerRootComponent(() => createElement(App, { services }));

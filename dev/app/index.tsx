@@ -13,14 +13,18 @@ import { linkingService } from '@/native/linking';
 import { createNetworkService } from '@/native/network';
 import { createSystemUiService } from '@/native/system-ui';
 import { createServices } from '@/runtime/create-services';
+import { recordBackgroundFixes } from '@/runtime/trip-task';
 
 import { createEmulatorConnection } from '../emulator-connection';
 import { browserLinking, browserSystemUi, completeBrowserTextInput } from '../stand-ins/browser';
+import { createFakeLocationService } from '../stand-ins/location';
+import { startSimulatedDrive } from '../stand-ins/location-simulation';
 import { createFakePushService } from '../stand-ins/push';
 
 const isPreview = Platform.OS === 'web';
 if (isPreview) completeBrowserTextInput();
 
+const location = createFakeLocationService();
 const services = createServices({
   firebase: createEmulatorConnection({
     appName: 'landau-dev',
@@ -33,7 +37,11 @@ const services = createServices({
   haptics: hapticsService,
   linking: isPreview ? browserLinking : linkingService,
   systemUi: isPreview ? browserSystemUi : createSystemUiService(),
+  location,
   push: createFakePushService(),
 });
+
+location.defineTask((fixes) => recordBackgroundFixes(services, fixes));
+startSimulatedDrive(location, services);
 
 registerRootComponent(() => <App services={services} />);

@@ -1,4 +1,5 @@
 import type { FirebaseConnection } from '@/api-client/firebase-connection';
+import type { LocationService } from '@/services/location-service';
 import type {
   DeviceService,
   HapticsService,
@@ -21,4 +22,5 @@ export interface PlatformAdapters {
   linking: LinkingService;
   systemUi: SystemUiService;
   push: PushService;
+  location: LocationService;
 }

@@ -20,6 +20,8 @@ export interface Session {
   /** Resolves with the status `signed_in` or `not_authorised`. After a rejection, `customToken` can be used again. */
   signIn(customToken: string): Promise<void>;
   signOut(): Promise<void>;
+  /** For a background task. Before `restore`, it resolves to the stored user's runtime without starting it. */
+  getRuntime(): Promise<UserRuntime | null>;
 }
 
 export function createSession(services: CoreServices): Session {
@@ -28,8 +30,11 @@ export function createSession(services: CoreServices): Session {
   const storedUserId = createStoredValue(storage, getDeviceKey('session'), v.string());
   const transitionMutex = new Mutex();
   let unsubscribeFromAuth: Unsubscribe | undefined;
+  /** Shared by the background task and the app, which must not each hold a copy of the stored queues. */
+  let currentRuntime: UserRuntime | null = null;
 
   async function closeSession(runtime: UserRuntime, status: EndedStatus): Promise<void> {
+    currentRuntime = null;
     unsubscribeFromAuth?.();
     await runtime.close().catch(console.error);
     await Promise.all([api.signOut(), storedUserId.remove()]).catch(console.error);
@@ -39,13 +44,27 @@ export function createSession(services: CoreServices): Session {
   /** Does nothing when the session of `runtime` has already ended. */
   function endSession(runtime: UserRuntime | null, status: EndedStatus): Promise<void> {
     return transitionMutex.runExclusive(async () => {
-      if (runtime && runtime === store.getState().runtime) await closeSession(runtime, status);
+      if (runtime && runtime === currentRuntime) await closeSession(runtime, status);
     });
   }
 
-  async function openSession(userId: string): Promise<void> {
+  function getOrCreateRuntime(userId: string): UserRuntime {
+    if (currentRuntime?.userId === userId) return currentRuntime;
     const runtime: UserRuntime = createUserRuntime(services, userId, () => endSession(runtime, 'not_authorised'));
+    currentRuntime = runtime;
+    return runtime;
+  }
+
+  async function getRuntime(): Promise<UserRuntime | null> {
+    if (currentRuntime || store.getState().status !== 'restoring') return currentRuntime;
+    const userId = await storedUserId.read();
+    return userId === undefined ? null : getOrCreateRuntime(userId);
+  }
+
+  async function openSession(userId: string): Promise<void> {
+    const runtime = getOrCreateRuntime(userId);
     const isAuthorised = await runtime.load().catch((error: unknown) => {
+      currentRuntime = null;
       runtime.stop();
       throw error;
     });
@@ -75,5 +94,6 @@ export function createSession(services: CoreServices): Session {
     restore: () => transitionMutex.runExclusive(restoreSession),
     signIn: (customToken) => transitionMutex.runExclusive(async () => openSession(await api.signIn(customToken))),
     signOut: () => endSession(store.getState().runtime, 'signed_out'),
+    getRuntime: () => transitionMutex.runExclusive(getRuntime),
   };
 }

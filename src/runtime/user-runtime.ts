@@ -2,18 +2,23 @@ import { createProfileQuery, operatorQuery } from '@/api-client/queries/account'
 import { createOfferAnswers, type OfferAnswers } from '@/services/offer-answers';
 import { createPendingWrites, type PendingWrites } from '@/services/pending-writes';
 import type { Unsubscribe } from '@/services/platform';
+import { createMessageOutbox, type MessageOutbox } from '@/services/trip/message-outbox';
+import { createTripEngine, type TripEngine } from '@/services/trip/trip-engine';
 
 import { startConnectionTriggers } from './connection-triggers';
 import type { CoreServices } from './create-services';
 import { createOfflineCache } from './offline-cache';
 import { createPushRegistration, type PushRegistration } from './push-registration';
 import { createServerConnection, type ServerConnection } from './server-connection';
+import { startTripTriggers } from './trip-triggers';
 
 /** Everything that runs for one signed-in user. */
 export interface UserRuntime extends ServerConnection {
   userId: string;
   pendingWrites: PendingWrites;
   offerAnswers: OfferAnswers;
+  trip: TripEngine;
+  messageOutbox: MessageOutbox;
   pushRegistration: PushRegistration;
   /**
    * Loads the stored state, and resolves to whether the user is authorised.
@@ -32,13 +37,15 @@ export function createUserRuntime(
   userId: string,
   onAuthorisationLost: () => void,
 ): UserRuntime {
-  const { api, clock, storage } = services;
+  const { api, clock, storage, location } = services;
   const serverConnection = createServerConnection(services, userId, onAuthorisationLost);
   const { call, listeners, connection } = serverConnection;
   const offlineCache = createOfflineCache({ userId, storage, listeners, connection });
   const pendingWrites = createPendingWrites(api, storage, userId);
   const offerAnswers = createOfferAnswers({ userId, api, call, clock, storage });
   const pushRegistration = createPushRegistration(services, serverConnection, userId);
+  const trip = createTripEngine({ userId, call, clock, storage, location });
+  const messageOutbox = createMessageOutbox({ userId, call, clock, storage });
   const profileQuery = createProfileQuery(userId);
   const subscriptions: Unsubscribe[] = [];
 
@@ -57,6 +64,7 @@ export function createUserRuntime(
   function stop(): void {
     subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
     offerAnswers.stop();
+    trip.dispose();
     connection.stop();
     listeners.stopAll();
   }
@@ -66,9 +74,13 @@ export function createUserRuntime(
     userId,
     pendingWrites,
     offerAnswers,
+    trip,
+    messageOutbox,
     pushRegistration,
     async load() {
       await Promise.all([clock.loadOffset(), offlineCache.load(), pendingWrites.load(), offerAnswers.load()]);
+      // Each of these repeats a failed read before its next write, so the session can open without them.
+      await Promise.all([trip.load(), messageOutbox.load()]).catch(console.error);
       const isAccountStored = listeners.getData(profileQuery)?.authorised && listeners.getData(operatorQuery);
       return isAccountStored ? true : fetchAccount();
     },
@@ -79,6 +91,7 @@ export function createUserRuntime(
       });
       subscriptions.push(
         startConnectionTriggers(services, connection),
+        startTripTriggers(services, { userId, listeners, connection, trip, messageOutbox }),
         pushRegistration.start(),
         connection.store.subscribe(({ status }) => {
           if (status === 'online') pendingWrites.flush();
@@ -89,6 +102,7 @@ export function createUserRuntime(
     stop,
     async close() {
       stop();
+      await trip.stop();
       await Promise.all([offlineCache.clear(), pushRegistration.clear()]);
     },
   };

@@ -1,16 +1,16 @@
-import type { Journey } from '@landau/domain';
+import { isScheduledStatus, type Journey } from '@landau/domain';
+import { useMemo } from 'react';
 
 import type { LiveResult } from '@/api-client/listener-registry';
-import { createAssignedJourneysQuery } from '@/api-client/queries/journeys';
-import { useRuntime } from '@/context/runtime-context';
 
-import { useLiveQuery } from '../use-live-query';
+import { useLocalJourneys } from '../trip/use-local-journeys';
 
 const EMPTY_SCHEDULE: Journey[] = [];
 
-/** The driver's journeys from `assigned` through `on_board`. */
+/** The driver's journeys from `assigned` through `on_board`, with queued stage changes applied. */
 export function useAssignedJourneys(): LiveResult<Journey[]> {
-  return useLiveQuery(createAssignedJourneysQuery(useRuntime().userId));
+  const { data: journeys, error } = useLocalJourneys();
+  return { data: useMemo(() => journeys?.filter(({ status }) => isScheduledStatus(status)), [journeys]), error };
 }
 
 /** The journeys to check for schedule conflicts. The server checks again, so it can be empty while loading. */

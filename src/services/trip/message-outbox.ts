@@ -22,12 +22,14 @@ export type OutgoingMessage = v.InferOutput<typeof OutgoingMessageSchema>;
 
 /** Keeps the driver's messages until the server has them. Only the driver repeats one, since its text can go stale. */
 export interface MessageOutbox {
-  store: StoreApi<{ messages: OutgoingMessage[] }>;
+  store: StoreApi<{ messages: OutgoingMessage[]; drafts: Record<string, string> }>;
   load(): Promise<void>;
   /** Resolves once the message is stored, and rejects when it cannot be. Sending continues afterwards. */
   addMessage(journeyId: string, body: string): Promise<void>;
   retryMessage(message: OutgoingMessage): Promise<void>;
-  removeMessages(messageIds: string[]): Promise<void>;
+  removeMessages(predicate: (message: OutgoingMessage) => boolean): Promise<void>;
+  /** Keeps typed text in memory, so that it survives leaving the thread. */
+  setDraft(journeyId: string, text: string): void;
 }
 
 export function createMessageOutbox({
@@ -41,7 +43,7 @@ export function createMessageOutbox({
     getUserKey(userId, 'trip/messages'),
     v.array(OutgoingMessageSchema),
   );
-  const store: MessageOutbox['store'] = createStore(() => ({ messages: [] }));
+  const store: MessageOutbox['store'] = createStore(() => ({ messages: [], drafts: {} }));
   const mutex = new Mutex();
   let isLoaded = false;
 
@@ -65,13 +67,15 @@ export function createMessageOutbox({
     });
   }
 
-  /** The status is not written: after a restart, a stored `sending` already reads as `failed`. */
+  /** A failed write is tolerated: a stored `sending` reads as `failed`, and repeating a message is idempotent. */
   function setStatus(id: string, status: OutgoingMessage['status'], refusalReason?: OutgoingMessage['refusalReason']) {
-    return mutex.runExclusive(() =>
-      store.setState(({ messages }) => ({
-        messages: messages.map((message) => (message.id === id ? { ...message, status, refusalReason } : message)),
-      })),
-    );
+    return mutex.runExclusive(async () => {
+      const messages = (await readMessages()).map((message) =>
+        message.id === id ? { ...message, status, refusalReason } : message,
+      );
+      store.setState({ messages });
+      await storedMessages.write(messages).catch(console.error);
+    });
   }
 
   async function sendMessage({ id, journey_id, body }: OutgoingMessage): Promise<void> {
@@ -101,6 +105,10 @@ export function createMessageOutbox({
       void sendMessage(message);
     },
     retryMessage: sendMessage,
-    removeMessages: (messageIds) => updateMessages((messages) => messages.filter(({ id }) => !messageIds.includes(id))),
+    async removeMessages(predicate) {
+      if (!store.getState().messages.some(predicate)) return;
+      await updateMessages((messages) => messages.filter((message) => !predicate(message)));
+    },
+    setDraft: (journeyId, text) => store.setState(({ drafts }) => ({ drafts: { ...drafts, [journeyId]: text } })),
   };
 }

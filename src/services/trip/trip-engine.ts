@@ -19,7 +19,7 @@ const TASK_UPLOAD_TIMEOUT_MS = 10 * SECOND_MS;
 /** One user's stage queue, point queue and location tracking. A method rejects only when storage fails. */
 export interface TripEngine {
   store: StoreApi<TripState>;
-  /** Reads the stored queues, and starts or stops tracking to match them. Sends nothing. */
+  /** Reads the stored queues. It sends nothing and leaves location updates as they are. */
   load(): Promise<void>;
   /** Sends both queues now, without waiting for a scheduled retry. Never rejects. */
   flush(): Promise<void>;
@@ -32,7 +32,7 @@ export interface TripEngine {
   recordFixes(fixes: LocationFix[]): Promise<void>;
   /** Takes the server-confirmed list of the user's journeys from `assigned` through `on_board`. */
   syncJourneys(journeys: readonly JourneyRevision[]): Promise<void>;
-  /** Reads the permission again and restarts tracking. Call it whenever the app comes to the foreground. */
+  /** Reads the permission, and starts or stops tracking. Call it at launch and on each return to the foreground. */
   refreshTracking(): Promise<void>;
   requestPermission(scope: LocationScope): Promise<void>;
   /** Disposes of the engine and stops tracking. The queues stay stored under the user. */
@@ -85,7 +85,7 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
   return {
     store,
     async load() {
-      await Promise.all([refreshTracking(), pointQueue.readBatch()]);
+      await Promise.all([stageQueue.readState(), pointQueue.readBatch()]);
     },
     flush: uploader.flush,
     async changeStage(journey, toStatus, declaration) {

@@ -135,13 +135,13 @@ describe('location updates', () => {
     expect(fixture.location.getUpdateScope()).toBeNull();
 
     fixture.restartProcess();
-    await fixture.engine.load();
+    await fixture.engine.refreshTracking();
     expect(fixture.location.getUpdateScope()).toBeNull();
   });
 
   test.each([
     ['fix', (fixture) => fixture.emitFixes(1)],
-    ['launch', (fixture) => fixture.engine.load()],
+    ['launch', (fixture) => fixture.engine.refreshTracking()],
   ])('when they outlive a completed trip, the next %s stops them and records nothing', async (_name, wakeApp) => {
     const fixture = await createStartedTripFixture();
     fixture.server.connection = 'offline';

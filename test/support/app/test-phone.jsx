@@ -6,8 +6,10 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { App } from '@/app';
 import { createServices } from '@/runtime/create-services';
+import { recordBackgroundFixes } from '@/runtime/trip-task';
 
 import { createEmulatorConnection } from '../../../dev/emulator-connection';
+import { createFakeLocationService } from '../../../dev/stand-ins/location';
 import { createFakePushService } from '../../../dev/stand-ins/push';
 import { startFaultProxy } from '../fault-proxy';
 import { createFakeDevice, createFakeLifecycle, createFakeNetwork, createMemoryStorage } from './fake-platform';
@@ -47,6 +49,7 @@ export async function createTestPhone(adapterOverrides) {
     },
     systemUi: { setAppearance: jest.fn(), setBackgroundColor: jest.fn(), hideSplashScreen: jest.fn() },
     push: createFakePushService({ token: `token-${appName}` }),
+    location: createFakeLocationService(),
     ...adapterOverrides,
   };
 
@@ -60,6 +63,7 @@ export async function createTestPhone(adapterOverrides) {
     startProcess() {
       const firebase = createEmulatorConnection({ appName, ports: proxy.ports });
       phone.services = createServices({ ...adapters, firebase });
+      adapters.location.defineTask((fixes) => recordBackgroundFixes(phone.services, fixes));
     },
 
     launchApp() {
