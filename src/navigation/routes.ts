@@ -22,7 +22,9 @@ export type MainTabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<MainTabParams> | undefined;
   Offer: { offerId: string };
-  Journey: { journeyId: string };
+  Journey: { journeyId: string; shouldRequestBackground?: boolean };
+  Declaration: { journeyId: string };
+  Messages: { journeyId: string };
   /** Takes the list's copy, so that the breakdown also opens offline. */
   Earning: { earning: Earning };
 };

@@ -12,7 +12,7 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 /** `Belgravia to City Airport` */
-export function formatRoute(summary: JourneySummary): string {
+export function formatRoute(summary: Pick<JourneySummary, 'pickup_address' | 'dest_address'>): string {
   const pickup = getShortAddress(summary.pickup_address);
   return translate('common.route', { pickup, destination: getShortAddress(summary.dest_address) });
 }

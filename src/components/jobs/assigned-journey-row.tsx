@@ -13,6 +13,7 @@ import { translate } from '@/locales/translate';
 import { formatConflict } from '@/utils/conflict-text';
 
 import type { HintProps } from '../common/hint';
+import { useUnsentStageHint } from '../trip/use-unsent-stage-hint';
 import { getStatusLabel, SummaryCard } from './summary-card';
 
 interface AssignedJourneyRowProps {
@@ -32,8 +33,9 @@ export const AssignedJourneyRow = memo(function AssignedJourneyRow(props: Assign
   const isLate = useClockValue((nowMs) => isLateToStart(journey, nowMs));
   const canStart = useClockValue((nowMs) => nowMs >= startTimeMs);
   const [conflict] = findScheduleConflicts(journey, props.schedule);
+  const unsentHint = useUnsentStageHint(journey.id);
 
-  const hints: HintProps[] = [];
+  const hints: HintProps[] = unsentHint ? [unsentHint] : [];
   if (isLate) {
     const timePhrase = formatter.formatTimePhrase(journey.pickup_time);
     hints.push({ icon: 'alarm', color: 'error', text: translate('jobs.assigned.late', { timePhrase }) });

@@ -1,12 +1,13 @@
 import { translate } from '@/locales/translate';
 
+import { useStageAlerts } from '../trip/use-stage-alerts';
 import { useChangeNotices } from './use-change-notices';
 import { useOpenOffers } from './use-open-offers';
 
 /** What awaits the driver's attention. A label is null when its count is zero. */
 export function useJobBadges() {
   const offerCount = useOpenOffers().data?.length ?? 0;
-  const noticeCount = useChangeNotices().length;
+  const noticeCount = useChangeNotices().length + useStageAlerts().alertCount;
 
   return {
     offerCount,

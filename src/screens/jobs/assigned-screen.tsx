@@ -7,6 +7,7 @@ import { LiveList } from '@/components/common/live-list';
 import { SectionHeading } from '@/components/common/section-heading';
 import { AssignedJourneyRow } from '@/components/jobs/assigned-journey-row';
 import { NoticeCard } from '@/components/jobs/notice-card';
+import { StageAlerts } from '@/components/trip/stage-alerts';
 import { useFormatter } from '@/context/formatter-context';
 import { useAssignedJourneys, useSchedule } from '@/hooks/jobs/use-assigned-journeys';
 import { useChangeNotices, useNoticeAcknowledgement } from '@/hooks/jobs/use-change-notices';
@@ -62,6 +63,7 @@ export function AssignedScreen({ sortField }: { sortField: JourneySortField }) {
       hasFailed={error !== undefined}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      ListHeaderComponent={<StageAlerts isListHeader />}
       renderItem={renderRow}
       emptyState={{
         icon: 'calendar-outline',

@@ -1,21 +1,54 @@
-import { createJourneyQuery } from '@/api-client/queries/journeys';
-import { LoadingState } from '@/components/common/empty-state';
+import { isActiveStatus, isScheduledStatus, type Journey } from '@landau/domain';
+
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
 import { NotesCard } from '@/components/jobs/notes-card';
-import { RouteCard } from '@/components/jobs/route-card';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { DispatchActions } from '@/components/trip/dispatch-actions';
+import { JourneyBanners } from '@/components/trip/journey-banners';
+import { JourneyHeading } from '@/components/trip/journey-heading';
+import { JourneyNotices } from '@/components/trip/journey-notices';
+import { JourneyRoute } from '@/components/trip/journey-route';
+import { MissingJourney } from '@/components/trip/missing-journey';
+import { PassengerCard } from '@/components/trip/passenger-card';
+import { PermissionRequestSheet } from '@/components/trip/permission-sheets';
+import { ProgressCard } from '@/components/trip/progress-card';
+import { StageAlerts } from '@/components/trip/stage-alerts';
+import { StageFooter } from '@/components/trip/stage-footer';
+import { useJourney } from '@/hooks/trip/use-journey';
+import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 
-export function JourneyScreen({ route }: RootScreenProps<'Journey'>) {
-  const { data: journey, error } = useLiveQuery(createJourneyQuery(route.params.journeyId));
+function JourneyDetail({ journey }: { journey: Journey }) {
+  return (
+    <>
+      <ScrollContent>
+        <JourneyHeading journey={journey} />
+        <JourneyNotices journeyId={journey.id} />
+        <StageAlerts />
+        <JourneyBanners journey={journey} />
+        {journey.status !== 'cancelled' && <ProgressCard journey={journey} />}
+        <JourneyRoute journey={journey} />
+        <NotesCard notes={journey.notes} />
+        {isScheduledStatus(journey.status) && <PassengerCard journey={journey} />}
+        <DispatchActions journey={journey} />
+      </ScrollContent>
+      <StageFooter journey={journey} />
+    </>
+  );
+}
+
+export function JourneyScreen({ navigation, route }: RootScreenProps<'Journey'>) {
+  const { journeyId, shouldRequestBackground } = route.params;
+  const result = useJourney(journeyId);
+  const { journey } = result;
+  const closePermissionSheet = () => navigation.setParams({ shouldRequestBackground: false });
 
   return (
-    <Screen title="Journey">
-      <ScrollContent>
-        {journey ? <RouteCard summary={journey} /> : <LoadingState hasFailed={error !== undefined} />}
-        {journey && <NotesCard notes={journey.notes} />}
-      </ScrollContent>
+    <Screen title={translate('trip.title')}>
+      {journey ? <JourneyDetail journey={journey} /> : <MissingJourney journeyId={journeyId} result={result} />}
+      {shouldRequestBackground && journey && isActiveStatus(journey.status) && (
+        <PermissionRequestSheet scope="background" onAnswered={closePermissionSheet} onClose={closePermissionSheet} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,48 @@
+import { Platform } from 'react-native';
+
+import { useRuntime } from '@/context/runtime-context';
+import { useServices } from '@/context/services-context';
+import { useLocationPermission } from '@/hooks/trip/use-location-permission';
+import { useTripState } from '@/hooks/trip/use-trip-state';
+import { translate } from '@/locales/translate';
+import { getLocationProblem, type LocationProblem } from '@/services/trip/location-problem';
+
+import { Banner } from '../common/banner';
+import { Button } from '../common/button';
+
+export function formatLocationSteps(problem: LocationProblem): string {
+  return translate(`trip.permission.steps.${Platform.OS === 'ios' ? 'ios' : 'android'}.${problem}`);
+}
+
+function WarningAction({ label, action }: { label: string; action(): Promise<void> }) {
+  return <Button label={label} variant="outline" size="compact" onPress={() => action().catch(console.error)} />;
+}
+
+/** Shown for as long as something limits the tracking of a running trip. */
+export function LocationWarning() {
+  const { trip } = useRuntime();
+  const { linking } = useServices();
+  const permission = useLocationPermission();
+  const hasTrackingFailed = useTripState((state) => state.trackingStatus === 'failed');
+  const problem = permission && getLocationProblem(permission);
+
+  if (hasTrackingFailed && (problem === null || problem === 'foreground_only')) {
+    return (
+      <Banner tone="warning" title={translate('trip.permission.problems.failed')}>
+        <WarningAction label={translate('common.tryAgain')} action={trip.refreshTracking} />
+      </Banner>
+    );
+  }
+  if (!permission || !problem) return null;
+
+  const missingScope = problem === 'denied' ? 'foreground' : problem === 'foreground_only' && 'background';
+  return (
+    <Banner tone="warning" title={translate(`trip.permission.problems.${problem}`)} body={formatLocationSteps(problem)}>
+      {missingScope && permission[missingScope] === 'requestable' ? (
+        <WarningAction label={translate('trip.permission.allow')} action={() => trip.requestPermission(missingScope)} />
+      ) : (
+        <WarningAction label={translate('trip.permission.openSettings')} action={linking.openSystemSettings} />
+      )}
+    </Banner>
+  );
+}

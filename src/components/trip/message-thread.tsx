@@ -1,0 +1,70 @@
+import { useRef } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+
+import { createMessagesQuery } from '@/api-client/queries/messages';
+import { SPACING } from '@/constants/layout';
+import { useFormatter } from '@/context/formatter-context';
+import { useRuntime } from '@/context/runtime-context';
+import { useMessageThread } from '@/hooks/trip/use-message-thread';
+import { useNewItemsListener } from '@/hooks/use-new-items-listener';
+import { translate } from '@/locales/translate';
+
+import { Banner } from '../common/banner';
+import { EmptyState, LoadingState } from '../common/empty-state';
+import { CallDispatchButton } from './call-dispatch-button';
+import { MessageBubble, OutgoingBubble } from './message-bubble';
+
+export function MessageThread({ journeyId, passengerName }: { journeyId: string; passengerName: string }) {
+  const { formatTime } = useFormatter();
+  const { messages, outgoingMessages, hasFailed } = useMessageThread(journeyId);
+  const refusalReason = outgoingMessages.at(-1)?.refusalReason;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
+
+  useNewItemsListener(createMessagesQuery(useRuntime().userId, journeyId), (newMessages) => {
+    const replies = newMessages.filter((message) => message.sender === 'passenger');
+    replies.forEach(({ body }) => AccessibilityInfo.announceForAccessibility(`${passengerName}: ${body}`));
+  });
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      style={styles.thread}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
+    >
+      {messages === undefined && <LoadingState hasFailed={hasFailed} />}
+      {messages?.length === 0 && outgoingMessages.length === 0 && (
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={translate('trip.messages.empty')}
+          body={translate('trip.messages.emptyHelp', { name: passengerName })}
+        />
+      )}
+      {messages?.map(({ id, sender, body, sent_at }) => (
+        <MessageBubble
+          key={id}
+          sender={sender}
+          senderName={sender === 'driver' ? translate('trip.messages.you') : passengerName}
+          body={body}
+          caption={formatTime(sent_at)}
+        />
+      ))}
+      {outgoingMessages.map((message) => (
+        <OutgoingBubble key={message.id} message={message} />
+      ))}
+      {refusalReason && (
+        <Banner tone="warning" title={translate(`common.refusals.${refusalReason}`)}>
+          <CallDispatchButton />
+        </Banner>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { flex: 1 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,22 @@
+import { useRuntime } from '@/context/runtime-context';
+import { useServices } from '@/context/services-context';
+import { translate } from '@/locales/translate';
+import { showToast } from '@/utils/toast';
+
+import { useRequest, type RequestState } from '../use-request';
+
+export function usePassengerCall(journeyId: string): RequestState<[]> {
+  const { call } = useRuntime();
+  const { linking } = useServices();
+
+  return useRequest(async () => {
+    const { relay_number: phoneNumber, pin } = await call('getRelayNumber', { journey_id: journeyId });
+    // Each comma is a pause, after which the dialler sends the PIN as tones.
+    await linking.openUrl(`tel:${phoneNumber},,${pin}`).catch(() => {
+      showToast({
+        title: translate('common.cannotCall'),
+        body: translate('trip.contact.dialWithPin', { phoneNumber, pin }),
+      });
+    });
+  });
+}
