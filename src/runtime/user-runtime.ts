@@ -9,6 +9,7 @@ import { startConnectionTriggers } from './connection-triggers';
 import type { CoreServices } from './create-services';
 import { createOfflineCache } from './offline-cache';
 import { createPushRegistration, type PushRegistration } from './push-registration';
+import { createReminderScheduler } from './reminder-scheduler';
 import { createServerConnection, type ServerConnection } from './server-connection';
 import { startTripTriggers } from './trip-triggers';
 
@@ -46,6 +47,14 @@ export function createUserRuntime(
   const pushRegistration = createPushRegistration(services, serverConnection, userId);
   const trip = createTripEngine({ userId, call, clock, storage, location });
   const messageOutbox = createMessageOutbox({ userId, call, clock, storage });
+  const reminders = createReminderScheduler(services, {
+    userId,
+    listeners,
+    connection,
+    pendingWrites,
+    pushRegistration,
+    trip,
+  });
   const profileQuery = createProfileQuery(userId);
   const subscriptions: Unsubscribe[] = [];
 
@@ -93,6 +102,7 @@ export function createUserRuntime(
         startConnectionTriggers(services, connection),
         startTripTriggers(services, { userId, listeners, connection, trip, messageOutbox }),
         pushRegistration.start(),
+        reminders.start(),
         connection.store.subscribe(({ status }) => {
           if (status === 'online') pendingWrites.flush();
         }),
@@ -103,7 +113,7 @@ export function createUserRuntime(
     async close() {
       stop();
       await trip.stop();
-      await Promise.all([offlineCache.clear(), pushRegistration.clear()]);
+      await Promise.all([offlineCache.clear(), pushRegistration.clear(), reminders.clear()]);
     },
   };
 }
