@@ -64,17 +64,17 @@ export function createListenerRegistry(
     }
 
     function handleSnapshot(parseData: () => unknown, isFromCache: boolean): void {
+      if (isFromCache && isSynchronized) onStreamInterrupted();
+      isSynchronized = !isFromCache;
+      // Offline, the SDK emits an empty snapshot from its cache, which must not replace stored data.
+      if (isFromCache) return;
+
       let data: unknown;
       try {
         data = parseData();
       } catch (error) {
         return handleError(error);
       }
-      if (isFromCache && isSynchronized) onStreamInterrupted();
-      isSynchronized = !isFromCache;
-      // Offline, the SDK emits an empty snapshot from its cache, which must not replace stored data.
-      if (isFromCache) return;
-
       retryTimer.reset();
       setResult(query, { data });
       subscribers.forEach((subscriber) => subscriber(data));

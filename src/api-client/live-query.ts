@@ -6,6 +6,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type Query,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import * as v from 'valibot';
 
@@ -16,7 +17,7 @@ import { withTimeout } from './with-timeout';
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 interface SnapshotObserver<Data> {
-  /** `parseData` throws when a document does not match its schema. Call it once for every snapshot. */
+  /** `parseData` throws when a document does not match its schema. */
   onSnapshot(parseData: () => Data, isFromCache: boolean): void;
   onError(error: unknown): void;
 }
@@ -61,21 +62,20 @@ export function createCollectionQuery<Item>(
     schema: v.array(schema),
     subscribe(firestore, observer) {
       // An unchanged document keeps its parsed object, so its memoised row does not render again.
-      const items: Item[] = [];
-      return onSnapshot(
-        buildQuery(firestore),
-        LISTEN_OPTIONS,
-        (snapshot) =>
-          observer.onSnapshot(() => {
-            for (const change of snapshot.docChanges()) {
-              if (change.type !== 'added') items.splice(change.oldIndex, 1);
-              if (change.type !== 'removed')
-                items.splice(change.newIndex, 0, v.parse(schema, decodeDocument(change.doc)));
-            }
-            return [...items];
-          }, snapshot.metadata.fromCache),
-        observer.onError,
-      );
+      const itemsById = new Map<string, Item>();
+
+      function getItem(document: DocumentSnapshot): Item {
+        const item = itemsById.get(document.id) ?? v.parse(schema, decodeDocument(document));
+        itemsById.set(document.id, item);
+        return item;
+      }
+
+      function handleSnapshot(snapshot: QuerySnapshot): void {
+        snapshot.docChanges().forEach((change) => itemsById.delete(change.doc.id));
+        observer.onSnapshot(() => snapshot.docs.map(getItem), snapshot.metadata.fromCache);
+      }
+
+      return onSnapshot(buildQuery(firestore), LISTEN_OPTIONS, handleSnapshot, observer.onError);
     },
   };
 }

@@ -30,7 +30,10 @@ function reserveRequest(email: string): Promise<number> {
 
     const retryAtMs = getCodeRetryTime(requestTimesMs, nowMs);
     if (retryAtMs !== null) {
-      throw createRefusal('rate_limited', `The next code is allowed at ${retryAtMs}`, { retry_at: retryAtMs });
+      throw createRefusal('rate_limited', `The next code is allowed at ${retryAtMs}`, {
+        retry_at: retryAtMs,
+        retry_after_ms: retryAtMs - nowMs,
+      });
     }
 
     const recentTimesMs = requestTimesMs.filter((timeMs) => timeMs > nowMs - DAY_MS);

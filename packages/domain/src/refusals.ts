@@ -31,6 +31,8 @@ export const RefusalSchema = v.object({
   field: v.optional(v.string()),
   /** With `rate_limited`: when the next request is allowed. */
   retry_at: v.optional(v.number()),
+  /** With `rate_limited`: the time until `retry_at`, for a signed-out app that has no clock offset yet. */
+  retry_after_ms: v.optional(v.number()),
   /** With `schedule_conflict`: every journey that conflicts. */
   journey_ids: v.optional(v.array(v.string())),
 });

@@ -17,8 +17,8 @@ export function useSignInActions() {
         await call('requestCode', { email });
         return { isSent: true, resendTimeMs: clock.getTime() + CODE_RESEND_INTERVAL_MS };
       } catch (error) {
-        if (!isRefusal(error, 'rate_limited') || error.details.retry_at === undefined) throw error;
-        return { isSent: false, resendTimeMs: error.details.retry_at };
+        if (!isRefusal(error, 'rate_limited')) throw error;
+        return { isSent: false, resendTimeMs: clock.getTime() + (error.details.retry_after_ms ?? 0) };
       }
     },
 

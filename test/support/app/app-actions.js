@@ -42,9 +42,24 @@ export async function typeText(label, text) {
 /** The label of an offer or journey row has its passenger count between commas. */
 const ROW_LABEL = /, \d+ passengers?, /;
 
-/** Returns the accessibility label of each offer or journey row, in tree order. */
+/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+function getCellLayout(element) {
+  return element.props.layout ?? getCellLayout(element.parent);
+}
+
+/** Returns the accessibility label of each mounted offer or journey row, from top to bottom. */
 export function getRowLabels() {
-  return screen.queryAllByLabelText(ROW_LABEL).map((row) => row.props.accessibilityLabel);
+  return screen
+    .queryAllByLabelText(ROW_LABEL)
+    .sort((first, second) => getCellLayout(first).y - getCellLayout(second).y)
+    .map((row) => row.props.accessibilityLabel);
+}
+
+/** Scrolls the visible list of offers or journeys until the row at `rowIndex` is at the top. */
+export function scrollList(rowIndex) {
+  const [row] = screen.getAllByLabelText(ROW_LABEL);
+  const contentOffset = { x: 0, y: rowIndex * getCellLayout(row).height };
+  fireEvent.scroll(row, { nativeEvent: { contentOffset } });
 }
 
 /** Waits for the one offer or journey row whose label matches `pattern`. */

@@ -10,7 +10,7 @@ import {
   getDocs,
   getFirestore,
   query,
-  setDoc,
+  runTransaction,
   where,
 } from 'firebase/firestore/lite';
 
@@ -40,7 +40,17 @@ export async function queryDocuments(collectionPath, filters) {
   return (await getDocs(query(collection(firestore, collectionPath), ...constraints))).docs.map(decodeDocument);
 }
 
-/** Creates the document at `path`, or merges `fields` into it. Pass each time as a Date, to store a Timestamp. */
+/**
+ * Creates each document of `entries`, a list of `[path, fields]`, or merges the fields into it. Pass each time as a
+ * Date, to store a Timestamp. Unlike a plain write, a transaction is retried after the emulator's lock timeout.
+ */
+export function writeDocuments(entries) {
+  const writeEntries = async (transaction) => {
+    for (const [path, fields] of entries) transaction.set(doc(firestore, path), fields, { merge: true });
+  };
+  return runTransaction(firestore, writeEntries, { maxAttempts: 10 });
+}
+
 export function writeDocument(path, fields) {
-  return setDoc(doc(firestore, path), fields, { merge: true });
+  return writeDocuments([[path, fields]]);
 }
