@@ -30,6 +30,13 @@ describe.each(['acceptOffer', 'declineOffer'])('%s', (name) => {
     await expectRefusal(driver.call(name, request), 'offer_unavailable');
   });
 
+  test('refuses an answer that arrives after its valid_until, and leaves the offer pending', async () => {
+    const response = driver.call(name, { ...request, valid_until: Date.now() - 1 });
+
+    await expectRefusal(response, 'invalid_request', { field: 'valid_until' });
+    expect((await readOffer(request.offer_id)).state).toBe('pending');
+  });
+
   test('refuses an offer whose journey another driver accepted', async () => {
     await otherDriver.call('acceptOffer', { offer_id: journey.offerIds[1] });
 
