@@ -7,11 +7,13 @@ import { createElement } from 'react';
 
 import { App } from '@/app';
 import { readFirebaseConfig } from '@/config/firebase-config';
+import { DateTimeField } from '@/native/date-time-field';
 import { deviceService } from '@/native/device';
 import { createFirebaseConnection } from '@/native/firebase-connection';
 import { hapticsService } from '@/native/haptics';
 import { lifecycleService } from '@/native/lifecycle';
 import { linkingService } from '@/native/linking';
+import { getLiveMap } from '@/native/live-map';
 import { createLocationService, defineLocationTask } from '@/native/location';
 import { createNetworkService } from '@/native/network';
 import { createPushService } from '@/native/push';
@@ -30,6 +32,7 @@ const services = createServices({
   systemUi: createSystemUiService(),
   push: createPushService(),
   location: createLocationService(),
+  views: { DateTimeField, LiveMap: getLiveMap() },
 });
 
 defineLocationTask((fixes) => recordBackgroundFixes(services, fixes));

@@ -20,6 +20,7 @@ import { browserLinking, browserSystemUi, completeBrowserTextInput } from '../st
 import { createFakeLocationService } from '../stand-ins/location';
 import { startSimulatedDrive } from '../stand-ins/location-simulation';
 import { createFakePushService } from '../stand-ins/push';
+import { standInViews } from '../stand-ins/views';
 
 const isPreview = Platform.OS === 'web';
 if (isPreview) completeBrowserTextInput();
@@ -39,6 +40,7 @@ const services = createServices({
   systemUi: isPreview ? browserSystemUi : createSystemUiService(),
   location,
   push: createFakePushService(),
+  views: standInViews,
 });
 
 location.defineTask((fixes) => recordBackgroundFixes(services, fixes));

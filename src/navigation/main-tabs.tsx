@@ -2,7 +2,9 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 
 import { Icon, type IconName } from '@/components/common/icon';
 import { useJobBadges } from '@/hooks/jobs/use-job-badges';
+import { useProfile } from '@/hooks/use-account';
 import { translate, type TranslationKey } from '@/locales/translate';
+import { DispatchScreen } from '@/screens/dispatch/dispatch-screen';
 import { EarningsScreen } from '@/screens/earnings/earnings-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 
@@ -27,6 +29,7 @@ function getTabOptions(titleKey: TranslationKey, selectedIcon: IconName, icon: I
 /** The first route of the signed-in stack. It stays mounted under every other screen, so it hosts the app-wide alerts. */
 export function MainTabs() {
   const { offerCount, noticeCount, offerLabel, noticeLabel } = useJobBadges();
+  const isOwner = useProfile().role === 'owner';
   useArrivalAlerts();
   useAnswerAlerts();
   useNotificationPresses();
@@ -47,6 +50,13 @@ export function MainTabs() {
         component={EarningsScreen}
         options={getTabOptions('common.tabs.earnings', 'wallet', 'wallet-outline')}
       />
+      {isOwner && (
+        <Tabs.Screen
+          name="Dispatch"
+          component={DispatchScreen}
+          options={getTabOptions('common.tabs.dispatch', 'clipboard', 'clipboard-outline')}
+        />
+      )}
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}

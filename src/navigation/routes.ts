@@ -1,4 +1,4 @@
-import type { Earning } from '@landau/domain';
+import type { Earning, Journey } from '@landau/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -16,6 +16,7 @@ export type JobsTabParams = {
 export type MainTabParams = {
   Jobs: NavigatorScreenParams<JobsTabParams> | undefined;
   Earnings: undefined;
+  Dispatch: undefined;
   Settings: undefined;
 };
 
@@ -27,6 +28,17 @@ export type RootStackParams = {
   Messages: { journeyId: string };
   /** Takes the list's copy, so that the breakdown also opens offline. */
   Earning: { earning: Earning };
+  /** `failureText` says why the owner's last action on this journey failed. */
+  DispatchJourney: { journeyId: string; failureText?: string };
+  NewJourney: undefined;
+  EditJourney: { journeyId: string };
+  /** These two take the journey as the owner saw it, so that a later change refuses the action. */
+  OfferJourney: { journey: Journey };
+  AssignJourney: { journey: Journey };
+  LiveMap: undefined;
+  Drivers: undefined;
+  Driver: { driverId: string };
+  NewDriver: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<AuthStackParams, Name>;

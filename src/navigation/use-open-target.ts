@@ -16,6 +16,8 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
         case 'journey_removed':
           // The journey may no longer be readable. Its notice is at the top of Assigned.
           return navigation.navigate('Tabs', getJobsListParams('Assigned'), { pop: true });
+        case 'dispatch':
+          return navigation.navigate('DispatchJourney', { journeyId: target.journey_id }, { pop: true });
         default:
           return navigation.navigate('Journey', { journeyId: target.journey_id }, { pop: true });
       }

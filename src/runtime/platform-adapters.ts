@@ -1,5 +1,6 @@
 import type { FirebaseConnection } from '@/api-client/firebase-connection';
 import type { LocationService } from '@/services/location-service';
+import type { NativeViews } from '@/services/native-views';
 import type {
   DeviceService,
   HapticsService,
@@ -23,4 +24,5 @@ export interface PlatformAdapters {
   systemUi: SystemUiService;
   push: PushService;
   location: LocationService;
+  views: NativeViews;
 }

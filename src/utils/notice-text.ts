@@ -39,7 +39,10 @@ function formatValue(
   }
 }
 
-function describeChanges({ changes, journey_summary }: ChangeNotice, formatter: Formatter): ChangeDescription[] {
+export function describeChanges(
+  { changes, journey_summary }: Pick<ChangeNotice, 'changes' | 'journey_summary'>,
+  formatter: Formatter,
+): ChangeDescription[] {
   const descriptions: ChangeDescription[] = [];
   for (const change of changes) {
     const { field } = change;

@@ -19,4 +19,5 @@ export * from './requests';
 export * from './schedule';
 export * from './sign-in';
 export * from './stages';
+export * from './typed-text';
 export * from './zoned-time';

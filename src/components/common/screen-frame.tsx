@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { use, type PropsWithChildren } from 'react';
+import { use, type PropsWithChildren, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,9 +34,14 @@ export function ScreenFrame({ children }: PropsWithChildren) {
 }
 
 /** The scrolling body of a screen: a column of cards inside the gutters. */
-export function ScrollContent({ children }: PropsWithChildren) {
+export function ScrollContent({ ref, children }: PropsWithChildren<{ ref?: Ref<ScrollView> }>) {
   return (
-    <ScrollView style={styles.fill} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={ref}
+      style={styles.fill}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </ScrollView>
   );

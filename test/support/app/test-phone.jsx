@@ -11,6 +11,7 @@ import { recordBackgroundFixes } from '@/runtime/trip-task';
 import { createEmulatorConnection } from '../../../dev/emulator-connection';
 import { createFakeLocationService } from '../../../dev/stand-ins/location';
 import { createFakePushService } from '../../../dev/stand-ins/push';
+import { standInViews } from '../../../dev/stand-ins/views';
 import { startFaultProxy } from '../fault-proxy';
 import { createFakeDevice, createFakeLifecycle, createFakeNetwork, createMemoryStorage } from './fake-platform';
 
@@ -50,6 +51,7 @@ export async function createTestPhone(adapterOverrides) {
     systemUi: { setAppearance: jest.fn(), setBackgroundColor: jest.fn(), hideSplashScreen: jest.fn() },
     push: createFakePushService({ token: `token-${appName}` }),
     location: createFakeLocationService(),
+    views: standInViews,
     ...adapterOverrides,
   };
 

@@ -1,0 +1,84 @@
+import { getNextStage, isActionAllowed, isActiveStatus, type JourneyStatus, type Stage } from '@landau/domain';
+
+import { useOfflineReason } from '@/hooks/dispatch/use-offline-reason';
+import { translate } from '@/locales/translate';
+import { formatStatus } from '@/utils/journey-text';
+
+import { Button, ButtonRow } from '../common/button';
+import { DisabledReason, ErrorHint } from '../common/hint';
+import { ScreenFooter } from '../common/screen-frame';
+
+interface JourneyFooterProps {
+  status: JourneyStatus;
+  hasOpenOffer: boolean;
+  failureText: string | undefined;
+  isDisabled: boolean;
+  isAdvancing: boolean;
+  onOffer(): void;
+  onAssign(): void;
+  onAdvance(stage: Stage): void;
+}
+
+function UnassignedActions({ status, hasOpenOffer, isDisabled, onOffer, onAssign }: JourneyFooterProps) {
+  const repeatKey = hasOpenOffer ? 'dispatch.offer.more' : 'dispatch.offer.again';
+  const offerLabel = translate(status === 'draft' ? 'dispatch.offer.action' : repeatKey);
+
+  return (
+    <ButtonRow>
+      <Button
+        label={translate('dispatch.assign.action')}
+        variant="outline"
+        flexGrow={1}
+        isDisabled={isDisabled}
+        onPress={onAssign}
+      />
+      <Button label={offerLabel} flexGrow={2} isDisabled={isDisabled} onPress={onOffer} />
+    </ButtonRow>
+  );
+}
+
+function AssignedActions({ status, isDisabled, isAdvancing, onAssign, onAdvance }: JourneyFooterProps) {
+  const canReassign = isActionAllowed('reassign', status);
+  const blockedKey = status === 'completed' ? 'dispatch.reassign.blockedCompleted' : 'dispatch.reassign.blockedOnBoard';
+  const nextStage = isActiveStatus(status) ? getNextStage(status) : null;
+
+  return (
+    <>
+      <DisabledReason text={canReassign ? null : translate(blockedKey)} />
+      <ButtonRow>
+        <Button
+          label={translate('dispatch.reassign.action')}
+          flexGrow={1}
+          isDisabled={isDisabled || !canReassign}
+          onPress={onAssign}
+        />
+        {nextStage && (
+          <Button
+            label={translate('dispatch.advance.action', { stage: formatStatus(nextStage) })}
+            variant="outline"
+            flexGrow={1}
+            isDisabled={isDisabled}
+            isPending={isAdvancing}
+            onPress={() => onAdvance(nextStage)}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
+
+export function JourneyFooter(props: JourneyFooterProps) {
+  const offlineReason = useOfflineReason();
+
+  return (
+    <ScreenFooter>
+      <ErrorHint text={props.failureText} />
+      {props.status !== 'cancelled' && (
+        <>
+          <DisabledReason text={offlineReason} />
+          {isActionAllowed('assign', props.status) ? <UnassignedActions {...props} /> : <AssignedActions {...props} />}
+        </>
+      )}
+    </ScreenFooter>
+  );
+}

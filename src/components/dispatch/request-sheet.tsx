@@ -1,0 +1,39 @@
+import type { PropsWithChildren } from 'react';
+
+import { useOfflineReason } from '@/hooks/dispatch/use-offline-reason';
+import { translate } from '@/locales/translate';
+
+import { Button } from '../common/button';
+import { DisabledReason } from '../common/hint';
+import { Sheet } from '../common/sheet';
+
+interface RequestSheetProps {
+  title: string;
+  description: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** The children must say why. */
+  isDisabled?: boolean;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Asks before a request is sent. It is open while mounted. */
+export function RequestSheet(props: PropsWithChildren<RequestSheetProps>) {
+  const offlineReason = useOfflineReason();
+
+  return (
+    <Sheet isOpen title={props.title} description={props.description} onClose={props.onClose}>
+      {props.children}
+      <DisabledReason text={offlineReason} />
+      <Button
+        label={props.confirmLabel}
+        variant={props.isDestructive ? 'destructive' : 'primary'}
+        isDisabled={props.isDisabled || offlineReason !== null}
+        onPress={props.onConfirm}
+      />
+      {/* Last, so that it receives the second half of a double tap on the button that opened the sheet. */}
+      <Button label={translate('dispatch.goBack')} variant="outline" onPress={props.onClose} />
+    </Sheet>
+  );
+}

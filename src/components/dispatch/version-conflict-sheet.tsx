@@ -1,0 +1,54 @@
+import { listFieldChanges } from '@landau/domain';
+
+import { useFormatter } from '@/context/formatter-context';
+import { useDriverNames } from '@/hooks/dispatch/use-drivers';
+import { translate } from '@/locales/translate';
+import type { JourneyWithContact } from '@/utils/dispatch/journey-form';
+import { formatStatus } from '@/utils/journey-text';
+import { describeChanges } from '@/utils/notice-text';
+
+import { LabelledValue } from '../common/labelled-value';
+import { RequestSheet } from './request-sheet';
+
+interface VersionConflictSheetProps {
+  original: JourneyWithContact;
+  current: JourneyWithContact;
+  onConfirm(version: number): void;
+  onClose(): void;
+}
+
+/** Shows what has changed since the form opened, before the owner's edit is applied on top. */
+export function VersionConflictSheet({ original, current, onConfirm, onClose }: VersionConflictSheetProps) {
+  const getDriverName = useDriverNames();
+  const changes = describeChanges(
+    { changes: listFieldChanges(original, current), journey_summary: current },
+    useFormatter(),
+  );
+
+  return (
+    <RequestSheet
+      title={translate('dispatch.form.changed.title')}
+      description={translate('dispatch.form.changed.help')}
+      confirmLabel={translate('dispatch.form.changed.confirm')}
+      onConfirm={() => onConfirm(current.version)}
+      onClose={onClose}
+    >
+      <LabelledValue label={translate('dispatch.journey.status')} value={formatStatus(current.status)} />
+      {current.driver_id !== null && (
+        <LabelledValue label={translate('dispatch.journey.driver')} value={getDriverName(current.driver_id)} />
+      )}
+      {changes.map(({ label, values }) => (
+        <LabelledValue
+          key={label}
+          label={label}
+          value={
+            values ? translate('dispatch.form.changed.values', values) : translate('dispatch.form.changed.noValues')
+          }
+        />
+      ))}
+      {current.passenger_phone !== original.passenger_phone && (
+        <LabelledValue label={translate('dispatch.form.labels.passenger_phone')} value={current.passenger_phone} />
+      )}
+    </RequestSheet>
+  );
+}

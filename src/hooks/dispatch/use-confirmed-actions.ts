@@ -1,0 +1,54 @@
+import type { Journey, Stage } from '@landau/domain';
+import { useNavigation } from '@react-navigation/native';
+import { nanoid } from 'nanoid';
+import { useState } from 'react';
+
+import { useRuntime } from '@/context/runtime-context';
+import { useServices } from '@/context/services-context';
+import { translate } from '@/locales/translate';
+
+import { useJourneyAction } from './use-journey-action';
+
+/** `journey` is the state that the owner saw when choosing the action, so the server refuses it after any change. */
+export type ConfirmedAction = { journey: Journey } & (
+  { type: 'cancel' | 'delete' } | { type: 'advance'; stage: Stage }
+);
+
+/** The actions of the journey screen that need only a confirmation. */
+export function useConfirmedActions(journeyId: string) {
+  const navigation = useNavigation();
+  const { call } = useRuntime();
+  const { clock } = useServices();
+  const [selectedAction, setSelectedAction] = useState<ConfirmedAction | null>(null);
+  const [sentActionType, setSentActionType] = useState<ConfirmedAction['type'] | null>(null);
+
+  const request = useJourneyAction(journeyId, async (action: ConfirmedAction) => {
+    setSelectedAction(null);
+    setSentActionType(action.type);
+    const target = { journey_id: journeyId, version: action.journey.version };
+    switch (action.type) {
+      case 'advance':
+        await call('changeStage', {
+          ...target,
+          to_status: action.stage,
+          request_id: nanoid(),
+          occurred_at: clock.getTime(),
+        });
+        break;
+      case 'cancel':
+        await call('cancelJourney', target);
+        break;
+      case 'delete':
+        await call('deleteJourney', { journey_id: journeyId });
+        if (navigation.isFocused()) navigation.goBack();
+    }
+    return translate(`dispatch.${action.type}.done`);
+  });
+
+  return {
+    selectedAction,
+    pendingActionType: request.isPending ? sentActionType : null,
+    selectAction: setSelectedAction,
+    confirmAction: request.run,
+  };
+}

@@ -1,0 +1,55 @@
+import type { JourneyFields } from '@landau/domain';
+import { useRef } from 'react';
+
+import { ConnectionError, isRefusal } from '@/api-client/errors';
+import { useRuntime } from '@/context/runtime-context';
+import { buildJourneyEdit, type JourneyWithContact } from '@/utils/dispatch/journey-form';
+
+const INITIAL_VERSION = 1;
+
+/** What the owner has agreed to after a refusal. */
+export interface SaveConfirmations {
+  /** A newer version, whose changes the owner has seen. */
+  version?: number;
+  conflictIds?: string[];
+}
+
+/** Returns a function that saves the form: as an edit of `original`, or as a new journey when that is null. */
+export function useJourneyWriter(journeyId: string, original: JourneyWithContact | null) {
+  const { call } = useRuntime();
+  // A request with no response may have been applied, so later edits are compared with its fields too.
+  const baselinesRef = useRef<JourneyFields[]>(original ? [original] : []);
+
+  async function updateJourney(fields: JourneyFields, version: number, conflictIds?: string[]): Promise<void> {
+    const edit = buildJourneyEdit(baselinesRef.current, fields);
+    if (Object.keys(edit).length === 0) return;
+    await call('updateJourney', {
+      journey_id: journeyId,
+      version,
+      journey_fields: edit,
+      confirmed_conflict_ids: conflictIds,
+    });
+  }
+
+  /** Where an earlier attempt created the journey, what has been typed since is saved as an edit. */
+  async function createJourney(fields: JourneyFields, conflictIds?: string[]): Promise<void> {
+    try {
+      const { version } = await call('createJourney', { journey_id: journeyId, journey_fields: fields });
+      if (version > INITIAL_VERSION) await updateJourney(fields, version, conflictIds);
+    } catch (error) {
+      const existsWithOtherFields = isRefusal(error, 'invalid_request') && error.details.field === 'journey_id';
+      if (!existsWithOtherFields || baselinesRef.current.length === 0) throw error;
+      await updateJourney(fields, INITIAL_VERSION);
+    }
+  }
+
+  return async (fields: JourneyFields, { version, conflictIds }: SaveConfirmations): Promise<void> => {
+    try {
+      if (original) await updateJourney(fields, version ?? original.version, conflictIds);
+      else await createJourney(fields, conflictIds);
+    } catch (error) {
+      if (error instanceof ConnectionError) baselinesRef.current.push(fields);
+      throw error;
+    }
+  };
+}

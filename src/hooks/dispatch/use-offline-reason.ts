@@ -1,0 +1,8 @@
+import { translate } from '@/locales/translate';
+
+import { useIsOffline } from '../use-is-offline';
+
+/** Why a dispatch action is disabled, or null while online. These actions are never queued. */
+export function useOfflineReason(): string | null {
+  return useIsOffline() ? translate('common.needsConnection') : null;
+}

@@ -1,0 +1,97 @@
+import { isActionAllowed, type Journey } from '@landau/domain';
+
+import { Button, ButtonRow } from '@/components/common/button';
+import { Screen } from '@/components/common/screen';
+import { ScrollContent } from '@/components/common/screen-frame';
+import { ConfirmedActionSheet } from '@/components/dispatch/confirmed-action-sheet';
+import { JourneyFooter } from '@/components/dispatch/journey-footer';
+import { JourneyStatusCard } from '@/components/dispatch/journey-status-card';
+import { MissingJourney } from '@/components/dispatch/missing-journey';
+import { OfferAnswersCard } from '@/components/dispatch/offer-answers-card';
+import { PassengerCard } from '@/components/dispatch/passenger-card';
+import { NotesCard } from '@/components/jobs/notes-card';
+import { RouteCard } from '@/components/jobs/route-card';
+import { JourneyHeading } from '@/components/trip/journey-heading';
+import { useConfirmedActions } from '@/hooks/dispatch/use-confirmed-actions';
+import { useDispatchJourney, useJourneyActivity } from '@/hooks/dispatch/use-dispatch-journey';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { translate } from '@/locales/translate';
+import type { RootScreenProps } from '@/navigation/routes';
+
+const DESTRUCTIVE_ACTION_TYPES = ['cancel', 'delete'] as const;
+
+function JourneyDetail({ journey, navigation, route }: RootScreenProps<'DispatchJourney'> & { journey: Journey }) {
+  const { offers, notices, alerts, hasOpenOffer } = useJourneyActivity(journey);
+  const { selectedAction, pendingActionType, selectAction, confirmAction } = useConfirmedActions(journey.id);
+  const isDisabled = useIsOffline() || pendingActionType !== null;
+
+  function openForm(): void {
+    navigation.setParams({ failureText: undefined });
+    navigation.navigate('EditJourney', { journeyId: journey.id });
+  }
+
+  return (
+    <Screen
+      title={translate('dispatch.journey.title')}
+      headerAction={
+        isActionAllowed('update', journey.status) && (
+          <Button
+            label={translate('dispatch.journey.edit')}
+            icon="pencil"
+            variant="subtle"
+            size="compact"
+            isDisabled={isDisabled}
+            onPress={openForm}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        <JourneyHeading journey={journey} />
+        <JourneyStatusCard journey={journey} alerts={alerts} notices={notices} />
+        <RouteCard summary={journey} />
+        <PassengerCard journey={journey} />
+        <OfferAnswersCard offers={offers} />
+        <NotesCard notes={journey.notes} />
+        <ButtonRow>
+          {DESTRUCTIVE_ACTION_TYPES.filter((type) => isActionAllowed(type, journey.status)).map((type) => (
+            <Button
+              key={type}
+              label={translate(`dispatch.${type}.action`)}
+              variant="destructive"
+              size="compact"
+              flexGrow={1}
+              isDisabled={isDisabled}
+              isPending={pendingActionType === type}
+              onPress={() => selectAction({ type, journey })}
+            />
+          ))}
+        </ButtonRow>
+      </ScrollContent>
+      <JourneyFooter
+        status={journey.status}
+        hasOpenOffer={hasOpenOffer}
+        failureText={pendingActionType === null ? route.params.failureText : undefined}
+        isDisabled={isDisabled}
+        isAdvancing={pendingActionType === 'advance'}
+        onOffer={() => navigation.navigate('OfferJourney', { journey })}
+        onAssign={() => navigation.navigate('AssignJourney', { journey })}
+        onAdvance={(stage) => selectAction({ type: 'advance', journey, stage })}
+      />
+      {selectedAction && (
+        <ConfirmedActionSheet action={selectedAction} onConfirm={confirmAction} onClose={() => selectAction(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export function DispatchJourneyScreen(props: RootScreenProps<'DispatchJourney'>) {
+  const result = useDispatchJourney(props.route.params.journeyId);
+  if (result.data) return <JourneyDetail {...props} journey={result.data} />;
+
+  return (
+    <Screen title={translate('dispatch.journey.title')}>
+      <MissingJourney result={result} />
+    </Screen>
+  );
+}

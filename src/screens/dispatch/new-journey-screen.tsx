@@ -1,0 +1,24 @@
+import { nanoid } from 'nanoid';
+import { useState } from 'react';
+
+import { Screen } from '@/components/common/screen';
+import { JourneyForm } from '@/components/dispatch/journey-form';
+import { translate } from '@/locales/translate';
+import type { RootScreenProps } from '@/navigation/routes';
+import { showToast } from '@/utils/toast';
+
+export function NewJourneyScreen({ navigation }: RootScreenProps<'NewJourney'>) {
+  // Every attempt uses this id, so a repeat after a lost response cannot create a second journey.
+  const [journeyId] = useState(() => nanoid());
+
+  function handleSaved(): void {
+    showToast({ title: translate('dispatch.form.created') });
+    navigation.replace('DispatchJourney', { journeyId });
+  }
+
+  return (
+    <Screen title={translate('dispatch.form.newTitle')}>
+      <JourneyForm journeyId={journeyId} onSaved={handleSaved} />
+    </Screen>
+  );
+}
