@@ -1,0 +1,49 @@
+import { createServerClock } from '@/services/server-clock';
+
+import { createMemoryStorage } from '../support/app/fake-platform';
+
+let storage, deviceTimeMs, clock;
+
+beforeEach(() => {
+  storage = createMemoryStorage();
+  deviceTimeMs = 1_000_000;
+  clock = createServerClock(storage, () => deviceTimeMs);
+});
+
+function synchronizeClock(serverTimeMs, roundTripMs) {
+  return clock.synchronize(async () => {
+    deviceTimeMs += roundTripMs;
+    return serverTimeMs;
+  });
+}
+
+test('the server time is taken to be from the middle of the round trip', async () => {
+  await synchronizeClock(400_000, 200);
+
+  expect(clock.getTime()).toBe(400_100);
+});
+
+test('a slow response that agrees with the current offset does not change it', async () => {
+  await synchronizeClock(deviceTimeMs + 7_900, 8_000);
+
+  expect(clock.getTime()).toBe(deviceTimeMs);
+});
+
+test('the offset survives a restart', async () => {
+  await synchronizeClock(400_000, 0);
+  const restartedClock = createServerClock(storage, () => deviceTimeMs);
+
+  await restartedClock.loadOffset();
+
+  expect(restartedClock.getTime()).toBe(400_000);
+});
+
+test('a new offset notifies subscribers at once', async () => {
+  const listener = jest.fn();
+  const unsubscribe = clock.subscribe(listener);
+
+  await synchronizeClock(400_000, 0);
+  unsubscribe();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
