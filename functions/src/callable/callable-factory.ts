@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 import type { Adapters } from '../adapters/adapters';
 import { collections } from '../database/collections';
-import { runTransaction } from '../database/transactions';
+import { runIdempotentTransaction, runTransaction } from '../database/transactions';
 import type { CallContext, Handler, PublicHandler } from './handler';
 import { createFieldRefusal, createRefusal } from './refusal';
 
@@ -35,13 +35,16 @@ export function createCallableFactory(adapters: Adapters) {
     return onCall(async ({ data }) => handler(parseRequest(name, data), adapters));
   }
 
-  function restrictCallables(readCallerProfile: (userId: string) => Promise<Profile>) {
+  function restrictCallables(
+    readCallerProfile: (userId: string) => Promise<Profile>,
+    runCallTransaction: typeof runTransaction,
+  ) {
     return <Name extends CallableName>(name: Name, handler: Handler<Name>) =>
       onCall(async ({ auth, data }) => {
         if (!auth) throw createRefusal('unauthenticated', `${name} requires a signed-in user`);
         const runHandler = async (context: CallContext) => handler(parseRequest(name, data), context);
 
-        return runTransaction(async (context) => {
+        return runCallTransaction(async (context) => {
           // Reading the profile beside the handler saves a round trip. Its refusal still takes precedence, and
           // discards the handler's writes.
           const callerProfile = readCallerProfile(auth.uid);
@@ -55,7 +58,8 @@ export function createCallableFactory(adapters: Adapters) {
 
   return {
     definePublicCallable,
-    defineUserCallable: restrictCallables(readAuthorisedProfile),
-    defineOwnerCallable: restrictCallables(readOwnerProfile),
+    defineUserCallable: restrictCallables(readAuthorisedProfile, runTransaction),
+    // Unlike a driver's handlers, most dispatch handlers refuse a repeat.
+    defineOwnerCallable: restrictCallables(readOwnerProfile, runIdempotentTransaction),
   };
 }

@@ -16,10 +16,10 @@ import { encodeDocument } from './encode-document';
 import {
   FitnessDeclarationSchema,
   LoginCodeSchema,
+  MarkerSchema,
   PassengerEventJobSchema,
   PushJobSchema,
   RelayPinSchema,
-  SentReminderSchema,
   StatusEventSchema,
   StoredEarningSchema,
   StoredJourneySchema,
@@ -55,7 +55,8 @@ export const collections = {
   // No client can read these. Each has a TTL policy in firestore.indexes.json.
   loginCodes: defineCollection('loginCodes', LoginCodeSchema),
   relayPins: defineCollection('relayPins', RelayPinSchema),
-  sentReminders: defineCollection('sentReminders', SentReminderSchema),
+  sentReminders: defineCollection('sentReminders', MarkerSchema),
+  commitReceipts: defineCollection('commitReceipts', MarkerSchema),
   pushOutbox: defineCollection('pushOutbox', PushJobSchema),
   passengerOutbox: defineCollection('passengerOutbox', PassengerEventJobSchema),
 };

@@ -65,7 +65,8 @@ export const LoginCodeSchema = v.object({
 
 export const RelayPinSchema = v.object({ journey_id: v.string(), driver_id: v.string(), delete_at: v.number() });
 
-export const SentReminderSchema = v.object({ delete_at: v.number() });
+/** A document that records something by existing. */
+export const MarkerSchema = v.object({ delete_at: v.number() });
 
 export const PushJobSchema = v.object({
   push_type: v.picklist([

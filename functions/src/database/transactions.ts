@@ -1,7 +1,10 @@
+import { DAY_MS } from '@landau/domain';
 import type { CollectionReference, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 
-import { firestore } from './collections';
+import { collections, firestore } from './collections';
 import { encodeDocument } from './encode-document';
+
+const MAX_RESTART_COUNT = 3;
 
 export interface TransactionContext {
   transaction: Transaction;
@@ -9,8 +12,36 @@ export interface TransactionContext {
   nowMs: number;
 }
 
-export function runTransaction<Result>(body: (context: TransactionContext) => Promise<Result>): Promise<Result> {
-  return firestore.runTransaction((transaction) => body({ transaction, nowMs: Date.now() }));
+type TransactionBody<Result> = (context: TransactionContext) => Promise<Result>;
+
+/** When contention aborts a query, the SDK repeats it in the same transaction, and does not retry the error it gets. */
+function isClosedTransactionError(error: unknown): boolean {
+  return String(error).startsWith('Error: 3 INVALID_ARGUMENT: Transaction is invalid or closed');
+}
+
+export async function runTransaction<Result>(body: TransactionBody<Result>, restartCount = 0): Promise<Result> {
+  try {
+    return await firestore.runTransaction((transaction) => body({ transaction, nowMs: Date.now() }));
+  } catch (error) {
+    if (!isClosedTransactionError(error) || restartCount === MAX_RESTART_COUNT) throw error;
+    return runTransaction(body, restartCount + 1);
+  }
+}
+
+/**
+ * The SDK also retries a commit that was applied but not acknowledged. A receipt in the same commit lets that retry
+ * return the original result, where `body` would see its own writes as a conflict.
+ */
+export function runIdempotentTransaction<Result>(body: TransactionBody<Result>): Promise<Result> {
+  const receiptReference = collections.commitReceipts.doc();
+  let lastAttempt: { result: Result } | undefined;
+
+  return runTransaction(async (context) => {
+    if (lastAttempt && (await readDocument(context, receiptReference))) return lastAttempt.result;
+    lastAttempt = { result: await body(context) };
+    setDocument(context, receiptReference, { delete_at: context.nowMs + DAY_MS });
+    return lastAttempt.result;
+  });
 }
 
 /** Runs one transaction per item. A failure is reported at the end, so that it does not block the remaining items. */
