@@ -44,7 +44,7 @@ export function StageStepper({ status }: { status: JourneyStatus }) {
         {STAGES.map((stage, index) => (
           <View key={stage} style={styles.segment}>
             <View style={[styles.track, { backgroundColor: colors.border }]}>
-              {/* Reanimated keeps a property that an animated style stops returning, so a new setting remounts the fill. */}
+              {/* Keyed, because Reanimated keeps a property that an animated style stops returning. */}
               <SegmentFill
                 key={String(isMotionReduced)}
                 isReached={index <= stageIndex}

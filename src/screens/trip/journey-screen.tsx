@@ -1,4 +1,6 @@
 import { isActiveStatus, isScheduledStatus, type Journey } from '@landau/domain';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
@@ -15,13 +17,22 @@ import { ProgressCard } from '@/components/trip/progress-card';
 import { StageAlerts } from '@/components/trip/stage-alerts';
 import { StageFooter } from '@/components/trip/stage-footer';
 import { useJourney } from '@/hooks/trip/use-journey';
+import { useStageAlerts } from '@/hooks/trip/use-stage-alerts';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 
 function JourneyDetail({ journey }: { journey: Journey }) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { alertCount } = useStageAlerts();
+
+  // The stepper and the warnings are at the top, where a scrolled screen would hide their change.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [journey.status, alertCount]);
+
   return (
     <>
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <JourneyHeading journey={journey} />
         <JourneyNotices journeyId={journey.id} />
         <StageAlerts />

@@ -11,10 +11,14 @@ export function createTracker({ location, store, signal }: TripContext, onFixes:
   const mutex = new Mutex();
 
   async function applyTracking(): Promise<TrackingStatus> {
+    // Stopping comes first, so that it does not depend on reading the permission.
+    const hasActiveTrip = !signal.aborted && store.getState().stages.activeTrip !== null;
+    if (!hasActiveTrip) await location.stopUpdates();
     const permission = await location.getPermission();
     store.setState({ permission });
+    if (!hasActiveTrip) return 'off';
 
-    if (signal.aborted || store.getState().stages.activeTrip === null || permission.foreground !== 'granted') {
+    if (permission.foreground !== 'granted') {
       await location.stopUpdates();
       return 'off';
     }

@@ -23,7 +23,7 @@ export interface TripEngine {
   load(): Promise<void>;
   /** Sends both queues now, without waiting for a scheduled retry. Never rejects. */
   flush(): Promise<void>;
-  /** Resolves to null once the change is stored, or to the reason why it is not allowed. Sending continues afterwards. */
+  /** Resolves to null once the change is stored, or to why it is not allowed. Sending continues afterwards. */
   changeStage(journey: Journey, toStatus: Stage, declaration?: Declaration): Promise<StageRefusalReason | null>;
   /** Resumes the stage queue after a version conflict. */
   resumeStageQueue(): Promise<void>;
@@ -59,17 +59,22 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
     if (state.stages.activeTrip === null) void uploader.flush();
   });
 
+  /** Updates outlive their trip when the process is killed before stopping them, or when an upload reports the end. */
+  async function stopTrackingIfTripEnded(): Promise<void> {
+    if (!context.signal.aborted && store.getState().stages.activeTrip === null) await reconcileTracking();
+  }
+
   async function recordFixes(fixes: LocationFix[]): Promise<void> {
     if (context.signal.aborted) return;
     // Holding the stage queue's lock keeps a point from being recorded after the completion time.
     await stageQueue.runExclusive(async ({ activeTrip }) => {
       if (activeTrip) await recordPoints(fixes, activeTrip);
     });
-    if (store.getState().stages.activeTrip === null) await reconcileTracking();
+    await stopTrackingIfTripEnded();
 
     // After a timeout the upload continues, and the queue keeps whatever it does not deliver.
     await withTimeout('recordFixes', uploader.flushThrottled(), TASK_UPLOAD_TIMEOUT_MS).catch(() => {});
-    if (store.getState().stages.activeTrip === null) await reconcileTracking();
+    await stopTrackingIfTripEnded();
   }
 
   async function refreshTracking(): Promise<void> {
