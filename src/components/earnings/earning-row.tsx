@@ -1,6 +1,7 @@
 import type { Earning } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/context/formatter-context';
 import { formatRoute } from '@/utils/journey-text';
@@ -27,7 +28,7 @@ export const EarningRow = memo(function EarningRow({ earning }: { earning: Earni
         <Text weight="semibold">{completionTime}</Text>
         <Text variant="heading">{amount}</Text>
       </WrappingRow>
-      <Row>
+      <Row style={styles.details}>
         <RowContent>
           <Text variant="small" color="secondaryText">
             {route}
@@ -39,4 +40,8 @@ export const EarningRow = memo(function EarningRow({ earning }: { earning: Earni
       </Row>
     </ListCard>
   );
+});
+
+const styles = StyleSheet.create({
+  details: { alignItems: 'flex-start' },
 });
