@@ -1,4 +1,5 @@
 import { isActiveStatus, isScheduledStatus, type Journey } from '@landau/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -24,11 +25,12 @@ import type { RootScreenProps } from '@/navigation/routes';
 function JourneyDetail({ journey }: { journey: Journey }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { alertCount } = useStageAlerts();
+  const isFocused = useIsFocused();
 
   // The stepper and the warnings are at the top, where a scrolled screen would hide their change.
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [journey.status, alertCount]);
+    if (isFocused) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isFocused, journey.status, alertCount]);
 
   return (
     <>
