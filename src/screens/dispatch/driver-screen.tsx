@@ -1,6 +1,7 @@
-import type { Profile } from '@landau/domain';
+import type { Journey, Profile } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { profilesQuery } from '@/api-client/queries/dispatch';
 import { createAssignedJourneysQuery } from '@/api-client/queries/journeys';
@@ -8,6 +9,7 @@ import { Card } from '@/components/common/card';
 import { LoadingState } from '@/components/common/empty-state';
 import { Hint } from '@/components/common/hint';
 import { LabelledValue } from '@/components/common/labelled-value';
+import { LiveList } from '@/components/common/live-list';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
 import { SectionHeading } from '@/components/common/section-heading';
@@ -15,6 +17,7 @@ import { AccessRemovalSheet } from '@/components/dispatch/access-removal-sheet';
 import { DriverNameForm } from '@/components/dispatch/driver-name-form';
 import { SubmitFooter } from '@/components/dispatch/submit-footer';
 import { getStatusLabel, SummaryCard } from '@/components/jobs/summary-card';
+import { SPACING } from '@/constants/layout';
 import { useRuntime } from '@/context/runtime-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useRequest } from '@/hooks/use-request';
@@ -23,6 +26,26 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { getErrorText } from '@/utils/error-text';
 import { sortJourneys } from '@/utils/job-sorting';
 import { showToast } from '@/utils/toast';
+
+function DriverHeader({ driver, journeyCount }: { driver: Profile; journeyCount: number | undefined }) {
+  return (
+    <View style={styles.header}>
+      <DriverNameForm driver={driver} />
+      <Card>
+        <LabelledValue label={translate('dispatch.drivers.labels.email')} value={driver.email} />
+        {!driver.authorised && (
+          <Hint icon="lock-closed" color="error" text={translate('dispatch.drivers.access.none')} />
+        )}
+      </Card>
+      {journeyCount !== undefined && (
+        <SectionHeading
+          title={translate('dispatch.drivers.schedule')}
+          detail={translate('dispatch.list.journeyCount', { count: journeyCount })}
+        />
+      )}
+    </View>
+  );
+}
 
 function DriverDetail({ driver }: { driver: Profile }) {
   const navigation = useNavigation();
@@ -39,29 +62,19 @@ function DriverDetail({ driver }: { driver: Profile }) {
 
   return (
     <>
-      <ScrollContent>
-        <DriverNameForm driver={driver} />
-        <Card>
-          <LabelledValue label={translate('dispatch.drivers.labels.email')} value={driver.email} />
-          {!driver.authorised && (
-            <Hint icon="lock-closed" color="error" text={translate('dispatch.drivers.access.none')} />
-          )}
-        </Card>
-        {journeys && (
-          <SectionHeading
-            title={translate('dispatch.drivers.schedule')}
-            detail={translate('dispatch.list.journeyCount', { count: journeys.length })}
-          />
-        )}
-        {journeys?.map((journey) => (
+      <LiveList<Journey>
+        items={journeys}
+        hasFailed={error !== undefined}
+        keyExtractor={(journey) => journey.id}
+        ListHeaderComponent={<DriverHeader driver={driver} journeyCount={journeys?.length} />}
+        renderItem={({ item: journey }) => (
           <SummaryCard
-            key={journey.id}
             summary={journey}
             status={getStatusLabel(journey.status)}
             onPress={() => navigation.navigate('DispatchJourney', { journeyId: journey.id })}
           />
-        ))}
-      </ScrollContent>
+        )}
+      />
       <SubmitFooter
         label={translate(driver.authorised ? 'dispatch.drivers.removal.action' : 'dispatch.drivers.restore')}
         variant={driver.authorised ? 'destructive' : 'primary'}
@@ -98,3 +111,7 @@ export function DriverScreen({ route }: RootScreenProps<'Driver'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});
