@@ -31,6 +31,29 @@ export function getStatusLabel(status: JourneyStatus): StatusLabel {
   return { text: formatStatus(status), color: STATUS_COLORS[status] ?? 'primary' };
 }
 
+// An offer's status is its countdown. These parts are memoised, so that a tick renders only that label.
+
+const TimeAndFare = memo(function TimeAndFare({ time, fare }: { time: string; fare: string }) {
+  return (
+    <WrappingRow>
+      <Text variant="heading">{time}</Text>
+      <Text variant="heading">{fare}</Text>
+    </WrappingRow>
+  );
+});
+
+const VehicleLabel = memo(function VehicleLabel({ text }: { text: string }) {
+  return (
+    <Text variant="small" color="secondaryText">
+      {text}
+    </Text>
+  );
+});
+
+const VehicleIcon = memo(function VehicleIcon() {
+  return <IconDisc name="car-sport" />;
+});
+
 const ShortRoute = memo(function ShortRoute({ summary }: { summary: JourneySummary }) {
   return ENDPOINTS.map((endpoint) => (
     <Row key={endpoint}>
@@ -60,14 +83,11 @@ export function SummaryCard({ summary, status, hints = [], hasDayHeading = false
   return (
     <ListCard accessibilityLabel={[...labelParts, ...hints.map((hint) => hint.text)].join(', ')} onPress={onPress}>
       <Row>
-        <IconDisc name="car-sport" />
+        <VehicleIcon />
         <RowContent>
+          <TimeAndFare time={hasDayHeading ? formatTime(summary.pickup_time) : dateTime} fare={fare} />
           <WrappingRow>
-            <Text variant="heading">{hasDayHeading ? formatTime(summary.pickup_time) : dateTime}</Text>
-            <Text variant="heading">{fare}</Text>
-          </WrappingRow>
-          <WrappingRow>
-            <Text variant="small" color="secondaryText">{`${summary.vehicle_class} · ${passengers}`}</Text>
+            <VehicleLabel text={`${summary.vehicle_class} · ${passengers}`} />
             <Text variant="small" weight="medium" color={status.color}>
               {status.text}
             </Text>
