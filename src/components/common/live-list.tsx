@@ -20,7 +20,8 @@ interface LiveListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProps>
   items: Item[] | undefined;
   hasFailed: boolean;
   isLoadingMore?: boolean;
-  emptyState: EmptyStateProps;
+  /** Omit it when the list's header already says that the list is empty. */
+  emptyState?: EmptyStateProps;
 }
 
 function RowSeparator() {
@@ -46,7 +47,9 @@ export function LiveList<Item>({ items, hasFailed, isLoadingMore, emptyState, ..
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={MAINTAIN_POSITION}
         ItemSeparatorComponent={RowSeparator}
-        ListEmptyComponent={items ? <EmptyState {...emptyState} /> : <LoadingState hasFailed={hasFailed} />}
+        ListEmptyComponent={
+          items ? emptyState && <EmptyState {...emptyState} /> : <LoadingState hasFailed={hasFailed} />
+        }
         ListFooterComponent={isLoadingMore ? <LoadingState hasFailed={hasFailed} /> : null}
         ListFooterComponentStyle={styles.footer}
         refreshControl={
