@@ -6,4 +6,9 @@ const config = getDefaultConfig(__dirname);
 const publicVariables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify([config.cacheVersion, publicVariables.sort()]);
 
+// Babel's module transform, which is React Native's default, compiles to about 0.2 MB less bytecode than Expo's.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;
