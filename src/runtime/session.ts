@@ -36,8 +36,10 @@ export function createSession(services: CoreServices): Session {
   async function closeSession(runtime: UserRuntime, status: EndedStatus): Promise<void> {
     currentRuntime = null;
     unsubscribeFromAuth?.();
+    // Removed first, because closing can wait for the network and the app can be killed meanwhile.
+    await storedUserId.remove().catch(console.error);
     await runtime.close().catch(console.error);
-    await Promise.all([api.signOut(), storedUserId.remove()]).catch(console.error);
+    await api.signOut().catch(console.error);
     store.setState({ status, runtime: null });
   }
 

@@ -10,6 +10,7 @@ import type { CoreServices } from './create-services';
 import { createOfflineCache } from './offline-cache';
 import { createPushRegistration, type PushRegistration } from './push-registration';
 import { createReminderScheduler } from './reminder-scheduler';
+import { startRemovalAcknowledgements } from './removal-acknowledgements';
 import { createServerConnection, type ServerConnection } from './server-connection';
 import { startTripTriggers } from './trip-triggers';
 
@@ -43,7 +44,7 @@ export function createUserRuntime(
   const { call, listeners, connection } = serverConnection;
   const offlineCache = createOfflineCache({ userId, storage, listeners, connection });
   const pendingWrites = createPendingWrites(api, storage, userId);
-  const offerAnswers = createOfferAnswers({ userId, api, call, clock, storage });
+  const offerAnswers = createOfferAnswers({ userId, call, clock, storage });
   const pushRegistration = createPushRegistration(services, serverConnection, userId);
   const trip = createTripEngine({ userId, call, clock, storage, location });
   const messageOutbox = createMessageOutbox({ userId, call, clock, storage });
@@ -101,6 +102,7 @@ export function createUserRuntime(
       subscriptions.push(
         startConnectionTriggers(services, connection),
         startTripTriggers(services, { userId, listeners, connection, trip, messageOutbox }),
+        startRemovalAcknowledgements({ userId, listeners, offerAnswers, pendingWrites }),
         pushRegistration.start(),
         reminders.start(),
         connection.store.subscribe(({ status }) => {

@@ -41,10 +41,11 @@ export function createServerClock(storage: KeyValueStorage, getDeviceTime: () =>
       const serverTimeMs = await fetchServerTime();
       const minOffsetMs = serverTimeMs - getDeviceTime();
       const maxOffsetMs = serverTimeMs - requestTimeMs;
-      // An offset inside these bounds agrees with the sample. Keeping it stops a slow response from moving the clock.
-      if (offsetMs >= minOffsetMs && offsetMs <= maxOffsetMs) return;
+      // The true offset is inside these bounds, so clamping never increases the error, however slow the response was.
+      const clampedOffsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
+      if (clampedOffsetMs === offsetMs) return;
 
-      offsetMs = Math.round((minOffsetMs + maxOffsetMs) / 2);
+      offsetMs = clampedOffsetMs;
       notifySubscribers();
       await storedOffset.write(offsetMs).catch(console.error);
     },

@@ -17,10 +17,16 @@ function synchronizeClock(serverTimeMs, roundTripMs) {
   });
 }
 
-test('the server time is taken to be from the middle of the round trip', async () => {
+test('a wrong device clock is corrected to within the round trip', async () => {
   await synchronizeClock(400_000, 200);
 
-  expect(clock.getTime()).toBe(400_100);
+  expect(clock.getTime()).toBe(400_200);
+});
+
+test('a response that is handled after an hour of suspension moves the clock only by its real error', async () => {
+  await synchronizeClock(deviceTimeMs - 400, 3_600_000);
+
+  expect(clock.getTime()).toBe(deviceTimeMs - 400);
 });
 
 test('a slow response that agrees with the current offset does not change it', async () => {

@@ -2,9 +2,12 @@ import type { Journey } from '@landau/domain';
 import { useMemo } from 'react';
 
 import { createClosedJourneysQuery, type JourneySortField } from '@/api-client/queries/journeys';
+import { FIRST_PAGE_SIZE } from '@/constants/paging';
 import { useRuntime } from '@/context/runtime-context';
 
 import { useLocalJourneys } from '../trip/use-local-journeys';
+import { useIsOffline } from '../use-is-offline';
+import { useLiveQuery } from '../use-live-query';
 import { usePagedLiveQuery, type PagedResult } from '../use-paged-live-query';
 
 /** The driver's completed and cancelled journeys, including those whose completion is still queued. */
@@ -12,15 +15,18 @@ export function useClosedJourneys(sortField: JourneySortField): PagedResult<Jour
   const { userId } = useRuntime();
   const result = usePagedLiveQuery((maxCount) => createClosedJourneysQuery(userId, sortField, maxCount));
   const localJourneys = useLocalJourneys().data;
+  // Only the newest page is stored, so offline it stands in for every order.
+  const storedPage = useLiveQuery(createClosedJourneysQuery(userId, 'pickup_time', FIRST_PAGE_SIZE)).data;
+  const isOffline = useIsOffline();
+  const loadedJourneys = result.data ?? (isOffline ? storedPage : undefined);
 
   const data = useMemo(() => {
-    const serverJourneys = result.data ?? [];
+    if (!loadedJourneys) return undefined;
     const queuedJourneys = (localJourneys ?? []).filter(
-      ({ id, status }) => status === 'completed' && !serverJourneys.some((journey) => journey.id === id),
+      ({ id, status }) => status === 'completed' && !loadedJourneys.some((journey) => journey.id === id),
     );
-    if (queuedJourneys.length === 0) return result.data;
-    return [...queuedJourneys, ...serverJourneys].sort((first, second) => second[sortField] - first[sortField]);
-  }, [result.data, localJourneys, sortField]);
+    return [...queuedJourneys, ...loadedJourneys].sort((first, second) => second[sortField] - first[sortField]);
+  }, [loadedJourneys, localJourneys, sortField]);
 
   return { ...result, data };
 }

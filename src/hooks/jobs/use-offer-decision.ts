@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useRuntime } from '@/context/runtime-context';
 import type { AnswerOutcome } from '@/services/offer-answers';
 
+import { useLocalJourneys } from '../trip/use-local-journeys';
 import { useClockValue } from '../use-clock-value';
 import { useIsOffline } from '../use-is-offline';
 import { useSchedule } from './use-assigned-journeys';
@@ -24,29 +25,33 @@ export function useOfferDecision(offer: Offer) {
   const { offerAnswers } = useRuntime();
   const isOffline = useIsOffline();
   const schedule = useSchedule();
+  const localJourneys = useLocalJourneys().data ?? [];
   const pendingAnswer = usePendingAnswer(offer.id);
   const unavailableReason = useClockValue((nowMs) => getOfferUnavailableReason(offer, nowMs));
-  const [lastOutcome, setLastOutcome] = useState<AnswerOutcome['type']>();
+  const [lastOutcome, setLastOutcome] = useState<AnswerOutcome>();
   const [requestedSheet, setRequestedSheet] = useState<'decline' | 'conflict' | null>(null);
+  const assignedJourney = schedule.find((journey) => journey.id === offer.journey_id);
 
   useAnswerOutcomeListener((offerId, outcome) => {
     if (offerId !== offer.id) return;
-    setLastOutcome(outcome.type);
+    setLastOutcome(outcome);
     if (outcome.type === 'conflict') setRequestedSheet('conflict');
   });
 
   function getStatus(): OfferStatus {
-    if (schedule.some((journey) => journey.id === offer.journey_id)) return { type: 'accepted' };
+    const outcomeType = lastOutcome?.type;
+    if (assignedJourney || outcomeType === 'accepted') return { type: 'accepted' };
     if (pendingAnswer) return { type: pendingAnswer.phase };
-    if (lastOutcome === 'accepted') return { type: 'accepted' };
-    if (lastOutcome === 'declined') return { type: 'unavailable', reason: 'declined' };
-    if (lastOutcome === 'unavailable' || unavailableReason) return { type: 'unavailable', reason: unavailableReason };
-    return { type: lastOutcome === 'open' ? 'still_open' : 'open' };
+    if (outcomeType === 'declined') return { type: 'unavailable', reason: 'declined' };
+    if (outcomeType === 'unavailable' || unavailableReason) return { type: 'unavailable', reason: unavailableReason };
+    return { type: outcomeType === 'open' ? 'still_open' : 'open' };
   }
 
   const status = getStatus();
   const isOpen = status.type === 'open' || status.type === 'still_open';
-  const conflicts = findScheduleConflicts({ ...offer.journey_summary, id: offer.journey_id }, schedule);
+  // The server also counts a journey whose completion is still queued on this phone.
+  const comparedJourneys = lastOutcome?.type === 'conflict' ? localJourneys : schedule;
+  const conflicts = findScheduleConflicts({ ...offer.journey_summary, id: offer.journey_id }, comparedJourneys);
 
   /** Confirms only the conflicts that the driver can see, so the server refuses when it knows of another. */
   function confirmAccept(): void {
@@ -58,13 +63,15 @@ export function useOfferDecision(offer: Offer) {
   }
 
   return {
+    /** Once the journey is the driver's, its terms can be newer than those of this offer. */
+    summary: assignedJourney ?? offer.journey_summary,
     status,
     isOpen,
     isOffline,
     schedule,
     conflicts,
     pendingAction: pendingAnswer?.action,
-    openSheet: isOpen ? requestedSheet : null,
+    activeSheet: isOpen ? requestedSheet : null,
     closeSheet: () => setRequestedSheet(null),
     requestAccept: () => (conflicts.length > 0 ? setRequestedSheet('conflict') : confirmAccept()),
     confirmAccept,

@@ -28,8 +28,7 @@ type Navigation = RootScreenProps<'Offer'>['navigation'];
 function OfferDetail({ offer, navigation }: { offer: Offer; navigation: Navigation }) {
   const { formatMoney, formatDateTime } = useFormatter();
   const decision = useOfferDecision(offer);
-  const { status, isOpen, isOffline, conflicts, closeSheet } = decision;
-  const summary = offer.journey_summary;
+  const { summary, status, isOpen, isOffline, conflicts, closeSheet } = decision;
   const isUndecided = status.type !== 'accepted' && status.type !== 'unavailable';
   const offlineReason = isOpen && isOffline ? translate('jobs.offer.offline') : null;
 
@@ -82,7 +81,7 @@ function OfferDetail({ offer, navigation }: { offer: Offer; navigation: Navigati
       </ScreenFooter>
 
       <Sheet
-        isOpen={decision.openSheet === 'decline'}
+        isOpen={decision.activeSheet === 'decline'}
         title={translate('jobs.decline.title')}
         description={translate('jobs.decline.help')}
         onClose={closeSheet}
@@ -90,17 +89,22 @@ function OfferDetail({ offer, navigation }: { offer: Offer; navigation: Navigati
         <DeclineForm onDecline={decision.confirmDecline} onCancel={closeSheet} />
       </Sheet>
       <Sheet
-        isOpen={decision.openSheet === 'conflict'}
+        isOpen={decision.activeSheet === 'conflict'}
         title={translate(conflicts.length > 1 ? 'jobs.schedule.confirmTitleMany' : 'jobs.schedule.confirmTitle')}
         description={translate('jobs.schedule.confirmHelp')}
         onClose={closeSheet}
       >
-        <OfferTimeline summary={summary} schedule={conflicts} conflicts={conflicts} />
+        {/* The server can report a conflict before the listener has delivered that journey. */}
+        {conflicts.length > 0 ? (
+          <OfferTimeline summary={summary} schedule={conflicts} conflicts={conflicts} />
+        ) : (
+          <LoadingState hasFailed={false} />
+        )}
         <DisabledReason text={offlineReason} />
         {/* "Go back" is last, so the second half of a double tap on Accept lands on it. */}
         <Button
           label={translate('jobs.schedule.acceptAnyway')}
-          isDisabled={isOffline}
+          isDisabled={isOffline || conflicts.length === 0}
           onPress={decision.confirmAccept}
         />
         <Button label={translate('jobs.schedule.goBack')} variant="outline" onPress={closeSheet} />

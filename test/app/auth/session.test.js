@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
 import { findRow, launchSignedIn, openTab, pressButton, waitUntilOnline } from '../../support/app';
-import { createOfferedJourney, createTestDriver, createTestOwner } from '../../support/backend';
+import {
+  createOfferedJourney,
+  createTestDriver,
+  createTestOwner,
+  readDocument,
+  waitUntil,
+} from '../../support/backend';
 
 let owner, driver, phone;
 
@@ -68,4 +74,14 @@ test('the next driver on the same phone sees none of the previous driver’s off
 
   await waitUntilOnline(phone);
   expect(await screen.findByText('No offers right now')).toBeOnTheScreen();
+});
+
+test('signing out removes the stored session before it waits for the server', async () => {
+  await waitUntil(async () => (await readDocument(`profiles/${driver.id}`)).push_token);
+  phone.proxy.setMode('hang');
+  const signOutPromise = phone.services.session.signOut();
+  await waitUntil(() => !getStoredText().includes('The Savoy'));
+
+  expect(await phone.storage.getItem('landau/device/session')).toBeNull();
+  await signOutPromise;
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FIRST_PAGE_SIZE } from '@/constants/paging';
 
-import { launchSignedIn, openTab, pressButton, pressControl } from '../../support/app';
+import { getRuntime, launchSignedIn, openTab, pressButton, pressControl } from '../../support/app';
 import { createTestDriver, sendOperatorEvent, writeDocument } from '../../support/backend';
 import { getEarningRows, launchOnEarnings, writeEarning } from './earning-fixtures';
 
@@ -52,7 +52,7 @@ test('opening Earnings downloads one page, however long the history is', async (
   const phone = await launchOnEarnings(driver);
   await screen.findByLabelText(/^This month, £/);
 
-  const cacheEntries = phone.services.session.store.getState().runtime.queryClient.getQueriesData({
+  const cacheEntries = getRuntime(phone).queryClient.getQueriesData({
     predicate: ({ queryKey }) => queryKey[0].startsWith('earnings/'),
   });
   expect(cacheEntries.flatMap(([, result]) => result.data)).toHaveLength(FIRST_PAGE_SIZE);

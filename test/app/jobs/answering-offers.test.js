@@ -174,6 +174,15 @@ describe('while the offer is open on screen', () => {
     expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
   });
 
+  test('a replaced offer shows the journey’s current terms once the journey is the driver’s', async () => {
+    await editFare(9_000);
+
+    await driver.call('acceptOffer', { offer_id: (await readOffer()).replaced_by });
+
+    await screen.findByText('It’s yours');
+    expect(screen.getByText('£90.00')).toBeOnTheScreen();
+  });
+
   test('a replaced offer links to its replacement', async () => {
     await editFare(9_000);
 

@@ -125,3 +125,14 @@ test('a double tap on "Got it" does not dismiss the next notice', async () => {
 
   expect(screen.getByText('2 → 3')).toBeOnTheScreen();
 });
+
+test('accepting a journey again acknowledges the notice of its removal', async () => {
+  await callOnJourney('reassignJourney', { driver_id: null });
+  await findNotice('Journey no longer yours');
+  await owner.call('offerJourney', { journey_id: journey.id, driver_ids: [driver.id] });
+
+  await pressButton(/^New offer/);
+  await pressButton('Accept');
+
+  expect(await waitForAcknowledgedNotice()).toMatchObject({ notice_type: 'removed' });
+});

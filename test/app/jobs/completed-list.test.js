@@ -34,8 +34,9 @@ function writePastJourneys(journeyCount) {
 }
 
 async function openCompleted() {
-  await launchSignedIn(driver);
+  const phone = await launchSignedIn(driver);
   await openTab('Completed');
+  return phone;
 }
 
 test('the list is newest first, and marks a cancelled journey', async () => {
@@ -69,4 +70,16 @@ test('sorting by fare covers journeys beyond the loaded page', async () => {
   await pressControl('radio', 'Fare');
 
   await waitFor(() => expect(getRowLabels()[0]).toContain('Gate 28 to'));
+});
+
+test('sorting by fare offline sorts the stored page', async () => {
+  await writePastJourneys(3);
+  const phone = await openCompleted();
+  await findRow(/Gate 1 to/);
+  phone.setAirplaneMode(true);
+
+  await pressButton(/^Sort by/);
+  await pressControl('radio', 'Fare');
+
+  await waitFor(() => expect(getRowLabels()[0]).toContain('Gate 3 to'));
 });

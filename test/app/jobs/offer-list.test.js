@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import {
   findRow,
   getRowLabels,
+  getRuntime,
   launchSignedIn,
   openTab,
   pressButton,
@@ -137,7 +138,7 @@ describe('an offer that arrives in the open app', () => {
   test('is not announced again after a reconnect', async () => {
     await findRow();
 
-    await phone.services.session.store.getState().runtime.connection.reconnect();
+    await getRuntime(phone).connection.reconnect();
 
     expect(phone.haptics.playFeedback).toHaveBeenCalledTimes(1);
   });

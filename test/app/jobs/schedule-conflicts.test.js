@@ -1,8 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@landau/domain';
 import { screen } from '@testing-library/react-native';
 
-import { findRow, getRowLabels, launchSignedIn, openRow, pressButton } from '../../support/app';
+import { findRow, getRowLabels, getRuntime, launchSignedIn, openRow, pressButton } from '../../support/app';
 import {
+  advanceJourney,
   createAcceptedJourney,
   createOfferedJourney,
   createTestDriver,
@@ -99,4 +100,21 @@ test('a conflict that only the server knows of also asks for confirmation', asyn
   expect(await screen.findByText('Can you do both?')).toBeOnTheScreen();
   expect(await screen.findByText('Overlaps your 15:00 pickup')).toBeOnTheScreen();
   expect(await readJourney(offeredJourney.id)).toMatchObject({ status: 'offered' });
+});
+
+test('a conflict with a journey whose completion is still queued can be confirmed', async () => {
+  const { id, version } = await advanceJourney(driver, (await createAcceptedJourney(owner, driver)).id, 'on_board');
+  await createOfferedJourney(owner, [driver], { pickup_address: 'The Shard' });
+  const phone = await launchSignedIn(driver);
+  phone.setAirplaneMode(true);
+  await getRuntime(phone).trip.changeStage(await readJourney(id), 'completed');
+  // The edit pauses the stage queue, so the server keeps the journey on board.
+  await owner.call('updateJourney', { journey_id: id, version, journey_fields: { notes: 'Child seat' } });
+  phone.setAirplaneMode(false);
+  await openRow(/The Shard/);
+
+  await pressButton('Accept');
+  await pressButton('Accept anyway');
+
+  expect(await findRow(/The Shard.*Assigned/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@landau/domain';
 import { screen } from '@testing-library/react-native';
 
-import { findRow, launchSignedIn, openRow, openTab, pressButton } from '../../support/app';
+import { findRow, getRuntime, launchSignedIn, openRow, openTab, pressButton } from '../../support/app';
 import {
   createOfferedJourney,
   createTestDriver,
@@ -59,11 +59,24 @@ test('an accept that times out says that it is checking, and not that it failed'
   expect(screen.getByRole('button', { name: 'Decline' })).toBeDisabled();
 });
 
-test('an accept that never reached the server ends as still open, and is not sent later', async () => {
+test('the screen keeps checking for as long as the connection hangs, although the last snapshot says open', async () => {
+  phone.proxy.setMode('hang');
+  await pressButton('Accept');
+  await screen.findByText(CHECKING_TEXT);
+  const attemptListener = jest.fn();
+  getRuntime(phone).offerAnswers.store.subscribe(attemptListener);
+
+  phone.device.advanceClock(MINUTE_MS);
+  await waitUntil(() => attemptListener.mock.calls.length >= 2);
+
+  expect(screen.getByText(CHECKING_TEXT)).toBeOnTheScreen();
+});
+
+test('an accept that never reached the server ends as still open, and is not applied later', async () => {
   phone.proxy.setMode('refuse');
   await pressButton('Accept');
   await screen.findByText(CHECKING_TEXT);
-  const [answer] = phone.services.session.store.getState().runtime.offerAnswers.store.getState().pendingAnswers;
+  const [answer] = getRuntime(phone).offerAnswers.store.getState().pendingAnswers;
 
   await waitUntil(() => phone.services.clock.getTime() > answer.valid_until);
   phone.proxy.setMode('forward');
@@ -107,7 +120,7 @@ test('after a kill, the app reports an accept that the server had committed', as
   expect(await findRow(/Assigned/)).toBeOnTheScreen();
 });
 
-test('after a kill, the app reports an unsent accept as still open, and does not send it', async () => {
+test('after a kill, the app reports an unsent accept as still open, and does not apply it', async () => {
   phone.proxy.setMode('refuse');
   await pressButton('Accept');
   await screen.findByText(CHECKING_TEXT);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createProfileQuery } from '@/api-client/queries/account';
 
-import { openTab, pressButton } from '../../support/app';
+import { getRuntime, openTab, pressButton } from '../../support/app';
 import { readDocument, waitUntil } from '../../support/backend';
 
 export async function readProfileToken(user) {
@@ -11,7 +11,7 @@ export async function readProfileToken(user) {
 
 /** Waits until the phone has received a profile whose token is `expectedToken`. */
 export function waitForProfileToken(phone, expectedToken) {
-  const { listeners, userId } = phone.services.session.store.getState().runtime;
+  const { listeners, userId } = getRuntime(phone);
   return waitUntil(() => listeners.getData(createProfileQuery(userId)).push_token === expectedToken);
 }
 

@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { RefusalError } from '@/api-client/errors';
 
 import { createFakePushService } from '../../../dev/stand-ins/push';
-import { createTestPhone, launchSignedIn, openTab, pressButton } from '../../support/app';
+import { createTestPhone, getRuntime, launchSignedIn, openTab, pressButton } from '../../support/app';
 import { createTestDriver, readDocument, waitUntil } from '../../support/backend';
 import { readProfileToken, returnToForeground, signOut, waitForProfileToken } from './notification-actions';
 
@@ -37,7 +37,7 @@ test('a failed registration is retried', async () => {
   const droppedResponse = phone.proxy.dropNextResponse('setPushToken');
   phone.startProcess();
   await phone.services.session.signIn(JSON.stringify({ uid: driver.id }));
-  const { pushRegistration } = phone.services.session.store.getState().runtime;
+  const { pushRegistration } = getRuntime(phone);
 
   await droppedResponse;
 

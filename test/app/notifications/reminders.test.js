@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '@landau/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePushService } from '../../../dev/stand-ins/push';
-import { createFakeDevice, launchSignedIn, openTab, pressButton, pressControl } from '../../support/app';
+import { createFakeDevice, getRuntime, launchSignedIn, openTab, pressButton, pressControl } from '../../support/app';
 import { createAcceptedJourney, createTestDriver, createTestOwner } from '../../support/backend';
 import { returnToForeground, signOut } from './notification-actions';
 
@@ -118,7 +118,7 @@ test('starting the trip offline removes the reminder', async () => {
   const phone = await launchWithReminder();
   phone.setAirplaneMode(true);
 
-  const { trip } = phone.services.session.store.getState().runtime;
+  const { trip } = getRuntime(phone);
   await trip.changeStage(journey, 'en_route_pickup', { rested: true, unimpaired: true, fit: true });
 
   await expectLeadMinutes(phone, []);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchSignedIn, openTab, pressButton } from '../../support/app';
+import { getRuntime, launchSignedIn, openTab, pressButton } from '../../support/app';
 import { createAcceptedJourney, createTestDriver, createTestOwner, readJourney } from '../../support/backend';
 
 let journey;
@@ -11,7 +11,7 @@ beforeEach(async () => {
   journey = await createAcceptedJourney(await createTestOwner(), driver);
   phone = await launchSignedIn(driver);
   phone.setAirplaneMode(true);
-  const { trip } = phone.services.session.store.getState().runtime;
+  const { trip } = getRuntime(phone);
   await trip.changeStage(journey, 'en_route_pickup', { rested: true, unimpaired: true, fit: true });
   await openTab('Settings');
   await pressButton('Sign out');

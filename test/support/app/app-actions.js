@@ -3,10 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { waitUntil } from '../backend';
 import { createTestPhone } from './test-phone';
 
+export function getRuntime(phone) {
+  return phone.services.session.store.getState().runtime;
+}
+
 export function waitUntilOnline(phone) {
-  return waitUntil(
-    () => phone.services.session.store.getState().runtime?.connection.store.getState().status === 'online',
-  );
+  return waitUntil(() => getRuntime(phone)?.connection.store.getState().status === 'online');
 }
 
 /** Resolves to a phone whose app shows Jobs for `user`, synchronised with the server. */
