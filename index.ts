@@ -31,7 +31,7 @@ const services = createServices({
   linking: linkingService,
   systemUi: createSystemUiService(),
   push: createPushService(),
-  location: createLocationService(),
+  location: createLocationService(AsyncStorage),
   views: { DateTimeField, LiveMap: getLiveMap() },
 });
 

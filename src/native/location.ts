@@ -1,9 +1,12 @@
 import { SECOND_MS } from '@landau/domain';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+import * as v from 'valibot';
 
 import { translate } from '@/locales/translate';
 import type { FixListener, LocationFix, LocationService, PermissionStatus } from '@/services/location-service';
+import { createStoredValue, getDeviceKey, type KeyValueStorage } from '@/services/storage';
 
 const TASK_NAME = 'landau-trip-location';
 
@@ -11,7 +14,8 @@ const TASK_NAME = 'landau-trip-location';
 const UPDATE_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   distanceInterval: 0,
-  timeInterval: 2 * SECOND_MS,
+  // After a headless launch, Android destroys the JavaScript runtime 2 s after the last task.
+  timeInterval: SECOND_MS,
 };
 
 function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
@@ -42,7 +46,9 @@ export function defineLocationTask(onFixes: FixListener): void {
   });
 }
 
-export function createLocationService(): LocationService {
+export function createLocationService(storage: KeyValueStorage): LocationService {
+  // iOS shows its background prompt once, and expo-location forgets that at each launch.
+  const wasPromptShown = createStoredValue(storage, getDeviceKey('background-location-prompt'), v.boolean());
   let subscription: Location.LocationSubscription | undefined;
 
   function removeSubscription(): void {
@@ -62,9 +68,11 @@ export function createLocationService(): LocationService {
         Location.getBackgroundPermissionsAsync(),
         Location.hasServicesEnabledAsync(),
       ]);
+      if (getPermissionStatus(foreground) === 'requestable') await wasPromptShown.remove();
+      const canAskAgain = background.canAskAgain && !(await wasPromptShown.read());
       return {
         foreground: getPermissionStatus(foreground),
-        background: getPermissionStatus(background),
+        background: getPermissionStatus({ ...background, canAskAgain }),
         isPrecise: foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
         isServiceEnabled,
       };
@@ -72,6 +80,7 @@ export function createLocationService(): LocationService {
     async requestPermission(scope) {
       if (scope === 'foreground') await Location.requestForegroundPermissionsAsync();
       else await Location.requestBackgroundPermissionsAsync();
+      if (scope === 'background' && Platform.OS === 'ios') await wasPromptShown.write(true);
     },
     async startBackgroundUpdates() {
       await Location.startLocationUpdatesAsync(TASK_NAME, {

@@ -44,7 +44,7 @@ function JobsHeader({ state, navigation, sortField, onSelectSortField }: JobsHea
       }
       headerControl={
         <SegmentedControl
-          label={translate('common.tabs.jobs')}
+          label={translate('jobs.listsLabel')}
           segmentRole="tab"
           segments={LIST_NAMES.map((value) => ({
             value,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/badge';
 import { Text } from '@/components/common/text';
-import { Touchable } from '@/components/common/touchable';
+import { TAB_ROLE, Touchable } from '@/components/common/touchable';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme-context';
 
@@ -35,7 +35,7 @@ export function MainTabBar({ state, descriptors, navigation, insets }: BottomTab
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={tabBarAccessibilityLabel ?? title}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer

@@ -4,6 +4,9 @@ import { useCallback } from 'react';
 
 import { getJobsListParams } from './routes';
 
+// Without this, an open route is moved to the top of the stack, and react-native-screens mishandles the reordering.
+const POP_TO_ROUTE = { pop: true };
+
 /** Returns a function that opens the subject of a notification or a toast. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
   const navigation = useNavigation();
@@ -12,14 +15,16 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
     (target) => {
       switch (target.type) {
         case 'offer':
-          return navigation.navigate('Offer', { offerId: target.offer_id });
+          return navigation.navigate('Offer', { offerId: target.offer_id }, POP_TO_ROUTE);
         case 'journey_removed':
           // The journey may no longer be readable. Its notice is at the top of Assigned.
-          return navigation.navigate('Tabs', getJobsListParams('Assigned'), { pop: true });
+          return navigation.navigate('Tabs', getJobsListParams('Assigned'), POP_TO_ROUTE);
+        case 'message':
+          return navigation.navigate('Messages', { journeyId: target.journey_id }, POP_TO_ROUTE);
         case 'dispatch':
-          return navigation.navigate('DispatchJourney', { journeyId: target.journey_id }, { pop: true });
+          return navigation.navigate('DispatchJourney', { journeyId: target.journey_id }, POP_TO_ROUTE);
         default:
-          return navigation.navigate('Journey', { journeyId: target.journey_id }, { pop: true });
+          return navigation.navigate('Journey', { journeyId: target.journey_id }, POP_TO_ROUTE);
       }
     },
     [navigation],

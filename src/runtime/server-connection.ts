@@ -37,7 +37,6 @@ export function createServerConnection(
     defaultOptions: {
       // The registry empties an entry when its listener stops, and preserves the identity of unchanged documents.
       queries: { gcTime: Infinity, structuralSharing: false, networkMode: 'always', retry: false },
-      mutations: { gcTime: 0, networkMode: 'always' },
     },
   });
   const listeners = createListenerRegistry(api, queryClient, () => connection.checkConnection());

@@ -34,20 +34,20 @@ export function createPendingWrites(api: ApiClient, storage: KeyValueStorage, us
     storedState.write(store.getState()).catch(console.error);
   }
 
-  /** Never settles offline. The rules deny a repeated acknowledgement, which counts as an answer too. */
-  function waitForAnswer(write: Promise<void>): Promise<boolean> {
+  /** Stays pending offline. The rules deny a repeated acknowledgement, which also settles the write. */
+  function waitForWriteResult(write: Promise<void>): Promise<boolean> {
     return write.then(() => true, isPermissionDenied);
   }
 
   async function sendPreferences(preferences: Partial<Preferences>): Promise<void> {
-    const isAnswered = await waitForAnswer(writePreferences(api.getFirestore(), userId, preferences));
-    if (isAnswered && store.getState().preferences === preferences) updateState({ preferences: null });
+    const isSettled = await waitForWriteResult(writePreferences(api.getFirestore(), userId, preferences));
+    if (isSettled && store.getState().preferences === preferences) updateState({ preferences: null });
   }
 
   async function sendAcknowledgement(noticeId: string): Promise<void> {
-    const isAnswered = await waitForAnswer(writeAcknowledgement(api.getFirestore(), noticeId));
+    const isSettled = await waitForWriteResult(writeAcknowledgement(api.getFirestore(), noticeId));
     const remainingIds = store.getState().acknowledged_notice_ids.filter((id) => id !== noticeId);
-    if (isAnswered) updateState({ acknowledged_notice_ids: remainingIds });
+    if (isSettled) updateState({ acknowledged_notice_ids: remainingIds });
   }
 
   return {

@@ -1,7 +1,10 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { createLocationService, defineLocationTask } from '@/native/location';
+
+import { createMemoryStorage } from '../support/app/fake-platform';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => {
@@ -26,9 +29,11 @@ const EXPECTED_FIX = { lat: 51.47, lng: -0.4543, accuracyMeters: 8, speedMps: -1
 
 const subscription = { remove: jest.fn() };
 const listener = jest.fn();
+let storage;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  storage = createMemoryStorage();
   listener.mockResolvedValue();
   Location.watchPositionAsync.mockResolvedValue(subscription);
   Location.hasStartedLocationUpdatesAsync.mockResolvedValue(false);
@@ -51,7 +56,7 @@ test.each([
 ])('getPermission reads %j as %s with isPrecise %s', async (response, foreground, isPrecise) => {
   Location.getForegroundPermissionsAsync.mockResolvedValue(response);
 
-  const permission = await createLocationService().getPermission();
+  const permission = await createLocationService(storage).getPermission();
 
   expect(permission).toEqual({ foreground, isPrecise, background: 'blocked', isServiceEnabled: true });
 });
@@ -60,21 +65,44 @@ test.each([
   ['foreground', 1, 0],
   ['background', 0, 1],
 ])('requestPermission shows only the %s prompt', async (scope, foregroundCount, backgroundCount) => {
-  await createLocationService().requestPermission(scope);
+  await createLocationService(storage).requestPermission(scope);
 
   expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(foregroundCount);
   expect(Location.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(backgroundCount);
 });
 
+describe('after the background prompt was refused, at the next launch', () => {
+  beforeEach(async () => {
+    Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+    await createLocationService(storage).requestPermission('background');
+  });
+
+  test('only Android can show the prompt again', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+    const permission = await createLocationService(storage).getPermission();
+
+    expect(permission.background).toBe(Platform.OS === 'ios' ? 'blocked' : 'requestable');
+  });
+
+  test('a reset of the permission makes the prompt available again', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+    const permission = await createLocationService(storage).getPermission();
+
+    expect(permission.background).toBe('requestable');
+  });
+});
+
 test('background updates go to the defined task, unfiltered and never paused', async () => {
-  await createLocationService().startBackgroundUpdates();
+  await createLocationService(storage).startBackgroundUpdates();
 
   expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
     defineTask().taskName,
     expect.objectContaining({
       accuracy: 4,
       distanceInterval: 0,
-      timeInterval: 2000,
+      timeInterval: 1000,
       pausesUpdatesAutomatically: false,
       foregroundService: expect.objectContaining({
         notificationTitle: 'Trip in progress',
@@ -99,7 +127,7 @@ test('the task rejects with the code of a location error', async () => {
 test('foreground updates replace the task with a watch', async () => {
   Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
 
-  await createLocationService().startForegroundUpdates(listener);
+  await createLocationService(storage).startForegroundUpdates(listener);
   Location.watchPositionAsync.mock.lastCall[1](NATIVE_LOCATION);
 
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith(defineTask().taskName);
@@ -109,7 +137,7 @@ test('foreground updates replace the task with a watch', async () => {
 test.each(['startBackgroundUpdates', 'startForegroundUpdates', 'stopUpdates'])(
   '%s removes the running watch',
   async (methodName) => {
-    const service = createLocationService();
+    const service = createLocationService(storage);
     await service.startForegroundUpdates(listener);
 
     await service[methodName](listener);
@@ -119,7 +147,7 @@ test.each(['startBackgroundUpdates', 'startForegroundUpdates', 'stopUpdates'])(
 );
 
 test('stopUpdates does not stop a task that is not running', async () => {
-  await createLocationService().stopUpdates();
+  await createLocationService(storage).stopUpdates();
 
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
 });

@@ -43,6 +43,8 @@ function isCurrencyLabel(label: string, currency: string): boolean {
   const symbol = numberFormat
     .format(0)
     .replace(/[\d.\s]/g, '')
+    // Hermes on iOS ignores `narrowSymbol`, and returns `A$` for `$`.
+    .replace(/^[A-Z]+(?=[$¥])/, '')
     .toUpperCase();
   // A symbol may follow any prefix of its code: `$`, `A$`, `AU$` or `AUD $`.
   const symbolLabels = [0, 1, 2, 3].map((prefixLength) => currency.slice(0, prefixLength) + symbol);
@@ -50,7 +52,7 @@ function isCurrencyLabel(label: string, currency: string): boolean {
 }
 
 function parseAmount(amountText: string, decimalCount: number): FareResult {
-  const toFare = (wholeText: string, fractionText: string): FareResult => {
+  const buildFareResult = (wholeText: string, fractionText: string): FareResult => {
     const fareMinor = Number(wholeText.replace(/\D/g, '') + fractionText.padEnd(decimalCount, '0'));
     return fareMinor > LIMITS.maxFareMinor ? { error: 'too_large' } : { fareMinor };
   };
@@ -62,15 +64,17 @@ function parseAmount(amountText: string, decimalCount: number): FareResult {
   // One separator before three digits has two readings. A comma is taken as grouping unless the currency has three
   // decimals, and a point as the decimal mark only if it has.
   if (isWhole && isDecimal && decimalCount > 0) {
-    if (separator === ',' && decimalCount === 2) return toFare(amountText, '');
-    if (separator === '.' && decimalCount === 3) return toFare(wholeText, fractionText);
+    if (separator === ',' && decimalCount === 2) return buildFareResult(amountText, '');
+    if (separator === '.' && decimalCount === 3) return buildFareResult(wholeText, fractionText);
     return { error: 'ambiguous' };
   }
-  if (isWhole) return toFare(amountText, '');
+  if (isWhole) return buildFareResult(amountText, '');
   if (!isDecimal) return { error: 'not_a_number' };
 
   const significantFraction = fractionText.replace(/0+$/, '');
-  return significantFraction.length > decimalCount ? { error: 'too_precise' } : toFare(wholeText, significantFraction);
+  return significantFraction.length > decimalCount
+    ? { error: 'too_precise' }
+    : buildFareResult(wholeText, significantFraction);
 }
 
 /** Parses a fare as people type it: `85`, `85,50`, `£1,250.00` or `1.250,00`. */

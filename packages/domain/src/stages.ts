@@ -46,7 +46,7 @@ export function getStartRefusalReason(
   return hasActiveTrip ? 'active_trip_exists' : null;
 }
 
-interface StageChange {
+interface StageRequest {
   toStatus: JourneyStatus;
   declaration: Declaration | null | undefined;
   occurredAtMs: number;
@@ -56,7 +56,7 @@ interface StageChange {
 /** Returns why `change` cannot be applied to `journey`, or null if it can. */
 export function getStageRefusalReason(
   journey: Pick<Journey, 'status' | 'pickup_time'>,
-  change: StageChange,
+  change: StageRequest,
 ): StageRefusalReason | null {
   if (!isStageTransitionAllowed(journey.status, change.toStatus)) return 'status_not_allowed';
   if (journey.status !== 'assigned') return null;

@@ -16,7 +16,7 @@ interface CodeInputProps {
 
 export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps) {
   const { colors, scheme } = useTheme();
-  const restingBorderColor = hasError ? colors.error : colors.controlBorder;
+  const unfocusedBorderColor = hasError ? colors.error : colors.controlBorder;
 
   function handleChangeText(text: string): void {
     const digits = normalizeCode(text);
@@ -44,7 +44,7 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps) {
           aria-hidden
           style={[
             styles.cell,
-            { backgroundColor: colors.surface, borderColor: restingBorderColor },
+            { backgroundColor: colors.surface, borderColor: unfocusedBorderColor },
             isFocused && { borderColor: colors.primary, borderWidth: 2 },
           ]}
         >

@@ -5,7 +5,7 @@ import { useTheme } from '@/context/theme-context';
 
 import { Badge } from './badge';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { TAB_ROLE, Touchable } from './touchable';
 
 export interface Segment<Value> {
   value: Value;
@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
         return (
           <Touchable
             key={value}
-            role={props.segmentRole}
+            role={isTabList ? TAB_ROLE : 'radio'}
             aria-label={badge ? `${label}, ${badge.accessibilityLabel}` : label}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}

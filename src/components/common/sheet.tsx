@@ -15,6 +15,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { FADE_IN, FADE_OUT } from '@/constants/motion';
 import { useIsMotionReduced } from '@/context/reduced-motion-context';
 import { useTheme } from '@/context/theme-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { useRegisterSheet } from './sheet-host';
 import { Text } from './text';
@@ -43,6 +44,7 @@ function OpenSheet({ title, description, onClose, children }: OpenSheetProps) {
   const navigation = useNavigation();
   const registerSheet = useRegisterSheet();
   const closeSheet = useEffectEvent(onClose);
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,6 +1,9 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/constants/layout';
+
+/** iOS has no accessibility trait for `tab`, so VoiceOver would announce no role at all. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   'aria-label': string;

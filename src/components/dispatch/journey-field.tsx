@@ -33,7 +33,13 @@ const INPUT_PROPS: Record<TextFieldName, TextInputProps> = {
   passenger_phone: { keyboardType: 'phone-pad' },
   passengers: { keyboardType: 'number-pad' },
   fare_minor: { keyboardType: 'decimal-pad' },
-  notes: { multiline: true, autoCorrect: true, placeholder: translate('dispatch.form.notesPlaceholder') },
+  // iOS reveals the caret in the innermost scroll view, so a field that scrolls would stay under the keyboard.
+  notes: {
+    multiline: true,
+    scrollEnabled: false,
+    autoCorrect: true,
+    placeholder: translate('dispatch.form.notesPlaceholder'),
+  },
 };
 
 interface FieldProps {

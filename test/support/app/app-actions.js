@@ -33,8 +33,8 @@ export function pressButton(name) {
 }
 
 /** Opens a main tab or a list of Jobs, whatever its badge adds to its label. */
-export function openTab(title) {
-  return pressControl('tab', new RegExp(`^${title}`));
+export async function openTab(title) {
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}(, \\d.*)?$`)));
 }
 
 export async function typeText(label, text) {
