@@ -13,6 +13,8 @@ const OFFLINE_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
+  // After a connection error, the Firestore SDK requests an image from a Google host.
+  `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${DEV_HOST}`,
 ];
 
 /** Launches the browser named by CHROMIUM_PATH, or else the `chromium` on the PATH. */
