@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import type { Unsubscribe } from '@/services/platform';
 
 /** The open app shows its own toast for these, from its Firestore listeners. */
-const TOAST_TARGET_TYPES: NotificationTarget['type'][] = ['offer', 'journey', 'journey_removed'];
+const TOAST_TARGET_TYPES: NotificationTarget['type'][] = ['offer', 'journey', 'journey_removed', 'message'];
 
 function parseTarget({ request: { content, trigger } }: Notifications.Notification): NotificationTarget | null {
   // On iOS, `content.data` is filled only for pushes in the format of Expo's own push service.

@@ -10,6 +10,7 @@ import { SettingsScreen } from '@/screens/settings/settings-screen';
 
 import { JobsTabs } from './jobs-tabs';
 import { MainTabBar } from './main-tab-bar';
+import { MessageAlerts } from './message-alerts';
 import type { MainTabParams } from './routes';
 import { useAnswerAlerts } from './use-answer-alerts';
 import { useArrivalAlerts } from './use-arrival-alerts';
@@ -35,33 +36,38 @@ export function MainTabs() {
   useNotificationPresses();
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <MainTabBar {...props} />}>
-      <Tabs.Screen
-        name="Jobs"
-        component={JobsTabs}
-        options={{
-          ...getTabOptions('common.tabs.jobs', 'car-sport', 'car-sport-outline'),
-          tabBarBadge: offerCount + noticeCount || undefined,
-          tabBarAccessibilityLabel: [translate('common.tabs.jobs'), offerLabel, noticeLabel].filter(Boolean).join(', '),
-        }}
-      />
-      <Tabs.Screen
-        name="Earnings"
-        component={EarningsScreen}
-        options={getTabOptions('common.tabs.earnings', 'wallet', 'wallet-outline')}
-      />
-      {isOwner && (
+    <>
+      <MessageAlerts />
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <MainTabBar {...props} />}>
         <Tabs.Screen
-          name="Dispatch"
-          component={DispatchScreen}
-          options={getTabOptions('common.tabs.dispatch', 'clipboard', 'clipboard-outline')}
+          name="Jobs"
+          component={JobsTabs}
+          options={{
+            ...getTabOptions('common.tabs.jobs', 'car-sport', 'car-sport-outline'),
+            tabBarBadge: offerCount + noticeCount || undefined,
+            tabBarAccessibilityLabel: [translate('common.tabs.jobs'), offerLabel, noticeLabel]
+              .filter(Boolean)
+              .join(', '),
+          }}
         />
-      )}
-      <Tabs.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={getTabOptions('common.tabs.settings', 'settings', 'settings-outline')}
-      />
-    </Tabs.Navigator>
+        <Tabs.Screen
+          name="Earnings"
+          component={EarningsScreen}
+          options={getTabOptions('common.tabs.earnings', 'wallet', 'wallet-outline')}
+        />
+        {isOwner && (
+          <Tabs.Screen
+            name="Dispatch"
+            component={DispatchScreen}
+            options={getTabOptions('common.tabs.dispatch', 'clipboard', 'clipboard-outline')}
+          />
+        )}
+        <Tabs.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={getTabOptions('common.tabs.settings', 'settings', 'settings-outline')}
+        />
+      </Tabs.Navigator>
+    </>
   );
 }

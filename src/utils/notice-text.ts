@@ -75,6 +75,6 @@ export function describeNotice(notice: ChangeNotice, formatter: Formatter): Noti
   const onlyChange = changes.length === 1 ? changes[0] : undefined;
   const title = onlyChange
     ? translate('jobs.notice.fieldChanged', { field: onlyChange.label })
-    : translate(`jobs.notice.${notice.notice_type}`);
+    : translate(`jobs.notice.${notice.cause ?? notice.notice_type}`);
   return { title, subtitle: formatRouteAndTime(notice.journey_summary, formatter), changes };
 }

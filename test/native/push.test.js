@@ -92,13 +92,13 @@ test('unregister removes delivered notifications and invalidates the token', asy
 });
 
 describe('a push in the foreground', () => {
-  test.each(['offer', 'journey', 'journey_removed'])('has no banner for the type %s', async (type) => {
+  test.each(['offer', 'journey', 'journey_removed', 'message'])('has no banner for the type %s', async (type) => {
     const behavior = await getForegroundBehavior({ type, offer_id: 'offer-1', journey_id: 'journey-1' });
 
     expect(behavior).toMatchObject({ shouldShowBanner: false, shouldShowList: false });
   });
 
-  test.each(['reminder', 'message', 'dispatch'])('has a banner for the type %s', async (type) => {
+  test.each(['reminder', 'dispatch'])('has a banner for the type %s', async (type) => {
     const behavior = await getForegroundBehavior({ type, journey_id: 'journey-1' });
 
     expect(behavior).toMatchObject({ shouldShowBanner: true, shouldShowList: true });

@@ -72,6 +72,8 @@ export const PushJobSchema = v.object({
   push_type: v.picklist([
     'offer',
     'assigned',
+    'request_declined',
+    'start_undone',
     'edited',
     'removed',
     'cancelled',

@@ -1,4 +1,4 @@
-import { getJourneySummary, type ChangeNotice, type FieldChange, type Journey } from '@landau/domain';
+import { getJourneySummary, type ChangeNotice, type Journey } from '@landau/domain';
 
 import { collections } from '../database/collections';
 import { setDocument, type TransactionContext } from '../database/transactions';
@@ -9,7 +9,7 @@ export function notifyDriver(
   context: TransactionContext,
   noticeType: ChangeNotice['notice_type'],
   journey: Journey,
-  changes: FieldChange[] = [],
+  { changes = [], cause = null }: Partial<Pick<ChangeNotice, 'changes' | 'cause'>> = {},
 ): void {
   if (journey.driver_id === null) return;
 
@@ -17,10 +17,11 @@ export function notifyDriver(
     journey_id: journey.id,
     driver_id: journey.driver_id,
     notice_type: noticeType,
+    cause,
     changes,
     journey_summary: getJourneySummary(journey),
     created_at: context.nowMs,
     acknowledged_at: null,
   });
-  enqueueDriverPush(context, noticeType, journey, journey.driver_id);
+  enqueueDriverPush(context, cause ?? noticeType, journey, journey.driver_id);
 }

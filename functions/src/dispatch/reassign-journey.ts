@@ -16,7 +16,7 @@ function dismissReassignmentRequest(context: TransactionContext, journey: Journe
     reassignment_request: null,
     updated_at: context.nowMs,
   });
-  notifyDriver(context, 'assigned', journey);
+  notifyDriver(context, 'assigned', journey, { cause: 'request_declined' });
 }
 
 export const reassignJourney: Handler<'reassignJourney'> = async (request, context) => {
@@ -39,7 +39,12 @@ export const reassignJourney: Handler<'reassignJourney'> = async (request, conte
   }
 
   if (!isSameDriver) notifyDriver(context, 'removed', journey);
-  notifyDriver(context, 'assigned', { ...journey, driver_id: driverId });
+  notifyDriver(
+    context,
+    'assigned',
+    { ...journey, driver_id: driverId },
+    { cause: isSameDriver ? 'start_undone' : null },
+  );
   const status = driverId === null ? 'offered' : 'assigned';
   return { version: transitionJourney(context, journey, { status, driverId }) };
 };

@@ -52,7 +52,7 @@ export const updateJourney: Handler<'updateJourney'> = async (request, context) 
 
   const version = journey.version + 1;
   if (journey.status === 'offered' && changes.some(isSummaryChange)) await replaceOpenOffers(context, editedJourney);
-  if (changes.length > 0) notifyDriver(context, 'edited', editedJourney, changes);
+  if (changes.length > 0) notifyDriver(context, 'edited', editedJourney, { changes });
   if (isPhoneChanged) setDocument(context, contactReference, { passenger_phone: phone });
   updateDocument(context, collections.journeys.doc(journeyId), { ...details, version, updated_at: context.nowMs });
   return { version };

@@ -7,6 +7,7 @@ export function assertVersion(journey: Journey, version: number): void {
   throw createRefusal(
     'version_conflict',
     `Expected version ${journey.version} for journey ${journey.id}, received ${version}`,
+    { status: journey.status },
   );
 }
 

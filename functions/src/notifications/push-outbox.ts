@@ -11,6 +11,8 @@ const PUSH_LIFETIME_MS = DAY_MS;
 
 const DRIVER_TARGET_TYPES = {
   assigned: 'journey',
+  request_declined: 'journey',
+  start_undone: 'journey',
   edited: 'journey',
   removed: 'journey_removed',
   cancelled: 'journey_removed',

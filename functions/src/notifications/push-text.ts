@@ -7,6 +7,8 @@ const LOCALE = 'en-GB';
 const TITLES: Record<PushJob['push_type'], string> = {
   offer: 'New offer',
   assigned: 'Journey assigned to you',
+  request_declined: 'Dispatch still needs you on this journey',
+  start_undone: 'Trip stopped. The journey is still yours',
   edited: 'Journey changed by dispatch',
   removed: 'Journey no longer yours',
   cancelled: 'Journey cancelled',

@@ -115,6 +115,8 @@ export const ChangeNoticeSchema = v.object({
   journey_id: v.string(),
   driver_id: v.string(),
   notice_type: v.picklist(['assigned', 'edited', 'removed', 'cancelled']),
+  /** Why an `assigned` notice went to the driver who already had the journey. */
+  cause: v.nullish(v.picklist(['request_declined', 'start_undone']), null),
   changes: v.array(FieldChangeSchema),
   journey_summary: JourneySummarySchema,
   created_at: v.number(),

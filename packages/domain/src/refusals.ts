@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { JOURNEY_STATUSES } from './journey-status';
+
 /** The `details` of the HttpsError with which a callable refuses a request. */
 export const RefusalSchema = v.object({
   reason: v.picklist([
@@ -33,6 +35,8 @@ export const RefusalSchema = v.object({
   retry_at: v.optional(v.number()),
   /** With `rate_limited`: the time until `retry_at`, for a signed-out app that has no clock offset yet. */
   retry_after_ms: v.optional(v.number()),
+  /** With `version_conflict`: the journey's current status. */
+  status: v.optional(v.picklist(JOURNEY_STATUSES)),
   /** With `schedule_conflict`: every journey that conflicts. */
   journey_ids: v.optional(v.array(v.string())),
 });

@@ -46,7 +46,8 @@ export const AssignedJourneyRow = memo(function AssignedJourneyRow(props: Assign
     hints.push({ icon: 'time-outline', text: translate('jobs.assigned.canStart', { timePhrase }) });
   }
   if (notice) {
-    const text = translate(notice.notice_type === 'assigned' ? 'jobs.assigned.new' : 'jobs.assigned.changed');
+    const isNew = notice.notice_type === 'assigned' && notice.cause === null;
+    const text = translate(isNew ? 'jobs.assigned.new' : 'jobs.assigned.changed');
     hints.push({ icon: 'alert-circle', color: 'warning', text });
   }
   if (conflict) hints.push({ icon: 'warning', color: 'warning', text: formatConflict(journey, conflict, formatter) });

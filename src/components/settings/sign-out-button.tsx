@@ -12,8 +12,8 @@ import { Sheet } from '../common/sheet';
 /** Asks for confirmation while trip updates are unsent. The sheet closes by itself once they have been sent. */
 export function SignOutButton() {
   const signOut = useRequest(useServices().session.signOut);
-  const { stageCount, pointCount } = useUnsentWork();
-  const hasUnsentWork = stageCount + pointCount > 0;
+  const { stageCount, pointCount, messageCount } = useUnsentWork();
+  const hasUnsentWork = stageCount + pointCount + messageCount > 0;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
   if (isSheetOpen && !hasUnsentWork) closeSheet();
@@ -37,6 +37,13 @@ export function SignOutButton() {
         )}
         {pointCount > 0 && (
           <Hint icon="location" color="warning" text={translate('settings.unsent.points', { count: pointCount })} />
+        )}
+        {messageCount > 0 && (
+          <Hint
+            icon="chatbubble"
+            color="warning"
+            text={translate('trip.contact.unsentMessages', { count: messageCount })}
+          />
         )}
         <Button
           label={translate('settings.unsent.confirm')}

@@ -51,7 +51,7 @@ export function JourneyBanners({ journey }: { journey: Journey }) {
   if (journey.status === 'cancelled') return <CancelledBanner journeyId={journey.id} />;
   return (
     <>
-      {isActiveStatus(journey.status) && <LocationWarning />}
+      {isActiveStatus(journey.status) && <LocationWarning journeyId={journey.id} />}
       {journey.reassignment_request && <ReassignmentBanner reason={journey.reassignment_request.reason} />}
       {conflicts.map((conflict) => (
         <Banner key={conflict.id} tone="warning" title={formatConflict(journey, conflict, formatter)} />

@@ -19,13 +19,25 @@ function WarningAction({ label, action }: { label: string; action(): Promise<voi
 }
 
 /** Shown for as long as something limits the tracking of a running trip. */
-export function LocationWarning() {
+export function LocationWarning({ journeyId }: { journeyId: string }) {
   const { trip } = useRuntime();
   const { linking } = useServices();
   const permission = useLocationPermission();
   const hasTrackingFailed = useTripState((state) => state.trackingStatus === 'failed');
+  const isTrackedElsewhere = useTripState(({ stages }) => stages.trackedJourneyId !== journeyId);
   const problem = permission && getLocationProblem(permission);
 
+  if (isTrackedElsewhere) {
+    return (
+      <Banner
+        tone="warning"
+        title={translate('trip.sharing.otherPhone')}
+        body={translate('trip.sharing.otherPhoneHelp')}
+      >
+        <WarningAction label={translate('trip.sharing.useThisPhone')} action={() => trip.trackJourney(journeyId)} />
+      </Banner>
+    );
+  }
   if (hasTrackingFailed && (problem === null || problem === 'foreground_only')) {
     return (
       <Banner tone="warning" title={translate('trip.permission.problems.failed')}>

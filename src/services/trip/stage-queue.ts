@@ -1,5 +1,6 @@
 import {
   getStageRefusalReason,
+  isScheduledStatus,
   type Declaration,
   type Journey,
   type Stage,
@@ -14,6 +15,7 @@ import { createStoredValue, getUserKey } from '../storage';
 import {
   applyStageChanges,
   EMPTY_STAGE_STATE,
+  findActiveJourneyId,
   StageStateSchema,
   type StageChange,
   type StageState,
@@ -69,7 +71,10 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
     } catch (error) {
       // Authorisation can be restored, and the change is then still valid.
       if (!(error instanceof RefusalError) || error.reason === 'not_authorised') throw error;
-      return error.reason === 'version_conflict' ? pauseOnConflict : (state) => rejectChanges(state, journey_id);
+      // No listener runs in the background, so the refusal itself has to say that the journey has ended.
+      const { status } = error.details;
+      const canResume = error.reason === 'version_conflict' && status !== undefined && isScheduledStatus(status);
+      return canResume ? pauseOnConflict : (state) => rejectChanges(state, journey_id);
     }
   }
 
@@ -82,7 +87,7 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
         if (signal.aborted) throw new Error(`enqueueChange: the trip engine of user ${userId} is disposed`);
         const currentJourney = applyStageChanges(state, journey);
         const occurredAtMs = clock.getTime();
-        const hasActiveTrip = state.activeTrip !== null;
+        const hasActiveTrip = findActiveJourneyId(state) !== undefined;
         const reason = getStageRefusalReason(currentJourney, { toStatus, declaration, occurredAtMs, hasActiveTrip });
         if (reason !== null) return reason;
 

@@ -28,6 +28,9 @@ export const StageStateSchema = v.object({
   unrecordedChanges: v.array(StageChangeSchema),
   /** The newest revision of each of the driver's journeys, from either a snapshot or a response. */
   serverRevisions: v.array(v.object({ ...JourneyRevisionSchema.entries, hasTripEnded: v.optional(v.boolean()) })),
+  /** The journey that this phone may track. The user's other devices must not report their position as the car's. */
+  trackedJourneyId: v.nullable(v.string()),
+  /** The running trip, if it is the one that this phone tracks. */
   activeTrip: v.nullable(v.object({ journeyId: v.string(), startedAtMs: v.number() })),
 });
 export type StageState = v.InferOutput<typeof StageStateSchema>;
@@ -38,6 +41,7 @@ export const EMPTY_STAGE_STATE: StageState = {
   isPaused: false,
   unrecordedChanges: [],
   serverRevisions: [],
+  trackedJourneyId: null,
   activeTrip: null,
 };
 

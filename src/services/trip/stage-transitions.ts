@@ -24,6 +24,7 @@ export function appendChange(state: StageState, journey: JourneyRevision, change
   return {
     ...state,
     pendingChanges: [...state.pendingChanges, change],
+    trackedJourneyId: id,
     serverRevisions: findServerRevision(state, id)
       ? state.serverRevisions
       : [...state.serverRevisions, { id, status, version }],
@@ -98,7 +99,7 @@ export function rebaseChanges(state: StageState): StageState {
 export function updateActiveTrip(state: StageState, nowMs: number): StageState {
   const journeyId = findActiveJourneyId(state);
   if (journeyId === state.activeTrip?.journeyId) return state;
-  return { ...state, activeTrip: journeyId === undefined ? null : { journeyId, startedAtMs: nowMs } };
+  return { ...state, activeTrip: journeyId === state.trackedJourneyId ? { journeyId, startedAtMs: nowMs } : null };
 }
 
 /** Records that the server ended the trip. The mark lasts until a newer revision of the journey replaces it. */

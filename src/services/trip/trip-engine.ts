@@ -25,6 +25,8 @@ export interface TripEngine {
   flush(): Promise<void>;
   /** Resolves to null once the change is stored, or to why it is not allowed. Sending continues afterwards. */
   changeStage(journey: Journey, toStatus: Stage, declaration?: Declaration): Promise<StageRefusalReason | null>;
+  /** Makes this phone share the location of a trip that was started on another. A stage change does the same. */
+  trackJourney(journeyId: string): Promise<void>;
   /** Resumes the stage queue after a version conflict. */
   resumeStageQueue(): Promise<void>;
   dismissUnrecordedChanges(journeyId: string): Promise<void>;
@@ -98,6 +100,7 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
       void uploader.flush();
       return refusalReason;
     },
+    trackJourney: (journeyId) => stageQueue.updateState((state) => ({ ...state, trackedJourneyId: journeyId })),
     async resumeStageQueue() {
       await stageQueue.updateState(rebaseChanges);
       void uploader.flush();

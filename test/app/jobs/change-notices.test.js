@@ -136,3 +136,11 @@ test('accepting a journey again acknowledges the notice of its removal', async (
 
   expect(await waitForAcknowledgedNotice()).toMatchObject({ notice_type: 'removed' });
 });
+
+test('a declined reassignment request does not read as a new journey', async () => {
+  await driver.call('requestReassignment', { journey_id: journey.id, reason: 'Flat tyre' });
+
+  await callOnJourney('reassignJourney', { driver_id: driver.id });
+
+  expect(await findNotice('Dispatch still needs you on this journey')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEV_OPERATOR, DEV_RELAY_NUMBER } from '../../../dev/config';
-import { pressButton, typeText, waitUntilOnline } from '../../support/app';
+import { getRuntime, pressButton, typeText, waitUntilOnline } from '../../support/app';
 import { queryDocuments, sendOperatorEvent, waitUntil } from '../../support/backend';
 import { launchOnJourney, openJourney, waitForTextRemoval } from './trip-actions';
 
@@ -137,4 +137,15 @@ describe('when the operator has not configured passenger contact', () => {
 
     expect(phone.linking.openUrl).toHaveBeenCalledWith(`tel:${DEV_OPERATOR.dispatch_phone}`);
   });
+});
+
+test('a reply that arrives outside the thread gives a toast that opens it', async () => {
+  const { journey, phone } = await launchOnJourney({ status: 'en_route_pickup' });
+  // A finished check means that the thread's listener has its first snapshot.
+  await getRuntime(phone).connection.reconnect();
+
+  await sendOperatorEvent('message.received', { journey_id: journey.id, message_id: journey.id, body: 'At door 4' });
+  await pressButton('New message from your passenger. At door 4');
+
+  expect(await screen.findByRole('heading', { name: 'Messages' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, waitUntilOnline } from '../../support/app';
+import { launchSignedIn, pressButton, waitUntilOnline } from '../../support/app';
 import { createTestDriver, readDocument } from '../../support/backend';
 import {
   emitFixes,
@@ -122,4 +122,16 @@ test('points left at sign-out are sent only when their own driver signs in again
 
   await signIn(phone, driver);
   await waitForPointLatitudes(journey.id, latitudes);
+});
+
+test('a second phone shares the location of a running trip when the driver asks it to', async () => {
+  const { driver, phone: firstPhone } = await launchOnJourney({ status: 'on_board' });
+  await firstPhone.killApp();
+  const secondPhone = await launchSignedIn(driver);
+  await openJourney();
+
+  await pressButton('Share from this phone');
+
+  expect(await screen.findByText('Sharing your location')).toBeOnTheScreen();
+  expect(secondPhone.location.getUpdateScope()).toBe('background');
 });

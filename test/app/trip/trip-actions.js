@@ -2,7 +2,7 @@ import { getStageIndex, isActiveStatus } from '@landau/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeLocationService } from '../../../dev/stand-ins/location';
-import { launchSignedIn, openRow, openTab, pressButton, pressControl } from '../../support/app';
+import { getRuntime, launchSignedIn, openRow, openTab, pressButton, pressControl } from '../../support/app';
 import {
   advanceJourney,
   createAcceptedJourney,
@@ -35,6 +35,7 @@ export async function launchOnJourney({ status = 'assigned', fields, permission 
   const { id } = await createAcceptedJourney(owner, driver, fields);
   const journey = await advanceJourney(driver, id, status);
   const phone = await launchSignedIn(driver, { location: createFakeLocationService(permission) });
+  if (isActiveStatus(status)) await getRuntime(phone).trip.trackJourney(id);
   await openJourney(status === 'completed' ? 'Completed' : 'Assigned');
   if (isActiveStatus(status) && !permission) await waitForUpdateScope(phone, 'background');
 

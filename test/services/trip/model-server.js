@@ -4,8 +4,8 @@ import { ConnectionError, RefusalError } from '@/api-client/errors';
 
 export const DRIVER_ID = 'driver-1';
 
-function createRefusal(reason) {
-  return new RefusalError(reason, { reason });
+function createRefusal(reason, details) {
+  return new RefusalError(reason, { reason, ...details });
 }
 
 /** An in-memory model of `changeStage` and `ingestPoints` for one driver, built on the domain rules. */
@@ -48,7 +48,7 @@ export function createModelServer(getTime) {
     const journey = journeys.get(request.journey_id);
     if (server.events.some((event) => event.request_id === request.request_id)) return { version: request.version + 1 };
     if (journey.driver_id !== DRIVER_ID) throw createRefusal('not_assignee');
-    if (journey.version !== request.version) throw createRefusal('version_conflict');
+    if (journey.version !== request.version) throw createRefusal('version_conflict', { status: journey.status });
     const reason = getStageRefusalReason(journey, {
       toStatus: request.to_status,
       declaration: request.declaration,

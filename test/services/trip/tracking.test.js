@@ -2,7 +2,13 @@ import { HOUR_MS, MINUTE_MS } from '@landau/domain';
 
 import { createServerClock } from '@/services/server-clock';
 
-import { createStartedTripFixture, createTripFixture, disposeEngines, TRIP_STAGES } from './trip-fixture';
+import {
+  createStartedTripFixture,
+  createTripFixture,
+  disposeEngines,
+  drainMicrotasks,
+  TRIP_STAGES,
+} from './trip-fixture';
 
 afterEach(() => {
   disposeEngines();
@@ -108,11 +114,13 @@ describe('location updates', () => {
     expect(fixture.getState().trackingStatus).toBe('background');
   });
 
-  test('they start for a trip that is already running on the server', async () => {
+  test('they start when this phone takes over a running trip', async () => {
     const fixture = await createTripFixture();
     fixture.server.updateJourney('first', { status: 'on_board' });
 
     await fixture.deliverSnapshot();
+    await fixture.engine.trackJourney('first');
+    await drainMicrotasks();
 
     expect(fixture.location.getUpdateScope()).toBe('background');
   });
@@ -177,4 +185,25 @@ test('recordFixes resolves with its point stored when the upload hangs', async (
   await Promise.all([fixture.emitFixes(1), jest.advanceTimersByTimeAsync(14_000)]);
 
   expect(fixture.getState().unsentPointCount).toBe(1);
+});
+
+test('a trip that another phone started is not tracked', async () => {
+  const fixture = await createTripFixture();
+  fixture.server.updateJourney('first', { status: 'en_route_pickup' });
+
+  await fixture.deliverSnapshot();
+
+  expect(fixture.location.getUpdateScope()).toBeNull();
+});
+
+test('a queued start that meets a cancellation stops tracking, with no listener', async () => {
+  const fixture = await createTripFixture();
+  fixture.server.connection = 'offline';
+  await fixture.changeStages('first', ['en_route_pickup']);
+  fixture.server.updateJourney('first', { status: 'cancelled' });
+
+  await fixture.reconnect();
+  await drainMicrotasks();
+
+  expect(fixture.location.getUpdateScope()).toBeNull();
 });
