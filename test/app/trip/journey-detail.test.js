@@ -59,7 +59,7 @@ test('with reduced motion, the stepper fades to the next stage', async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
   await launchOnJourney({ status: 'en_route_pickup' });
   const getThirdFillStyle = () => getAnimatedStyle(screen.getAllByTestId('stage-fill')[2]);
-  expect(getThirdFillStyle().opacity).toBe(0);
+  await waitFor(() => expect(getThirdFillStyle().opacity).toBe(0));
 
   await pressButton('Arrived at pickup');
 
