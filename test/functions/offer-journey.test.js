@@ -139,3 +139,12 @@ test('expireOffers marks only the offers that are past their expiry', async () =
 
   expect(await Promise.all(offerIds.map(readOffer))).toMatchObject([{ state: 'expired' }, { state: 'pending' }]);
 });
+
+test('offerJourney refuses a version from before an edit', async () => {
+  const [{ id, version }, recipient] = await Promise.all([createTestJourney(owner), createTestDriver()]);
+  await owner.call('updateJourney', { journey_id: id, version, journey_fields: { fare_minor: 100 } });
+
+  const response = owner.call('offerJourney', { journey_id: id, version, driver_ids: [recipient.id] });
+
+  await expectRefusal(response, 'version_conflict', { status: 'draft' });
+});

@@ -1,4 +1,4 @@
-import { getJourneyDetails, listFieldChanges } from '@landau/domain';
+import { getJourneyDetails, INITIAL_JOURNEY_VERSION, listFieldChanges } from '@landau/domain';
 
 import type { Handler } from '../callable/handler';
 import { createFieldRefusal } from '../callable/refusal';
@@ -6,8 +6,6 @@ import { collections } from '../database/collections';
 import { readOperatorSettings } from '../database/operator-settings';
 import { readDocument, setDocument } from '../database/transactions';
 import { assertDetailsValid, parsePassengerPhone } from './journey-validation';
-
-const INITIAL_VERSION = 1;
 
 export const createJourney: Handler<'createJourney'> = async ({ journey_id, journey_fields }, context) => {
   const { callerId, nowMs } = context;
@@ -22,7 +20,7 @@ export const createJourney: Handler<'createJourney'> = async ({ journey_id, jour
   assertDetailsValid(details, existingJourney ?? null, operator, nowMs);
   const passengerPhone = parsePassengerPhone(journey_fields.passenger_phone, operator);
 
-  if (existingJourney?.version === INITIAL_VERSION) {
+  if (existingJourney?.version === INITIAL_JOURNEY_VERSION) {
     // Different fields are not a repeat, and reporting success would silently discard them.
     const contact = await readDocument(context, contactReference);
     if (listFieldChanges(existingJourney, details).length > 0 || contact?.passenger_phone !== passengerPhone) {
@@ -37,12 +35,12 @@ export const createJourney: Handler<'createJourney'> = async ({ journey_id, jour
     created_by: callerId,
     driver_id: null,
     status: 'draft',
-    version: INITIAL_VERSION,
+    version: INITIAL_JOURNEY_VERSION,
     updated_at: nowMs,
     reassignment_request: null,
     status_changed_at: nowMs,
     was_assigned: false,
     trip_intervals: null,
   });
-  return { version: INITIAL_VERSION };
+  return { version: INITIAL_JOURNEY_VERSION };
 };

@@ -4,18 +4,20 @@ import type { Handler } from '../callable/handler';
 import { createFieldRefusal } from '../callable/refusal';
 import { collections } from '../database/collections';
 import { readDocuments } from '../database/transactions';
-import { assertActionAllowed, assertDriverAuthorised } from '../journeys/journey-checks';
+import { assertActionAllowed, assertDriverAuthorised, assertVersion } from '../journeys/journey-checks';
 import { readJourney } from '../journeys/journey-reads';
 import { transitionJourney } from '../journeys/transition-journey';
 import { issueOffers, markExpiredOffers, readPendingOffers } from '../offers/offer-store';
 
-export const offerJourney: Handler<'offerJourney'> = async ({ journey_id, driver_ids, expires_at }, context) => {
+export const offerJourney: Handler<'offerJourney'> = async (request, context) => {
+  const { journey_id, driver_ids, expires_at, version } = request;
   const { nowMs } = context;
   if (expires_at !== null && !isOfferExpiryAllowed(expires_at, nowMs)) {
     throw createFieldRefusal('expires_at', `Expected a time in the 7 days after ${nowMs}, received ${expires_at}`);
   }
 
   const journey = await readJourney(context, journey_id);
+  if (version !== null) assertVersion(journey, version);
   assertActionAllowed(journey, 'offer');
   const isDraft = journey.status === 'draft';
   const [profiles, pendingOffers] = await Promise.all([

@@ -67,6 +67,8 @@ export const JourneyDetailsSchema = v.object({
 });
 export type JourneyDetails = v.InferOutput<typeof JourneyDetailsSchema>;
 
+export const INITIAL_JOURNEY_VERSION = 1;
+
 export const JourneySchema = v.object({
   ...JourneyDetailsSchema.entries,
   id: v.string(),

@@ -68,6 +68,7 @@ export const REQUEST_SCHEMAS = {
     journey_id: IdSchema,
     driver_ids: v.pipe(v.array(IdSchema), v.nonEmpty(), v.maxLength(LIMITS.maxOfferedDrivers)),
     expires_at: v.nullish(EpochMsSchema, null),
+    version: v.nullish(VersionSchema, null),
   }),
   assignJourney: v.object({
     journey_id: IdSchema,

@@ -1,12 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MAIN_CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/context/theme-context';
 
 import { ErrorHint } from './hint';
-import { Text } from './text';
+import { LabelledControl } from './labelled-control';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -28,10 +28,7 @@ export function TextField({ label, error, isInSheet = false, ...inputProps }: Te
   };
 
   return (
-    <View style={styles.field}>
-      <Text variant="small" weight="medium" color="secondaryText" aria-hidden>
-        {label}
-      </Text>
+    <LabelledControl label={label}>
       <Input
         {...inputProps}
         aria-label={label}
@@ -42,12 +39,11 @@ export function TextField({ label, error, isInSheet = false, ...inputProps }: Te
         style={[styles.input, inputProps.multiline && styles.multiline, themedStyle]}
       />
       <ErrorHint text={error} />
-    </View>
+    </LabelledControl>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.sm },
   input: {
     minHeight: MAIN_CONTROL_HEIGHT,
     paddingHorizontal: SPACING.lg + SPACING.xs,

@@ -13,7 +13,7 @@ import {
 import { ErrorHint } from '../common/hint';
 import { SegmentedControl } from '../common/segmented-control';
 import { TextField } from '../common/text-field';
-import { LabelledControl } from './labelled-control';
+import { LabelledControl } from '../common/labelled-control';
 import { PickupTimeField } from './pickup-time-field';
 
 type TextFieldName = Exclude<JourneyFormField, 'pickup_time' | 'vehicle_class'>;

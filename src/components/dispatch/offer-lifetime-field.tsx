@@ -7,7 +7,7 @@ import { formatDuration } from '@/utils/journey-text';
 
 import { Hint } from '../common/hint';
 import { SegmentedControl } from '../common/segmented-control';
-import { LabelledControl } from './labelled-control';
+import { LabelledControl } from '../common/labelled-control';
 
 /** Includes both results of `getDefaultOfferLifetime`. */
 const PRESET_MINUTES = [10, 30, 120, 720];

@@ -7,7 +7,7 @@ import { translate } from '@/locales/translate';
 import { Icon, type IconName } from '../common/icon';
 import { Text } from '../common/text';
 import { Touchable } from '../common/touchable';
-import { LabelledControl } from './labelled-control';
+import { LabelledControl } from '../common/labelled-control';
 
 interface PickerButtonProps {
   label: string;

@@ -7,7 +7,7 @@ import { translate } from '@/locales/translate';
 import { Button, ButtonRow } from '../common/button';
 import { DisabledReason } from '../common/hint';
 import { Sheet } from '../common/sheet';
-import { CallDispatchButton } from './call-dispatch-button';
+import { CallDispatchButton } from '../common/call-dispatch-button';
 import { ReassignmentForm } from './reassignment-form';
 
 /** Unmounting closes the sheet, which is how a request whose response was lost still ends in success. */

@@ -11,7 +11,7 @@ import { translate } from '@/locales/translate';
 
 import { Banner } from '../common/banner';
 import { EmptyState, LoadingState } from '../common/empty-state';
-import { CallDispatchButton } from './call-dispatch-button';
+import { CallDispatchButton } from '../common/call-dispatch-button';
 import { MessageBubble, OutgoingBubble } from './message-bubble';
 
 export function MessageThread({ journeyId, passengerName }: { journeyId: string; passengerName: string }) {

@@ -3,7 +3,7 @@ import { translate } from '@/locales/translate';
 
 import { EmptyState, LoadingState } from '../common/empty-state';
 import { ScrollContent } from '../common/screen-frame';
-import { CallDispatchButton } from './call-dispatch-button';
+import { CallDispatchButton } from '../common/call-dispatch-button';
 import { JourneyNotices } from './journey-notices';
 import { StageAlerts } from './stage-alerts';
 

@@ -16,7 +16,7 @@ import { ErrorHint, Hint } from '../common/hint';
 import { IconDisc } from '../common/icon';
 import { Row, RowContent } from '../common/row';
 import { Text } from '../common/text';
-import { CallDispatchButton } from './call-dispatch-button';
+import { CallDispatchButton } from '../common/call-dispatch-button';
 
 function useContactStatus(journey: Journey): 'beforeStart' | 'offline' | 'startUnsent' | 'open' {
   const isOffline = useIsOffline();

@@ -13,7 +13,7 @@ import { formatRoute, formatStatus } from '@/utils/journey-text';
 import { Banner } from '../common/banner';
 import { Button, ButtonRow } from '../common/button';
 import { ErrorHint, Hint } from '../common/hint';
-import { CallDispatchButton } from './call-dispatch-button';
+import { CallDispatchButton } from '../common/call-dispatch-button';
 
 function ConflictBanner({ change }: { change: StageChange }) {
   const resume = useStorageRequest(useRuntime().trip.resumeStageQueue);

@@ -19,8 +19,8 @@ export function StartTripButton({ journey }: { journey: Journey }) {
   const { trip } = useRuntime();
   const permission = useLocationPermission();
   const refusalText = useStartRefusalText(journey);
-  const [openSheet, setOpenSheet] = useState<'request' | 'blocked' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<'request' | 'blocked' | null>(null);
+  const closeSheet = () => setActiveSheet(null);
 
   function continueStart({ canPrompt }: { canPrompt: boolean }): void {
     const currentPermission = trip.store.getState().permission;
@@ -28,7 +28,7 @@ export function StartTripButton({ journey }: { journey: Journey }) {
       closeSheet();
       navigation.navigate('Declaration', { journeyId: journey.id });
     } else {
-      setOpenSheet(canPrompt && currentPermission?.foreground === 'requestable' ? 'request' : 'blocked');
+      setActiveSheet(canPrompt && currentPermission?.foreground === 'requestable' ? 'request' : 'blocked');
     }
   }
 
@@ -47,14 +47,14 @@ export function StartTripButton({ journey }: { journey: Journey }) {
         isDisabled={refusalText !== null}
         onPress={start.run}
       />
-      {openSheet === 'request' && (
+      {activeSheet === 'request' && (
         <PermissionRequestSheet
           scope="foreground"
           onAnswered={() => continueStart({ canPrompt: false })}
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'blocked' && !isTripStartPermitted(permission) && (
+      {activeSheet === 'blocked' && !isTripStartPermitted(permission) && (
         <StartBlockedSheet
           problem={permission?.isServiceEnabled ? 'denied' : 'service_disabled'}
           onClose={closeSheet}

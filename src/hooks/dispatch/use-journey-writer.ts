@@ -1,11 +1,9 @@
-import type { JourneyFields } from '@landau/domain';
+import { INITIAL_JOURNEY_VERSION, type JourneyFields } from '@landau/domain';
 import { useRef } from 'react';
 
 import { ConnectionError, isRefusal } from '@/api-client/errors';
 import { useRuntime } from '@/context/runtime-context';
 import { buildJourneyEdit, type JourneyWithContact } from '@/utils/dispatch/journey-form';
-
-const INITIAL_VERSION = 1;
 
 /** What the owner has agreed to after a refusal. */
 export interface SaveConfirmations {
@@ -35,11 +33,11 @@ export function useJourneyWriter(journeyId: string, original: JourneyWithContact
   async function createJourney(fields: JourneyFields, conflictIds?: string[]): Promise<void> {
     try {
       const { version } = await call('createJourney', { journey_id: journeyId, journey_fields: fields });
-      if (version > INITIAL_VERSION) await updateJourney(fields, version, conflictIds);
+      if (version > INITIAL_JOURNEY_VERSION) await updateJourney(fields, version, conflictIds);
     } catch (error) {
       const existsWithOtherFields = isRefusal(error, 'invalid_request') && error.details.field === 'journey_id';
       if (!existsWithOtherFields || baselinesRef.current.length === 0) throw error;
-      await updateJourney(fields, INITIAL_VERSION);
+      await updateJourney(fields, INITIAL_JOURNEY_VERSION);
     }
   }
 

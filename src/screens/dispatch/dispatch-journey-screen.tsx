@@ -6,9 +6,9 @@ import { ScrollContent } from '@/components/common/screen-frame';
 import { ConfirmedActionSheet } from '@/components/dispatch/confirmed-action-sheet';
 import { JourneyFooter } from '@/components/dispatch/journey-footer';
 import { JourneyStatusCard } from '@/components/dispatch/journey-status-card';
-import { MissingJourney } from '@/components/dispatch/missing-journey';
+import { JourneyFallback } from '@/components/dispatch/journey-fallback';
 import { OfferAnswersCard } from '@/components/dispatch/offer-answers-card';
-import { PassengerCard } from '@/components/dispatch/passenger-card';
+import { PassengerContactCard } from '@/components/dispatch/passenger-contact-card';
 import { NotesCard } from '@/components/jobs/notes-card';
 import { RouteCard } from '@/components/jobs/route-card';
 import { JourneyHeading } from '@/components/trip/journey-heading';
@@ -50,7 +50,7 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
         <JourneyHeading journey={journey} />
         <JourneyStatusCard journey={journey} alerts={alerts} notices={notices} />
         <RouteCard summary={journey} />
-        <PassengerCard journey={journey} />
+        <PassengerContactCard journey={journey} />
         <OfferAnswersCard offers={offers} />
         <NotesCard notes={journey.notes} />
         <ButtonRow>
@@ -91,7 +91,7 @@ export function DispatchJourneyScreen(props: RootScreenProps<'DispatchJourney'>)
 
   return (
     <Screen title={translate('dispatch.journey.title')}>
-      <MissingJourney result={result} />
+      <JourneyFallback result={result} />
     </Screen>
   );
 }

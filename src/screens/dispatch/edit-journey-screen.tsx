@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Screen } from '@/components/common/screen';
 import { JourneyForm } from '@/components/dispatch/journey-form';
-import { MissingJourney } from '@/components/dispatch/missing-journey';
+import { JourneyFallback } from '@/components/dispatch/journey-fallback';
 import { useJourneyWithContact } from '@/hooks/dispatch/use-dispatch-journey';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -25,7 +25,7 @@ export function EditJourneyScreen({ navigation, route }: RootScreenProps<'EditJo
       {original ? (
         <JourneyForm journeyId={journeyId} original={original} current={result.data} onSaved={handleSaved} />
       ) : (
-        <MissingJourney result={result} />
+        <JourneyFallback result={result} />
       )}
     </Screen>
   );

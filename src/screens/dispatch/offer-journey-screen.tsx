@@ -1,7 +1,6 @@
 import { getDefaultOfferLifetime, getOfferExpiry, LIMITS, type Profile } from '@landau/domain';
 import { useState } from 'react';
 
-import { RefusalError } from '@/api-client/errors';
 import { Button } from '@/components/common/button';
 import { WrappingRow } from '@/components/common/row';
 import { Screen } from '@/components/common/screen';
@@ -12,7 +11,7 @@ import { SubmitFooter } from '@/components/dispatch/submit-footer';
 import { useFormatter } from '@/context/formatter-context';
 import { useRuntime } from '@/context/runtime-context';
 import { useServices } from '@/context/services-context';
-import { useDispatchJourney, useJourneyActivity } from '@/hooks/dispatch/use-dispatch-journey';
+import { useJourneyActivity } from '@/hooks/dispatch/use-dispatch-journey';
 import { useDispatchTime } from '@/hooks/dispatch/use-dispatch-time';
 import { useDriverSelection } from '@/hooks/dispatch/use-driver-selection';
 import { useDriverSearch } from '@/hooks/dispatch/use-drivers';
@@ -35,20 +34,19 @@ export function OfferJourneyScreen({ route }: RootScreenProps<'OfferJourney'>) {
   const { clock } = useServices();
   const formatter = useFormatter();
   const nowMs = useDispatchTime();
-  const currentVersion = useDispatchJourney(journey.id).data?.version;
   const { offers } = useJourneyActivity(journey);
   const search = useDriverSearch({ isAccessRequired: true });
   const { selectedIds, areAllSelected, toggleDriver, toggleAll } = useDriverSelection(search);
   const [lifetimeMs, setLifetimeMs] = useState(() => getDefaultOfferLifetime(journey.pickup_time, nowMs));
 
   const submission = useJourneyAction(journey.id, async () => {
-    // offerJourney takes no version, so the server would send terms that this owner has not seen.
-    if (currentVersion !== journey.version) {
-      const message = `offerJourney: expected version ${journey.version}, found ${currentVersion}`;
-      throw new RefusalError(message, { reason: 'version_conflict' });
-    }
     const expiresAtMs = getOfferExpiry(journey.pickup_time, clock.getTime(), lifetimeMs);
-    await call('offerJourney', { journey_id: journey.id, driver_ids: selectedIds, expires_at: expiresAtMs });
+    await call('offerJourney', {
+      journey_id: journey.id,
+      version: journey.version,
+      driver_ids: selectedIds,
+      expires_at: expiresAtMs,
+    });
     return translate('dispatch.offer.done', { count: selectedIds.length });
   });
 

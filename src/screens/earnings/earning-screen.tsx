@@ -1,4 +1,4 @@
-import { Button } from '@/components/common/button';
+import { CallDispatchButton } from '@/components/common/call-dispatch-button';
 import { Card } from '@/components/common/card';
 import { Hint } from '@/components/common/hint';
 import { Screen } from '@/components/common/screen';
@@ -9,14 +9,12 @@ import { getPaymentStatusHint } from '@/components/earnings/payment-status';
 import { RouteCard } from '@/components/jobs/route-card';
 import { useFormatter } from '@/context/formatter-context';
 import { useLiveEarning } from '@/hooks/earnings/use-earnings';
-import { useCallDispatch } from '@/hooks/use-call-dispatch';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function EarningScreen({ route }: RootScreenProps<'Earning'>) {
   const earning = useLiveEarning(route.params.earning);
   const { formatMoney, formatTimePhrase } = useFormatter();
-  const callDispatch = useCallDispatch();
 
   return (
     <Screen title={translate('earnings.detailTitle')}>
@@ -32,7 +30,7 @@ export function EarningScreen({ route }: RootScreenProps<'Earning'>) {
         </Card>
         <BreakdownCard earning={earning} />
         <RouteCard summary={earning.journey_summary} />
-        <Button label={translate('common.callDispatch')} variant="subtle" size="compact" onPress={callDispatch} />
+        <CallDispatchButton variant="subtle" />
       </ScrollContent>
     </Screen>
   );

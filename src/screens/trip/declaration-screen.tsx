@@ -10,7 +10,7 @@ import { DisabledReason, ErrorHint } from '@/components/common/hint';
 import { Screen } from '@/components/common/screen';
 import { ScreenFooter, ScrollContent } from '@/components/common/screen-frame';
 import { Text } from '@/components/common/text';
-import { CallDispatchButton } from '@/components/trip/call-dispatch-button';
+import { CallDispatchButton } from '@/components/common/call-dispatch-button';
 import { MissingJourney } from '@/components/trip/missing-journey';
 import { SPACING } from '@/constants/layout';
 import { useJourney } from '@/hooks/trip/use-journey';

@@ -3,7 +3,7 @@ import { getFirstName, isActionAllowed, type Journey } from '@landau/domain';
 import { EmptyState } from '@/components/common/empty-state';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
-import { CallDispatchButton } from '@/components/trip/call-dispatch-button';
+import { CallDispatchButton } from '@/components/common/call-dispatch-button';
 import { MessageComposer } from '@/components/trip/message-composer';
 import { MessageThread } from '@/components/trip/message-thread';
 import { MissingJourney } from '@/components/trip/missing-journey';

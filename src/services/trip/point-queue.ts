@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { createStoredValue, getUserKey } from '../storage';
 import type { TripContext } from './trip-store';
 
-export const MAX_QUEUED_POINTS = 2000;
+const MAX_QUEUED_POINTS = 2000;
 const POINTS_PER_CHUNK = 50;
 
 const ChunkSchema = v.array(LocationPointSchema);

@@ -31,7 +31,7 @@ test('the mailed code signs a driver in', async () => {
   expect(await screen.findByText('No offers right now')).toBeOnTheScreen();
 });
 
-test('acceptance check 1: an unauthorised account is told so and returns to Sign in', async () => {
+test('an unauthorised account is told so and returns to Sign in', async () => {
   const driver = await createTestDriver({ authorised: false });
   const phone = await launchSignedOut();
 

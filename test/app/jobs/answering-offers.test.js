@@ -44,7 +44,7 @@ test('Offer detail shows the terms and the countdown, and not the passenger', as
 });
 
 describe('accepting', () => {
-  test('acceptance check 2: the journey appears under Assigned', async () => {
+  test('the journey appears under Assigned', async () => {
     await pressButton('Accept');
 
     expect(await findRow(/The Savoy to Heathrow Terminal 5.*Assigned/)).toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('accepting', () => {
     expect(phone.haptics.playFeedback).toHaveBeenCalledTimes(1);
   });
 
-  test('acceptance check 3: the second driver to accept sees "Offer no longer available"', async () => {
+  test('the second driver to accept sees "Offer no longer available"', async () => {
     // The hanging connection keeps the first accept from reaching this phone before its own tap.
     phone.proxy.setMode('hang');
     await acceptAsOtherDriver();

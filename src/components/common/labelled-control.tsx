@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
-import { Text } from '../common/text';
+import { Text } from './text';
 
 /** Puts a visible label above a control that has its own accessibility label. */
 export function LabelledControl({ label, children }: PropsWithChildren<{ label: string }>) {

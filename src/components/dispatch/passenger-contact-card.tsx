@@ -10,7 +10,7 @@ import { LabelledValue } from '../common/labelled-value';
 import { Row, RowContent } from '../common/row';
 import { Text } from '../common/text';
 
-export function PassengerCard({ journey }: { journey: Journey }) {
+export function PassengerContactCard({ journey }: { journey: Journey }) {
   const { data: contact } = useLiveQuery(createJourneyContactQuery(journey.id));
 
   return (

@@ -5,7 +5,7 @@ import { EmptyState, LoadingState } from '../common/empty-state';
 import { ScrollContent } from '../common/screen-frame';
 
 /** The body of a screen whose journey is deleted or has not loaded. */
-export function MissingJourney({ result }: { result: LiveResult<unknown> }) {
+export function JourneyFallback({ result }: { result: LiveResult<unknown> }) {
   return (
     <ScrollContent>
       {result.data === null ? (
