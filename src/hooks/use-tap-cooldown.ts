@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const COOLDOWN_MS = 600;
 
-/** For a control whose tap puts a different action under the thumb: disable it while `isCoolingDown`. */
+/** For a control whose tap puts a different action at the same position: disable it while `isCoolingDown`. */
 export function useTapCooldown() {
   const [isCoolingDown, setIsCoolingDown] = useState(false);
 

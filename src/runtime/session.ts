@@ -85,6 +85,8 @@ export function createSession(services: CoreServices): Session {
     try {
       const userId = await storedUserId.read();
       if (userId !== undefined) return await openSession(userId);
+      // A sign-out that was interrupted leaves the Firebase user stored.
+      api.signOut().catch(console.error);
     } catch (error) {
       console.error('restoreSession: the stored session is unusable', error);
     }

@@ -12,6 +12,7 @@ import { createPushRegistration, type PushRegistration } from './push-registrati
 import { createReminderScheduler } from './reminder-scheduler';
 import { startRemovalAcknowledgements } from './removal-acknowledgements';
 import { createServerConnection, type ServerConnection } from './server-connection';
+import { notifyOnStageQueuePause } from './trip-pause-notification';
 import { startTripTriggers } from './trip-triggers';
 
 /** Everything that runs for one signed-in user. */
@@ -47,6 +48,8 @@ export function createUserRuntime(
   const offerAnswers = createOfferAnswers({ userId, call, clock, storage });
   const pushRegistration = createPushRegistration(services, serverConnection, userId);
   const trip = createTripEngine({ userId, call, clock, storage, location });
+  // This also applies to a headless launch, which never calls `start`.
+  notifyOnStageQueuePause(services, trip);
   const messageOutbox = createMessageOutbox({ userId, call, clock, storage });
   const reminders = createReminderScheduler(services, {
     userId,

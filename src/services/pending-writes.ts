@@ -15,7 +15,7 @@ const PendingWritesSchema = v.object({
 });
 type PendingWritesState = v.InferOutput<typeof PendingWritesSchema>;
 
-/** The user's direct Firestore writes. Each is stored, and laid over server data, until the server confirms it. */
+/** The user's direct Firestore writes. Each is stored, and merged over server data, until the server confirms it. */
 export interface PendingWrites {
   store: StoreApi<PendingWritesState>;
   load(): Promise<void>;

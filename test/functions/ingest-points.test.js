@@ -32,7 +32,12 @@ test('a full batch is stored, and its newest point becomes the live position', a
   });
 
   expect(await queryByJourney('locationPoints', journey, { driver_id: driver.id })).toHaveLength(50);
-  expect(await readLivePosition()).toEqual({ ...points[0], id: journey.id, driver_id: driver.id });
+  expect(await readLivePosition()).toEqual({
+    ...points[0],
+    id: journey.id,
+    driver_id: driver.id,
+    tracking_started_at: null,
+  });
 });
 
 test('a batch of 51 points is refused', async () => {
@@ -119,4 +124,18 @@ test('an imported running trip, with none of the server-only fields, takes point
 
   await expect(ingestPoints([buildPoint(importedJourney)])).resolves.toMatchObject({ stored_count: 1 });
   await expect(advanceJourney(driver, importedJourney.id, 'completed')).resolves.toMatchObject({ status: 'completed' });
+});
+
+test('a phone that another has taken over from is told to stop, and does not move the live position', async () => {
+  const sendPoint = (lat, delayMs, tracking_started_at) =>
+    driver.call('ingestPoints', {
+      points: [buildPoint(journey, { lat, recorded_at: journey.updated_at + delayMs })],
+      tracking_started_at,
+    });
+  await sendPoint(51, 10, journey.updated_at + 5);
+
+  const response = await sendPoint(52, 20, journey.updated_at);
+
+  expect(response.ended_journey_ids).toEqual([journey.id]);
+  expect(await readLivePosition()).toMatchObject({ lat: 51 });
 });

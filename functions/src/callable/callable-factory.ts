@@ -45,7 +45,7 @@ export function createCallableFactory(adapters: Adapters) {
         const runHandler = async (context: CallContext) => handler(parseRequest(name, data), context);
 
         return runCallTransaction(async (context) => {
-          // Reading the profile beside the handler saves a round trip. Its refusal still takes precedence, and
+          // Reading the profile concurrently saves a round trip. Its refusal still takes precedence, and
           // discards the handler's writes.
           const callerProfile = readCallerProfile(auth.uid);
           const response = runHandler({ ...context, callerId: auth.uid, callerProfile, adapters });

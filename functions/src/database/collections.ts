@@ -2,7 +2,6 @@ import {
   ChangeNoticeSchema,
   decodeDocument,
   JourneyContactSchema,
-  LivePositionSchema,
   MessageSchema,
   OfferSchema,
   OperatorSettingsSchema,
@@ -23,6 +22,7 @@ import {
   StatusEventSchema,
   StoredEarningSchema,
   StoredJourneySchema,
+  StoredLivePositionSchema,
   StoredPointSchema,
 } from './server-documents';
 
@@ -49,7 +49,7 @@ export const collections = {
   earnings: defineCollection('earnings', StoredEarningSchema),
   messages: defineCollection('messages', MessageSchema),
   locationPoints: defineCollection('locationPoints', StoredPointSchema),
-  livePositions: defineCollection('livePositions', LivePositionSchema),
+  livePositions: defineCollection('livePositions', StoredLivePositionSchema),
   statusEvents: defineCollection('statusEvents', StatusEventSchema),
 
   // No client can read these. Each has a TTL policy in firestore.indexes.json.

@@ -3,6 +3,7 @@ import {
   JOURNEY_STATUSES,
   JourneySchema,
   JourneySummarySchema,
+  LivePositionSchema,
   LocationPointSchema,
   NotificationTargetSchema,
 } from '@landau/domain';
@@ -30,6 +31,12 @@ export const StoredEarningSchema = v.object({
 });
 
 export const StoredPointSchema = v.object({ ...LocationPointSchema.entries, driver_id: v.string() });
+
+export const StoredLivePositionSchema = v.object({
+  ...LivePositionSchema.entries,
+  /** From the `ingestPoints` request that wrote this position. */
+  tracking_started_at: v.nullish(v.number(), null),
+});
 
 export const StatusEventSchema = v.object({
   journey_id: v.string(),

@@ -34,6 +34,10 @@ export const ingestPoints: Handler<'ingestPoints'> = async (request, context) =>
     readDocuments(context, collections.livePositions, journeyIds),
   ]);
 
+  const { tracking_started_at } = request;
+  const isTrackedByNewerPhone = (journeyId: string) =>
+    tracking_started_at !== null && tracking_started_at < (livePositions.get(journeyId)?.tracking_started_at ?? 0);
+
   const storedIds = new Set<string>();
   const newestPoints = new Map<string, LocationPoint>();
   let duplicateCount = 0;
@@ -55,12 +59,19 @@ export const ingestPoints: Handler<'ingestPoints'> = async (request, context) =>
   }
 
   for (const [journeyId, point] of newestPoints) {
-    setDocument(context, collections.livePositions.doc(journeyId), { ...point, driver_id: callerId });
+    if (isTrackedByNewerPhone(journeyId)) continue;
+    setDocument(context, collections.livePositions.doc(journeyId), {
+      ...point,
+      driver_id: callerId,
+      tracking_started_at,
+    });
   }
   return {
     stored_count: storedIds.size,
     duplicate_count: duplicateCount,
     rejected_count: request.points.length - storedIds.size - duplicateCount,
-    ended_journey_ids: journeyIds.filter((journeyId) => !isDriving(callerId, journeys.get(journeyId))),
+    ended_journey_ids: journeyIds.filter(
+      (journeyId) => !isDriving(callerId, journeys.get(journeyId)) || isTrackedByNewerPhone(journeyId),
+    ),
   };
 };

@@ -50,7 +50,11 @@ export const REQUEST_SCHEMAS = {
     declaration: v.nullish(v.object({ rested: v.boolean(), unimpaired: v.boolean(), fit: v.boolean() })),
   }),
   // The handler parses each point separately, so that one malformed point does not fail its batch.
-  ingestPoints: v.object({ points: v.pipe(v.array(v.unknown()), v.maxLength(LIMITS.maxPointsPerBatch)) }),
+  ingestPoints: v.object({
+    points: v.pipe(v.array(v.unknown()), v.maxLength(LIMITS.maxPointsPerBatch)),
+    /** When this phone began to track the trip. Of a driver's phones, the one that began last gives the live position. */
+    tracking_started_at: v.nullish(EpochMsSchema, null),
+  }),
   getRelayNumber: v.object({ journey_id: IdSchema }),
   sendPassengerMessage: v.object({
     message_id: IdSchema,

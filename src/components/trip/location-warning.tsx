@@ -24,10 +24,10 @@ export function LocationWarning({ journeyId }: { journeyId: string }) {
   const { linking } = useServices();
   const permission = useLocationPermission();
   const hasTrackingFailed = useTripState((state) => state.trackingStatus === 'failed');
-  const isTrackedElsewhere = useTripState(({ stages }) => stages.trackedJourneyId !== journeyId);
+  const isUntracked = useTripState(({ stages }) => stages.activeTrip?.journeyId !== journeyId);
   const problem = permission && getLocationProblem(permission);
 
-  if (isTrackedElsewhere) {
+  if (isUntracked) {
     return (
       <Banner
         tone="warning"

@@ -28,7 +28,7 @@ export interface NoticeAcknowledgement {
   isCoolingDown: boolean;
 }
 
-/** Share one between the notices of a list: the next one moves under the thumb, and a double tap must not dismiss it. */
+/** Share one between the notices of a list: the next one takes its position, and a double tap must not dismiss it. */
 export function useNoticeAcknowledgement(): NoticeAcknowledgement {
   const { pendingWrites } = useRuntime();
   const { isCoolingDown, startCooldown } = useTapCooldown();

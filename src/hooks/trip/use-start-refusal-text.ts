@@ -2,7 +2,7 @@ import { getEarliestStartTime, getStartRefusalReason, type Journey } from '@land
 
 import { useFormatter } from '@/context/formatter-context';
 import { translate } from '@/locales/translate';
-import { findActiveJourneyId } from '@/services/trip/stage-state';
+import { hasOtherRunningTrip } from '@/services/trip/stage-state';
 
 import { useClockValue } from '../use-clock-value';
 import { useTripState } from './use-trip-state';
@@ -10,7 +10,7 @@ import { useTripState } from './use-trip-state';
 /** Returns why the driver cannot start `journey` now, or null if they can. */
 export function useStartRefusalText(journey: Journey): string | null {
   const { formatTimePhrase } = useFormatter();
-  const hasActiveTrip = useTripState(({ stages }) => (findActiveJourneyId(stages) ?? journey.id) !== journey.id);
+  const hasActiveTrip = useTripState(({ stages }) => hasOtherRunningTrip(stages, journey.id));
   const reason = useClockValue((nowMs) => getStartRefusalReason(journey, hasActiveTrip, nowMs));
 
   if (journey.status === 'cancelled') return translate('trip.cancelled');

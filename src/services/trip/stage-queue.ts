@@ -1,6 +1,5 @@
 import {
   getStageRefusalReason,
-  isScheduledStatus,
   type Declaration,
   type Journey,
   type Stage,
@@ -15,12 +14,12 @@ import { createStoredValue, getUserKey } from '../storage';
 import {
   applyStageChanges,
   EMPTY_STAGE_STATE,
-  findActiveJourneyId,
+  hasOtherRunningTrip,
   StageStateSchema,
   type StageChange,
   type StageState,
 } from './stage-state';
-import { appendChange, confirmChange, pauseOnConflict, rejectChanges, updateActiveTrip } from './stage-transitions';
+import { appendChange, applyRefusal, clearEndedTrip, confirmChange } from './stage-transitions';
 import type { TripContext } from './trip-store';
 
 type StageTransition = (state: StageState) => StageState;
@@ -51,15 +50,15 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
   const readState = () => runExclusive((state) => state);
 
   /** Publishes `state` only after it is stored, so that the driver never sees a stage that a restart would lose. */
-  async function writeState(state: StageState, nowMs: number): Promise<void> {
-    const stages = updateActiveTrip(state, nowMs);
+  async function writeState(state: StageState): Promise<void> {
+    const stages = clearEndedTrip(state);
     if (signal.aborted || JSON.stringify(stages) === JSON.stringify(store.getState().stages)) return;
     await storedState.write(stages);
     store.setState({ stages });
   }
 
   function updateState(transition: StageTransition): Promise<void> {
-    return runExclusive((state) => writeState(transition(state), clock.getTime()));
+    return runExclusive((state) => writeState(transition(state)));
   }
 
   /** Resolves to the transition that records the server's answer. */
@@ -71,10 +70,7 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
     } catch (error) {
       // Authorisation can be restored, and the change is then still valid.
       if (!(error instanceof RefusalError) || error.reason === 'not_authorised') throw error;
-      // No listener runs in the background, so the refusal itself has to say that the journey has ended.
-      const { status } = error.details;
-      const canResume = error.reason === 'version_conflict' && status !== undefined && isScheduledStatus(status);
-      return canResume ? pauseOnConflict : (state) => rejectChanges(state, journey_id);
+      return (state) => applyRefusal(state, journey_id, error.details);
     }
   }
 
@@ -87,7 +83,7 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
         if (signal.aborted) throw new Error(`enqueueChange: the trip engine of user ${userId} is disposed`);
         const currentJourney = applyStageChanges(state, journey);
         const occurredAtMs = clock.getTime();
-        const hasActiveTrip = findActiveJourneyId(state) !== undefined;
+        const hasActiveTrip = hasOtherRunningTrip(state, journey.id);
         const reason = getStageRefusalReason(currentJourney, { toStatus, declaration, occurredAtMs, hasActiveTrip });
         if (reason !== null) return reason;
 
@@ -101,7 +97,7 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
           declaration,
           route: { pickup_address: journey.pickup_address, dest_address: journey.dest_address },
         };
-        await writeState(appendChange(state, journey, change), occurredAtMs);
+        await writeState(appendChange(state, journey, change));
         return null;
       }),
     async sendNextChange() {

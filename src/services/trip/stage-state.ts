@@ -28,9 +28,7 @@ export const StageStateSchema = v.object({
   unrecordedChanges: v.array(StageChangeSchema),
   /** The newest revision of each of the driver's journeys, from either a snapshot or a response. */
   serverRevisions: v.array(v.object({ ...JourneyRevisionSchema.entries, hasTripEnded: v.optional(v.boolean()) })),
-  /** The journey that this phone may track. The user's other devices must not report their position as the car's. */
-  trackedJourneyId: v.nullable(v.string()),
-  /** The running trip, if it is the one that this phone tracks. */
+  /** The trip that this phone tracks. Only an action on this phone sets it, since the user can have other devices. */
   activeTrip: v.nullable(v.object({ journeyId: v.string(), startedAtMs: v.number() })),
 });
 export type StageState = v.InferOutput<typeof StageStateSchema>;
@@ -69,10 +67,13 @@ export function applyStageChanges<Revision extends JourneyRevision>(
   return isStale ? { ...journey, status: revision.status, version: revision.version } : journey;
 }
 
-export function findActiveJourneyId(state: StageState): string | undefined {
-  return state.serverRevisions.find(
-    (revision) => !revision.hasTripEnded && isActiveStatus(applyStageChanges(state, revision).status),
-  )?.id;
+export function isTripRunning(state: StageState, journeyId: string): boolean {
+  const revision = findServerRevision(state, journeyId);
+  return revision !== undefined && !revision.hasTripEnded && isActiveStatus(applyStageChanges(state, revision).status);
+}
+
+export function hasOtherRunningTrip(state: StageState, journeyId: string): boolean {
+  return state.serverRevisions.some(({ id }) => id !== journeyId && isTripRunning(state, id));
 }
 
 /** Returns the change that paused the queue, once the version to resume on is known. Otherwise returns null. */

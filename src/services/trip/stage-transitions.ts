@@ -1,10 +1,10 @@
-import { getStageIndex, type JourneyStatus } from '@landau/domain';
+import { getStageIndex, isScheduledStatus, type JourneyStatus, type Refusal } from '@landau/domain';
 
 import {
-  findActiveJourneyId,
   findServerRevision,
   getConflictingChange,
   getJourneyChanges,
+  isTripRunning,
   type JourneyRevision,
   type StageChange,
   type StageState,
@@ -21,14 +21,11 @@ function getNewerRevision(state: StageState, { id, status, version }: JourneyRev
 
 export function appendChange(state: StageState, journey: JourneyRevision, change: StageChange): StageState {
   const { id, status, version } = journey;
-  return {
-    ...state,
-    pendingChanges: [...state.pendingChanges, change],
-    trackedJourneyId: id,
-    serverRevisions: findServerRevision(state, id)
-      ? state.serverRevisions
-      : [...state.serverRevisions, { id, status, version }],
-  };
+  const pendingChanges = [...state.pendingChanges, change];
+  const serverRevisions = findServerRevision(state, id)
+    ? state.serverRevisions
+    : [...state.serverRevisions, { id, status, version }];
+  return startTracking({ ...state, pendingChanges, serverRevisions }, id, change.occurred_at);
 }
 
 export function confirmChange(state: StageState, change: StageChange): StageState {
@@ -43,7 +40,7 @@ export function confirmChange(state: StageState, change: StageChange): StageStat
 }
 
 /** Moves the pending changes of `journeyId` to `unrecordedChanges`, so that later trips are sent. */
-export function rejectChanges(state: StageState, journeyId: string): StageState {
+function rejectChanges(state: StageState, journeyId: string): StageState {
   return {
     ...state,
     isPaused: false,
@@ -56,15 +53,21 @@ export function dismissUnrecordedChanges(state: StageState, journeyId: string): 
   return { ...state, unrecordedChanges: omitJourneyChanges(state.unrecordedChanges, journeyId) };
 }
 
-/** A paused queue cannot resume on a journey that is no longer the driver's to drive. */
+/** A paused queue cannot resume on a journey that is no longer the driver's, or whose start dispatch has undone. */
 function rejectOrphanedConflict(state: StageState): StageState {
   const [change] = state.pendingChanges;
-  if (!state.isPaused || !change || findServerRevision(state, change.journey_id)) return state;
-  return rejectChanges(state, change.journey_id);
+  if (!state.isPaused || !change) return state;
+  const revision = findServerRevision(state, change.journey_id);
+  const isStartUndone = revision?.status === 'assigned' && change.from_status !== 'assigned';
+  return !revision || isStartUndone ? rejectChanges(state, change.journey_id) : state;
 }
 
-export function pauseOnConflict(state: StageState): StageState {
-  return rejectOrphanedConflict({ ...state, isPaused: true });
+/** No listener runs in the background, so the refusal alone has to show whether the trip has ended. */
+export function applyRefusal(state: StageState, journeyId: string, { reason, status }: Refusal): StageState {
+  const hasEnded = reason === 'not_assignee' || (status !== undefined && !isScheduledStatus(status));
+  if (hasEnded) return markTripEnded(rejectChanges(state, journeyId), journeyId);
+  if (reason === 'version_conflict') return rejectOrphanedConflict({ ...state, isPaused: true });
+  return rejectChanges(state, journeyId);
 }
 
 export function replaceServerRevisions(state: StageState, journeys: readonly JourneyRevision[]): StageState {
@@ -95,19 +98,25 @@ export function rebaseChanges(state: StageState): StageState {
   };
 }
 
-/** Derives `activeTrip` from the rest of `state`. A trip that was not active before starts at `nowMs`. */
-export function updateActiveTrip(state: StageState, nowMs: number): StageState {
-  const journeyId = findActiveJourneyId(state);
-  if (journeyId === state.activeTrip?.journeyId) return state;
-  return { ...state, activeTrip: journeyId === state.trackedJourneyId ? { journeyId, startedAtMs: nowMs } : null };
-}
-
-/** Records that the server ended the trip. The mark lasts until a newer revision of the journey replaces it. */
-export function markTripEnded(state: StageState, journeyId: string): StageState {
+function setHasTripEnded(state: StageState, journeyId: string, hasTripEnded: boolean): StageState {
   return {
     ...state,
     serverRevisions: state.serverRevisions.map((revision) =>
-      revision.id === journeyId ? { ...revision, hasTripEnded: true } : revision,
+      revision.id === journeyId ? { ...revision, hasTripEnded } : revision,
     ),
   };
+}
+
+/** Records that the server ended the trip. The mark lasts until a newer revision, or until `startTracking`. */
+export function markTripEnded(state: StageState, journeyId: string): StageState {
+  return setHasTripEnded(state, journeyId, true);
+}
+
+export function startTracking(state: StageState, journeyId: string, nowMs: number): StageState {
+  if (state.activeTrip?.journeyId === journeyId) return state;
+  return { ...setHasTripEnded(state, journeyId, false), activeTrip: { journeyId, startedAtMs: nowMs } };
+}
+
+export function clearEndedTrip(state: StageState): StageState {
+  return state.activeTrip && !isTripRunning(state, state.activeTrip.journeyId) ? { ...state, activeTrip: null } : state;
 }

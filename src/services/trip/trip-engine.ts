@@ -8,7 +8,7 @@ import { createPointQueue } from './point-queue';
 import { createPointRecorder } from './point-recorder';
 import { createStageQueue } from './stage-queue';
 import type { JourneyRevision } from './stage-state';
-import { dismissUnrecordedChanges, rebaseChanges, replaceServerRevisions } from './stage-transitions';
+import { dismissUnrecordedChanges, rebaseChanges, replaceServerRevisions, startTracking } from './stage-transitions';
 import { createTracker } from './tracker';
 import { createTripStore, type TripDependencies, type TripState } from './trip-store';
 import { createTripUploader } from './trip-uploader';
@@ -100,7 +100,8 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
       void uploader.flush();
       return refusalReason;
     },
-    trackJourney: (journeyId) => stageQueue.updateState((state) => ({ ...state, trackedJourneyId: journeyId })),
+    trackJourney: (journeyId) =>
+      stageQueue.updateState((state) => startTracking(state, journeyId, dependencies.clock.getTime())),
     async resumeStageQueue() {
       await stageQueue.updateState(rebaseChanges);
       void uploader.flush();

@@ -33,8 +33,8 @@ export function createTripUploader(
     const points = batch.filter((point) => !isTripStartPending(state, point.journey_id));
     if (points.length === 0) return false;
 
-    const { ended_journey_ids } = await call('ingestPoints', { points });
     const trip = state.activeTrip;
+    const { ended_journey_ids } = await call('ingestPoints', { points, tracking_started_at: trip?.startedAtMs });
     // No listener runs in the background, so this response is what stops tracking there.
     if (trip && ended_journey_ids.includes(trip.journeyId)) {
       await stageQueue.updateState((currentState) =>

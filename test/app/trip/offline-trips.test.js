@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@landau/domain';
 import { screen } from '@testing-library/react-native';
 
 import { findRow, openTab, pressButton } from '../../support/app';
-import { createAcceptedJourney, queryDocuments } from '../../support/backend';
+import { createAcceptedJourney, queryDocuments, waitUntil } from '../../support/backend';
 import {
   completeTrip,
   emitFixes,
@@ -139,4 +139,17 @@ test('the offline stages of a cancelled journey are listed with their times unti
   expect(screen.getByText(/^Arrived .*at \d\d:\d\d$/)).toBeOnTheScreen();
   await pressButton(/^Dismiss the unrecorded stages/);
   await waitForTextRemoval('Stages not recorded');
+});
+
+test('a conflict that pauses the stage queue in the background gives a local notification', async () => {
+  const { phone, callAsOwner } = await launchOnJourney();
+  phone.setAirplaneMode(true);
+  await startTrip(phone);
+  phone.lifecycle.setIsInForeground(false);
+  await callAsOwner('updateJourney', { journey_fields: { passenger_phone: '020 7946 0019' } });
+
+  phone.setAirplaneMode(false);
+
+  const notification = await waitUntil(() => phone.push.getScheduledReminders()[0]);
+  expect(notification.title).toBe('Journey was changed by dispatch');
 });

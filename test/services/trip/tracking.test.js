@@ -207,3 +207,43 @@ test('a queued start that meets a cancellation stops tracking, with no listener'
 
   expect(fixture.location.getUpdateScope()).toBeNull();
 });
+
+test('a refused completion of the previous trip does not stop the tracking of the next', async () => {
+  const fixture = await createStartedTripFixture();
+  fixture.server.connection = 'offline';
+  await fixture.changeStages('first', TRIP_STAGES.slice(1));
+  await fixture.changeStages('second', ['en_route_pickup']);
+  fixture.server.updateJourney('first', { status: 'cancelled' });
+
+  await fixture.reconnect();
+  await drainMicrotasks();
+
+  expect(fixture.getState()).toMatchObject({
+    trackingStatus: 'background',
+    stages: { activeTrip: { journeyId: 'second' } },
+  });
+});
+
+test('a trip that is started again offline, after dispatch undid its start, is tracked', async () => {
+  const fixture = await createStartedTripFixture();
+  fixture.server.updateJourney('first', { status: 'assigned' });
+  await fixture.changeStages('first', ['arrived_pickup']);
+  await fixture.deliverSnapshot();
+  await fixture.emitFixes(1);
+  fixture.server.connection = 'offline';
+
+  await fixture.changeStages('first', ['en_route_pickup']);
+
+  expect(fixture.location.getUpdateScope()).toBe('background');
+});
+
+test('a trip that another phone starts again is not tracked by the phone that first started it', async () => {
+  const fixture = await createStartedTripFixture();
+
+  for (const status of ['assigned', 'en_route_pickup']) {
+    fixture.server.updateJourney('first', { status });
+    await fixture.deliverSnapshot();
+  }
+
+  expect(fixture.location.getUpdateScope()).toBeNull();
+});
