@@ -65,9 +65,9 @@ export function describeChanges(
   return descriptions;
 }
 
-/** `Canary Wharf to Gatwick · Today, 16:00` */
+/** `Canary Wharf to Gatwick`, with `Today, 16:00` on a line of its own, so that a wrap never splits the time. */
 export function formatRouteAndTime(summary: JourneySummary, formatter: Formatter): string {
-  return `${formatRoute(summary)} · ${formatter.formatDateTime(summary.pickup_time)}`;
+  return `${formatRoute(summary)}\n${formatter.formatDateTime(summary.pickup_time)}`;
 }
 
 export function describeNotice(notice: ChangeNotice, formatter: Formatter): NoticeDescription {

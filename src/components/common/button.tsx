@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { MAIN_CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme-context';
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -32,6 +33,8 @@ export interface ButtonProps {
   /** `main` is 56 pt high and `compact` 44 pt. */
   size?: 'main' | 'compact';
   icon?: IconName;
+  /** In a narrow layout, shows `icon` without `label`. */
+  isCollapsible?: boolean;
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   accessibilityLabel?: string;
   isDisabled?: boolean;
@@ -43,6 +46,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, variant = 'primary', size = 'main', icon, isDisabled = false, isPending = false, flexGrow } = props;
   const { colors } = useTheme();
+  const isCollapsed = useIsLayoutNarrow() && props.isCollapsible;
   const disabledColors: ButtonColors = { text: 'secondaryText', fill: variant === 'link' ? undefined : 'border' };
   const buttonColors: ButtonColors = isDisabled && !isPending ? disabledColors : VARIANT_COLORS[variant];
   const { text, fill, border } = buttonColors;
@@ -56,14 +60,17 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         size === 'main' && styles.main,
+        isCollapsed && styles.collapsed,
         { flexGrow, backgroundColor: fill && colors[fill], borderColor: border ? colors[border] : 'transparent' },
       ]}
     >
       {isPending && <ActivityIndicator color={colors[text]} aria-hidden />}
-      {icon && !isPending && <Icon name={icon} size={16} color={buttonColors.icon ?? text} />}
-      <Text variant={size === 'main' ? 'body' : 'small'} weight="medium" color={text} align="center">
-        {label}
-      </Text>
+      {icon && !isPending && <Icon name={icon} size={isCollapsed ? 20 : 16} color={buttonColors.icon ?? text} />}
+      {!isCollapsed && (
+        <Text variant={size === 'main' ? 'body' : 'small'} weight="medium" color={text} align="center">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   main: { minHeight: MAIN_CONTROL_HEIGHT },
+  collapsed: { paddingHorizontal: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -20,5 +20,5 @@ export function WrappingRow({ style, ...viewProps }: ViewProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
   content: { flex: 1 },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm, rowGap: SPACING.xs },
 });

@@ -47,9 +47,10 @@ export function ScrollContent({ ref, children }: PropsWithChildren<{ ref?: Ref<S
   );
 }
 
-/** Holds a screen's main actions under the thumb. */
+/** Holds a screen's main actions under the thumb. Its border marks where the scrolling content is cut off. */
 export function ScreenFooter({ children }: PropsWithChildren) {
-  return <View style={styles.footer}>{children}</View>;
+  const { colors } = useTheme();
+  return <View style={[styles.footer, { borderColor: colors.border }]}>{children}</View>;
 }
 
 export function BackButton() {
@@ -64,6 +65,6 @@ export function BackButton() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1 },
   backButton: { alignSelf: 'flex-start', marginHorizontal: -SPACING.md },
 });

@@ -48,6 +48,8 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
+      // With the default type, the library mounts its own toast, 340 pt wide, until the first one is shown.
+      type="info"
       topOffset={insets.top + SPACING.sm}
       visibilityTime={VISIBILITY_MS}
       animationConfig={isMotionReduced ? NO_SLIDE : undefined}

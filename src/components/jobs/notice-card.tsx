@@ -1,5 +1,5 @@
 import type { ChangeNotice } from '@landau/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
@@ -12,6 +12,9 @@ import { describeNotice, type ChangeDescription } from '@/utils/notice-text';
 import { Button } from '../common/button';
 import { Card } from '../common/card';
 import { Text } from '../common/text';
+
+/** At the default text size. With less room than this, the button moves under the text. */
+const MIN_TEXT_WIDTH = 168;
 
 function ChangeLine({ change: { label, values }, hasLabel }: { change: ChangeDescription; hasLabel: boolean }) {
   if (!values)
@@ -39,11 +42,12 @@ export function NoticeCard({
   acknowledgement: NoticeAcknowledgement;
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { title, subtitle, changes } = describeNotice(notice, useFormatter());
 
   return (
     <Card style={[styles.card, { backgroundColor: colors.warningBackground }]}>
-      <View style={styles.content} accessible>
+      <View style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]} accessible>
         <Text weight="semibold" color="warning">
           {title}
         </Text>
@@ -75,6 +79,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingVertical: SPACING.md,
   },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  content: { flexGrow: 1, flexShrink: 1 },
   oldValue: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,5 @@
 import { getEndTime, type Journey, type JourneySummary } from '@landau/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
@@ -12,6 +12,9 @@ import { Hint } from '../common/hint';
 import { Row } from '../common/row';
 import { Text } from '../common/text';
 
+/** At the default text size. With less room than this, a route moves under its times. */
+const MIN_ROUTE_WIDTH = 160;
+
 interface OfferTimelineProps {
   summary: JourneySummary;
   schedule: Journey[];
@@ -21,6 +24,7 @@ interface OfferTimelineProps {
 /** Shows an offer between the journeys of `schedule` that are on its day or conflict with it. */
 export function OfferTimeline({ summary, schedule, conflicts }: OfferTimelineProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const formatter = useFormatter();
   const offerDate = formatter.calendar.getWallTime(summary.pickup_time).date;
   const isOnOfferDate = (entry: JourneySummary) => formatter.calendar.getWallTime(entry.pickup_time).date === offerDate;
@@ -49,7 +53,7 @@ export function OfferTimeline({ summary, schedule, conflicts }: OfferTimelinePro
               <Text variant="small" {...textProps} style={styles.times}>
                 {`${formatStart(entry.pickup_time)}–${formatter.formatTime(getEndTime(entry))}`}
               </Text>
-              <Text variant="small" {...textProps} style={styles.route}>
+              <Text variant="small" {...textProps} style={[styles.route, { flexBasis: MIN_ROUTE_WIDTH * fontScale }]}>
                 {isOffer ? translate('jobs.schedule.thisOffer') : formatRoute(entry)}
               </Text>
             </View>
@@ -65,5 +69,5 @@ const styles = StyleSheet.create({
   marker: { alignSelf: 'stretch', width: 4, minHeight: 24, borderRadius: 2 },
   entry: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   times: { minWidth: 84 },
-  route: { flexGrow: 1, flexBasis: 140 },
+  route: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { translate } from '@/locales/translate';
 import { formatRoute, formatStatus } from '@/utils/journey-text';
 
@@ -51,7 +52,7 @@ const VehicleLabel = memo(function VehicleLabel({ text }: { text: string }) {
 });
 
 const VehicleIcon = memo(function VehicleIcon() {
-  return <IconDisc name="car-sport" />;
+  return useIsLayoutNarrow() ? null : <IconDisc name="car-sport" />;
 });
 
 const ShortRoute = memo(function ShortRoute({ summary }: { summary: JourneySummary }) {

@@ -24,6 +24,7 @@ export function JourneyRoute({ journey }: { journey: Journey }) {
             icon="navigate"
             variant="soft"
             size="compact"
+            isCollapsible
             onPress={() => openSheet(targetEndpoint)}
           />
         )}

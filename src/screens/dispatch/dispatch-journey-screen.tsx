@@ -37,7 +37,7 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
         isActionAllowed('update', journey.status) && (
           <Button
             label={translate('dispatch.journey.edit')}
-            icon="pencil"
+            icon="create-outline"
             variant="subtle"
             size="compact"
             isDisabled={isDisabled}

@@ -31,6 +31,7 @@ export function DispatchScreen() {
             icon="map-outline"
             variant="subtle"
             size="compact"
+            isCollapsible
             onPress={() => navigation.navigate('LiveMap')}
           />
           <Button
@@ -38,6 +39,7 @@ export function DispatchScreen() {
             icon="people-outline"
             variant="subtle"
             size="compact"
+            isCollapsible
             onPress={() => navigation.navigate('Drivers')}
           />
         </ButtonRow>

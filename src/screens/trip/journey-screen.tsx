@@ -26,6 +26,8 @@ function JourneyDetail({ journey }: { journey: Journey }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { alertCount } = useStageAlerts();
   const isFocused = useIsFocused();
+  // At the pickup the driver needs the notes and the passenger first, so the route moves below them.
+  const isAtPickup = journey.status === 'arrived_pickup';
 
   // The stepper and the warnings are at the top, where a scrolled screen would hide their change.
   useEffect(() => {
@@ -40,9 +42,10 @@ function JourneyDetail({ journey }: { journey: Journey }) {
         <StageAlerts />
         <JourneyBanners journey={journey} />
         {journey.status !== 'cancelled' && <ProgressCard journey={journey} />}
-        <JourneyRoute journey={journey} />
+        {!isAtPickup && <JourneyRoute journey={journey} />}
         <NotesCard notes={journey.notes} />
         {isScheduledStatus(journey.status) && <PassengerCard journey={journey} />}
+        {isAtPickup && <JourneyRoute journey={journey} />}
         <DispatchActions journey={journey} />
       </ScrollContent>
       <StageFooter journey={journey} />
