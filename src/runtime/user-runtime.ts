@@ -77,7 +77,7 @@ export function createUserRuntime(
   function stop(): void {
     subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
     offerAnswers.stop();
-    trip.dispose();
+    trip.stop();
     connection.stop();
     listeners.stopAll();
   }
@@ -117,7 +117,7 @@ export function createUserRuntime(
     stop,
     async close() {
       stop();
-      await trip.stop();
+      await trip.close();
       await Promise.all([offlineCache.clear(), pushRegistration.clear(), reminders.clear()]);
     },
   };

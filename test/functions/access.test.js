@@ -11,7 +11,7 @@ import {
   createTestOwner,
   readJourney,
 } from '../support/backend';
-import { dispatchJourney, expectRefusal } from './support/helpers';
+import { dispatchJourney, expectRefusal } from './support/call-fixtures';
 
 const PUBLIC_CALLABLES = ['requestCode', 'verifyCode'];
 const DISPATCH_CALLABLES = [

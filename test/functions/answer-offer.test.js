@@ -5,7 +5,7 @@ import {
   createTestOwner,
   readJourney,
 } from '../support/backend';
-import { dispatchJourney, expectRefusal, readOffer } from './support/helpers';
+import { dispatchJourney, expectRefusal, readOffer } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

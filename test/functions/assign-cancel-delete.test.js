@@ -7,7 +7,14 @@ import {
   readDocument,
   readJourney,
 } from '../support/backend';
-import { buildPoint, createTrip, dispatchJourney, expectRefusal, queryByJourney, readOffer } from './support/helpers';
+import {
+  buildPoint,
+  createTrip,
+  dispatchJourney,
+  expectRefusal,
+  queryByJourney,
+  readOffer,
+} from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -9,7 +9,7 @@ import {
   readDocument,
   readRawDocument,
 } from '../support/backend';
-import { createTrip, dispatchJourney, expectRefusal, queryByJourney } from './support/helpers';
+import { createTrip, dispatchJourney, expectRefusal, queryByJourney } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

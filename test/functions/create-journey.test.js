@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildJourneyFields, createTestJourney, createTestOwner, readDocument, readJourney } from '../support/backend';
-import { expectRefusal } from './support/helpers';
+import { expectRefusal } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -4,7 +4,7 @@ import { HOUR_MS, JourneySchema, MINUTE_MS, SECOND_MS } from '@landau/domain';
 import * as v from 'valibot';
 
 import { advanceJourney, createTestDriver, createTestOwner, readDocument, writeDocument } from '../support/backend';
-import { buildPoint, createTrip, dispatchJourney, expectRefusal, queryByJourney } from './support/helpers';
+import { buildPoint, createTrip, dispatchJourney, expectRefusal, queryByJourney } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -13,7 +13,7 @@ import {
   readRawDocument,
   runScheduledFunction,
 } from '../support/backend';
-import { createTrip, expectRefusal, queryByJourney, readOffer } from './support/helpers';
+import { createTrip, expectRefusal, queryByJourney, readOffer } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

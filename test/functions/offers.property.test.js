@@ -9,7 +9,7 @@ import {
   readJourney,
   runScheduledFunction,
 } from '../support/backend';
-import { collectOutcomes, dispatchJourney, queryByJourney } from './support/helpers';
+import { collectOutcomes, dispatchJourney, queryByJourney } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -13,7 +13,13 @@ import {
   readDocument,
   sendOperatorEvent,
 } from '../support/backend';
-import { buildPoint, createTrip, dispatchJourney, queryByJourney, waitForPassengerEvents } from './support/helpers';
+import {
+  buildPoint,
+  createTrip,
+  dispatchJourney,
+  queryByJourney,
+  waitForPassengerEvents,
+} from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

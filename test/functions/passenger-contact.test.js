@@ -4,7 +4,13 @@ import { MINUTE_MS } from '@landau/domain';
 
 import { DEV_RELAY_NUMBER } from '../../dev/config';
 import { advanceJourney, createTestDriver, createTestOwner, readDocument, sendOperatorEvent } from '../support/backend';
-import { createTrip, dispatchJourney, expectRefusal, queryByJourney, waitForPassengerEvents } from './support/helpers';
+import {
+  createTrip,
+  dispatchJourney,
+  expectRefusal,
+  queryByJourney,
+  waitForPassengerEvents,
+} from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -10,7 +10,7 @@ import {
   createTestOwner,
   readDocument,
 } from '../support/backend';
-import { collectOutcomes, expectRefusal, readOffer, registerPushToken } from './support/helpers';
+import { collectOutcomes, expectRefusal, readOffer, registerPushToken } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -13,7 +13,7 @@ import {
   sendOperatorEvent,
   writeDocument,
 } from '../support/backend';
-import { dispatchJourney, queryPushJobs, registerPushToken, waitForPush } from './support/helpers';
+import { dispatchJourney, queryPushJobs, registerPushToken, waitForPush } from './support/call-fixtures';
 
 let owner, ownerToken, driver, token;
 beforeAll(async () => {

@@ -6,7 +6,7 @@ import {
   readDocument,
   readJourney,
 } from '../support/backend';
-import { buildPoint, createTrip, dispatchJourney, expectRefusal, queryByJourney } from './support/helpers';
+import { buildPoint, createTrip, dispatchJourney, expectRefusal, queryByJourney } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

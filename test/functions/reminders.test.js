@@ -10,7 +10,7 @@ import {
   runScheduledFunction,
   writeDocument,
 } from '../support/backend';
-import { dispatchJourney, queryPushJobs, waitForPush } from './support/helpers';
+import { dispatchJourney, queryPushJobs, waitForPush } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -1,7 +1,7 @@
 import { DAY_MS, getEndTime, MINUTE_MS } from '@landau/domain';
 
 import { createAssignedJourney, createOfferedJourney, createTestJourney, createTestOwner } from '../support/backend';
-import { createTrip, dispatchJourney, expectRefusal } from './support/helpers';
+import { createTrip, dispatchJourney, expectRefusal } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

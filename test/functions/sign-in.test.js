@@ -14,7 +14,7 @@ import {
   readSignInCode,
   writeDocument,
 } from '../support/backend';
-import { collectOutcomes, expectRefusal } from './support/helpers';
+import { collectOutcomes, expectRefusal } from './support/call-fixtures';
 
 const connection = createTestConnection();
 const call = createCaller(connection, null);

@@ -7,7 +7,7 @@ import {
   createTestOwner,
   readJourney,
 } from '../support/backend';
-import { collectOutcomes, createTrip, queryByJourney } from './support/helpers';
+import { collectOutcomes, createTrip, queryByJourney } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -1,7 +1,7 @@
 import { GrpcStatus, Transaction } from 'firebase-admin/firestore';
 
 import { createTestJourney, createTestOwner } from '../support/backend';
-import { queryByJourney } from './support/helpers';
+import { queryByJourney } from './support/call-fixtures';
 import { buildLocalHandlers } from './support/local-handlers';
 
 const { commit } = Transaction.prototype;

@@ -7,7 +7,7 @@ import { DEV_WEBHOOK_SECRET } from '../../dev/config';
 import { createSmtpMailer } from '../../functions/src/adapters/smtp';
 import { createWebhookSender } from '../../functions/src/adapters/webhooks';
 import { buildStageRequest, createTestDriver, createTestOwner, readDocument, writeDocument } from '../support/backend';
-import { buildPoint, createTrip, expectRefusal, queryByJourney } from './support/helpers';
+import { buildPoint, createTrip, expectRefusal, queryByJourney } from './support/call-fixtures';
 import { buildLocalHandlers, readSnapshot } from './support/local-handlers';
 import { startRecordingServer } from './support/recording-server';
 

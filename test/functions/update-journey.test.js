@@ -9,7 +9,7 @@ import {
   readJourney,
   readRawDocument,
 } from '../support/backend';
-import { createTrip, dispatchJourney, expectRefusal, queryByJourney, readOffer } from './support/helpers';
+import { createTrip, dispatchJourney, expectRefusal, queryByJourney, readOffer } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
 import { createMessagesQuery } from '@/api-client/queries/messages';
@@ -10,9 +10,12 @@ import { useNewItemsListener } from '@/hooks/use-new-items-listener';
 import { translate } from '@/locales/translate';
 
 import { Banner } from '../common/banner';
-import { EmptyState, LoadingState } from '../common/empty-state';
+import { Button } from '../common/button';
 import { CallDispatchButton } from '../common/call-dispatch-button';
+import { EmptyState, LoadingState } from '../common/empty-state';
 import { MessageBubble, OutgoingBubble } from './message-bubble';
+
+const INITIAL_MESSAGE_COUNT = 30;
 
 export function MessageThread({ journeyId, passengerName }: { journeyId: string; passengerName: string }) {
   const { formatTime } = useFormatter();
@@ -20,6 +23,10 @@ export function MessageThread({ journeyId, passengerName }: { journeyId: string;
   const refusalReason = outgoingMessages.at(-1)?.refusalReason;
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
+  // The size of the thread when the driver asked for its earlier messages, or null until then.
+  const [expandedAtCount, setExpandedAtCount] = useState<number | null>(null);
+  const messageCount = (messages?.length ?? 0) + outgoingMessages.length;
+  const visibleMessages = expandedAtCount === null ? messages?.slice(-INITIAL_MESSAGE_COUNT) : messages;
 
   useNewItemsListener(createMessagesQuery(useRuntime().userId, journeyId), (newMessages) => {
     const replies = newMessages.filter((message) => message.sender === 'passenger');
@@ -32,7 +39,7 @@ export function MessageThread({ journeyId, passengerName }: { journeyId: string;
       style={styles.thread}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={scrollToEnd}
+      onContentSizeChange={messageCount === expandedAtCount ? undefined : scrollToEnd}
       onLayout={scrollToEnd}
     >
       {messages === undefined && <LoadingState hasFailed={hasFailed} />}
@@ -43,7 +50,15 @@ export function MessageThread({ journeyId, passengerName }: { journeyId: string;
           body={translate('trip.messages.emptyHelp', { name: passengerName })}
         />
       )}
-      {messages?.map(({ id, sender, body, sent_at }) => (
+      {visibleMessages?.length !== messages?.length && (
+        <Button
+          label={translate('trip.messages.showEarlier')}
+          variant="link"
+          size="compact"
+          onPress={() => setExpandedAtCount(messageCount)}
+        />
+      )}
+      {visibleMessages?.map(({ id, sender, body, sent_at }) => (
         <MessageBubble
           key={id}
           sender={sender}

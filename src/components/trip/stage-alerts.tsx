@@ -69,7 +69,7 @@ function UnrecordedBanner({ journeyId, route, changes }: UnrecordedTrip) {
   );
 }
 
-/** Covers every journey, because a conflict on one holds back the stages of those after it. */
+/** Covers every journey, because a conflict on one blocks the stages of those after it. */
 export function StageAlerts({ isListHeader = false }: { isListHeader?: boolean }) {
   const { conflictingChange, unrecordedTrips, alertCount } = useStageAlerts();
   if (alertCount === 0) return null;

@@ -18,7 +18,7 @@ export function StageFooter({ journey }: { journey: Journey }) {
   const { isCoolingDown, startCooldown } = useTapCooldown();
   const nextStage = getNextStage(journey.status);
 
-  // Any change of status puts a new action under the thumb, whether this button, Submit or dispatch caused it.
+  // Any change of status changes the button's action, whether this button, Submit or dispatch caused it.
   const [previousStatus, setPreviousStatus] = useState(journey.status);
   if (journey.status !== previousStatus) {
     setPreviousStatus(journey.status);

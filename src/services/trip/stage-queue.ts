@@ -80,7 +80,7 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
     updateState,
     enqueueChange: (journey, toStatus, declaration) =>
       runExclusive(async (state) => {
-        if (signal.aborted) throw new Error(`enqueueChange: the trip engine of user ${userId} is disposed`);
+        if (signal.aborted) throw new Error(`enqueueChange: the trip engine of user ${userId} is stopped`);
         const currentJourney = applyStageChanges(state, journey);
         const occurredAtMs = clock.getTime();
         const hasActiveTrip = hasOtherRunningTrip(state, journey.id);

@@ -39,7 +39,6 @@ export const EMPTY_STAGE_STATE: StageState = {
   isPaused: false,
   unrecordedChanges: [],
   serverRevisions: [],
-  trackedJourneyId: null,
   activeTrip: null,
 };
 

@@ -37,13 +37,13 @@ export interface TripEngine {
   /** Reads the permission, and starts or stops tracking. Call it at launch and on each return to the foreground. */
   refreshTracking(): Promise<void>;
   requestPermission(scope: LocationScope): Promise<void>;
-  /** Disposes of the engine and stops tracking. The queues stay stored under the user. */
-  stop(): Promise<void>;
+  /** Stops the engine and its location updates. The queues stay stored under the user. */
+  close(): Promise<void>;
   /** Ends all sending and writing, and leaves location updates running, as the end of the process does. */
-  dispose(): void;
+  stop(): void;
 }
 
-/** A user must have at most one engine that is not disposed, because an engine caches the stored queues. */
+/** A user must have at most one engine that is not stopped, because an engine caches the stored queues. */
 export function createTripEngine(dependencies: TripDependencies): TripEngine {
   const store = createTripStore();
   const abortController = new AbortController();
@@ -84,7 +84,7 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
     await reconcileTracking();
   }
 
-  function dispose(): void {
+  function stop(): void {
     unsubscribeFromStore();
     abortController.abort();
   }
@@ -118,10 +118,10 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
       await dependencies.location.requestPermission(scope);
       await refreshTracking();
     },
-    async stop() {
-      dispose();
+    async close() {
+      stop();
       await reconcileTracking();
     },
-    dispose,
+    stop,
   };
 }

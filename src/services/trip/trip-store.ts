@@ -30,7 +30,7 @@ export interface TripDependencies {
 /** What the parts of one trip engine share. */
 export interface TripContext extends TripDependencies {
   store: StoreApi<TripState>;
-  /** Aborted when the engine is disposed. Another engine may own the user's storage keys from then on. */
+  /** Aborted when the engine is stopped. Another engine may own the user's storage keys from then on. */
   signal: AbortSignal;
 }
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEV_OPERATOR, DEV_RELAY_NUMBER } from '../../../dev/config';
 import { getRuntime, pressButton, typeText, waitUntilOnline } from '../../support/app';
-import { queryDocuments, sendOperatorEvent, waitUntil } from '../../support/backend';
+import { queryDocuments, sendOperatorEvent, waitUntil, writeDocuments } from '../../support/backend';
 import { launchOnJourney, openJourney, waitForTextRemoval } from './trip-actions';
 
 const { fetch: originalFetch } = globalThis;
@@ -148,4 +148,22 @@ test('a reply that arrives outside the thread gives a toast that opens it', asyn
   await pressButton('New message from your passenger. At door 4');
 
   expect(await screen.findByRole('heading', { name: 'Messages' })).toBeOnTheScreen();
+});
+
+test('a long thread shows its earlier messages on request', async () => {
+  const { journey, driver } = await launchOnJourney({ status: 'en_route_pickup' });
+  const thread = { journey_id: journey.id, driver_id: driver.id, sender: 'driver' };
+  await writeDocuments(
+    Array.from({ length: 31 }, (_, index) => [
+      `messages/${journey.id}-${index}`,
+      { ...thread, body: `Text ${index}`, sent_at: new Date(Date.now() + index) },
+    ]),
+  );
+  await pressButton('Message');
+  await screen.findByText('Text 30');
+  expect(screen.queryByText('Text 0')).toBeNull();
+
+  await pressButton('Show earlier messages');
+
+  expect(screen.getByText('Text 0')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import { createStartedTripFixture, createTripFixture, disposeEngines, failOperation } from './trip-fixture';
+import { createStartedTripFixture, createTripFixture, stopEngines, failOperation } from './trip-fixture';
 
 afterEach(() => {
-  disposeEngines();
+  stopEngines();
   jest.restoreAllMocks();
   jest.useRealTimers();
 });

@@ -1,7 +1,7 @@
 import { getNextStage } from '@landau/domain';
 import fc from 'fast-check';
 
-import { createTripFixture, disposeEngines, drainMicrotasks } from './trip-fixture';
+import { createTripFixture, stopEngines, drainMicrotasks } from './trip-fixture';
 
 const JOURNEY_IDS = ['first', 'second'];
 
@@ -62,7 +62,7 @@ async function runStep(fixture, model, { action, connection, faultIndex }, isFat
   fixture.storage.beforeOperation = () => {
     if (operationIndex++ !== faultIndex && !(hasFailed && isFatal)) return;
     hasFailed = true;
-    if (isFatal) fixture.engine.dispose();
+    if (isFatal) fixture.engine.stop();
     throw new StorageFault();
   };
 
@@ -119,5 +119,5 @@ test.each([
     });
   });
 
-  await fc.assert(property.afterEach(disposeEngines), { seed: 20270107, numRuns: 100 });
+  await fc.assert(property.afterEach(stopEngines), { seed: 20270107, numRuns: 100 });
 });

@@ -5,14 +5,14 @@ import { getConflictingChange } from '@/services/trip/stage-state';
 import {
   createStartedTripFixture,
   createTripFixture,
-  disposeEngines,
+  stopEngines,
   drainMicrotasks,
   failOperation,
   TRIP_STAGES,
 } from './trip-fixture';
 
 afterEach(() => {
-  disposeEngines();
+  stopEngines();
   jest.useRealTimers();
 });
 

@@ -2,16 +2,10 @@ import { HOUR_MS, MINUTE_MS } from '@landau/domain';
 
 import { createServerClock } from '@/services/server-clock';
 
-import {
-  createStartedTripFixture,
-  createTripFixture,
-  disposeEngines,
-  drainMicrotasks,
-  TRIP_STAGES,
-} from './trip-fixture';
+import { createStartedTripFixture, createTripFixture, stopEngines, drainMicrotasks, TRIP_STAGES } from './trip-fixture';
 
 afterEach(() => {
-  disposeEngines();
+  stopEngines();
   jest.restoreAllMocks();
   jest.useRealTimers();
 });
@@ -168,7 +162,7 @@ describe('location updates', () => {
     fixture.server.connection = 'offline';
     await fixture.emitFixes(3);
 
-    await fixture.engine.stop();
+    await fixture.engine.close();
     expect(fixture.location.getUpdateScope()).toBeNull();
 
     fixture.restartProcess();

@@ -12,8 +12,8 @@ const DECLARATION = { rested: true, unimpaired: true, fit: true };
 
 const engines = [];
 
-export function disposeEngines() {
-  engines.splice(0).forEach((engine) => engine.dispose());
+export function stopEngines() {
+  engines.splice(0).forEach((engine) => engine.stop());
 }
 
 /** The stand-ins use no timers, so all their work is done once the microtask queue is empty. */
@@ -65,7 +65,7 @@ export async function createTripFixture({ permission } = {}) {
 
     /** Replaces the engine with one that has read nothing yet, as a headless launch does. */
     restartProcess(userId = DRIVER_ID) {
-      fixture.engine?.dispose();
+      fixture.engine?.stop();
       const clock = createServerClock(storage, () => fixture.timeMs);
       fixture.engine = createTripEngine({ userId, storage, clock, location, call: (...args) => server.call(...args) });
       location.defineTask(fixture.engine.recordFixes);
