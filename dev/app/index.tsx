@@ -16,14 +16,14 @@ import { createServices } from '@/runtime/create-services';
 import { recordBackgroundFixes } from '@/runtime/trip-task';
 
 import { createEmulatorConnection } from '../emulator-connection';
-import { browserLinking, browserSystemUi, completeBrowserTextInput } from '../stand-ins/browser';
+import { browserLinking, browserSystemUi, patchReactNativeWeb } from '../stand-ins/browser';
 import { createFakeLocationService } from '../stand-ins/location';
 import { startSimulatedDrive } from '../stand-ins/location-simulation';
 import { createFakePushService } from '../stand-ins/push';
 import { standInViews } from '../stand-ins/views';
 
 const isPreview = Platform.OS === 'web';
-if (isPreview) completeBrowserTextInput();
+if (isPreview) patchReactNativeWeb();
 
 const location = createFakeLocationService();
 const services = createServices({

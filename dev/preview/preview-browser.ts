@@ -5,7 +5,9 @@ import { chromium, type Browser, type BrowserContextOptions, type Page } from 'p
 import { DEV_HOST, DEV_OPERATOR, DEV_PORTS, OPERATOR_SYSTEMS_URL } from '../config';
 
 /** The first request waits for Metro to build the bundle. */
-const LOAD_TIMEOUT_MS = 300_000;
+export const LOAD_TIMEOUT_MS = 300_000;
+/** Allows for the emulator's cold start of a function. */
+const ACTION_TIMEOUT_MS = 60_000;
 
 const OFFLINE_FLAGS = [
   '--disable-quic',
@@ -31,6 +33,7 @@ export async function openPreview(browser: Browser, contextOptions: BrowserConte
     timezoneId: DEV_OPERATOR.time_zone,
     ...contextOptions,
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.goto(`http://${DEV_HOST}:${DEV_PORTS.metro}`, { timeout: LOAD_TIMEOUT_MS });
   return page;
 }

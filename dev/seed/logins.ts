@@ -20,6 +20,7 @@ export const TEST_LOGINS = {
     displayName: 'Tomasz Kowalczyk',
     description: 'driver whose journeys have the longest text',
   },
+  driver4: { email: 'driver4@example.com', displayName: 'Imran Qureshi', description: 'new driver, with no work yet' },
   owner: { email: 'owner@example.com', displayName: 'Eleanor Hart', description: 'owner, with Dispatch' },
   unauthorised: {
     email: 'unauthorised@example.com',

@@ -15,8 +15,8 @@ export interface PickupTimes {
   getTimeTomorrow(offsetMinutes: number): number;
 }
 
-export function createPickupTimes(nowMs: number): PickupTimes {
-  const calendar = createZonedCalendar(DEV_OPERATOR.time_zone);
+export function createPickupTimes(nowMs: number, timeZone = DEV_OPERATOR.time_zone): PickupTimes {
+  const calendar = createZonedCalendar(timeZone);
   const roundedNowMs = Math.ceil(nowMs / ROUNDING_MS) * ROUNDING_MS;
   const tomorrow = addCalendarDays(calendar.getWallTime(nowMs).date, 1);
   const morningMs = Math.max(

@@ -35,16 +35,17 @@ async function seedDeclinedOffer(
 }
 
 /** Creates the test logins and a day of work around the present time, through the functions. */
-export async function seedDatabase(adminApp: App): Promise<void> {
-  const pickupTimes = createPickupTimes(Date.now());
+export async function seedDatabase(adminApp: App, timeZone = DEV_OPERATOR.time_zone): Promise<void> {
+  const pickupTimes = createPickupTimes(Date.now(), timeZone);
   await createOperator(adminApp, {
-    settings: DEV_OPERATOR,
+    settings: { ...DEV_OPERATOR, time_zone: timeZone },
     owner: { email: TEST_LOGINS.owner.email, display_name: TEST_LOGINS.owner.displayName },
   });
 
   await withUserClient(adminApp, TEST_LOGINS.owner, async (owner) => {
     const { driver_id } = await createDriver(owner, TEST_LOGINS.unauthorised);
     await owner.callFunction('updateDriver', { driver_id, authorised: false });
+    await createDriver(owner, TEST_LOGINS.driver4);
 
     await createDraft(owner, {
       ...ROUTES.savoyToGreenwich,

@@ -1,0 +1,86 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, openTab, pressButton, waitForText } from '../../preview/page-actions';
+import { TEST_LOGINS, type TestLogin } from '../../seed/logins';
+import { openRow } from '../page-layout';
+import type { SceneContext } from '../scene-capture';
+
+async function selectDriver(page: Page, role: 'radio' | 'checkbox', login: TestLogin): Promise<void> {
+  await page.getByRole(role, { name: login.displayName }).click();
+}
+
+export async function captureDispatch({ page, captureScene }: SceneContext): Promise<void> {
+  await openTab(page, 'Dispatch');
+  await waitForText(page, 'Needs you');
+  await captureScene('dispatch');
+
+  await pressButton(page, /Driver asked to be taken off/);
+  await waitForText(page, '+44');
+  await captureScene('dispatch-journey');
+
+  await pressButton(page, 'Cancel journey');
+  await captureScene('dispatch-cancel-sheet');
+  await pressButton(page, 'Go back');
+
+  await pressButton(page, 'Edit');
+  await waitForText(page, 'Save changes');
+  await captureScene('dispatch-edit-form', { scrollPosition: 'end' });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+}
+
+export async function captureJourneyForm({ page, captureScene }: SceneContext): Promise<void> {
+  await pressButton(page, 'New journey');
+  await captureScene('dispatch-form');
+
+  await fillField(page, 'Pickup coordinates', 'Heathrow');
+  await pressButton(page, 'Create journey');
+  await waitForText(page, 'Not saved yet');
+  await captureScene('dispatch-form-errors');
+
+  await pressButton(page, 'Back');
+  await captureScene('dispatch-form-discard-sheet');
+  await pressButton(page, 'Discard');
+}
+
+export async function captureAssigning({ page, captureScene }: SceneContext): Promise<void> {
+  await openRow(page, '£160.00, Offered');
+  await waitForText(page, 'Declined: Too far away');
+  await captureScene('dispatch-journey-declined', { scrollPosition: 'end' });
+
+  await pressButton(page, 'Offer again');
+  await selectDriver(page, 'checkbox', TEST_LOGINS.driver);
+  await captureScene('dispatch-offer');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await openRow(page, '£120.00, Offered');
+  await pressButton(page, 'Assign');
+  await selectDriver(page, 'radio', TEST_LOGINS.driver);
+  await captureScene('dispatch-assign');
+
+  await pressButton(page, /^Assign to/);
+  await waitForText(page, 'Canary Wharf to Gatwick');
+  await captureScene('dispatch-assign-conflict-sheet');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+}
+
+export async function captureReassigning({ page, captureScene }: SceneContext): Promise<void> {
+  await pressButton(page, 'Live map');
+  await waitForText(page, 'Updated');
+  await captureScene('dispatch-map');
+
+  await openRow(page, 'En route');
+  await waitForText(page, '+44');
+  await captureScene('dispatch-journey-running');
+
+  await pressButton(page, 'Reassign');
+  await selectDriver(page, 'radio', TEST_LOGINS.driver4);
+  await captureScene('dispatch-reassign');
+
+  await pressButton(page, 'Continue');
+  await captureScene('dispatch-reassign-sheet');
+  for (const label of ['Go back', 'Back', 'Back', 'Back']) await pressButton(page, label);
+}
