@@ -10,7 +10,7 @@ const SCREENSHOT_PATHS = [
   getScreenshotPath('offers', '390-dark'),
   getScreenshotPath('offer-conflict', '390-light'),
   getScreenshotPath('assigned', '390-light'),
-  getScreenshotPath('journey-en-route', '390-dark'),
+  getScreenshotPath('journey-on-board', '390-dark'),
 ];
 
 // The grey border separates a phone from both a light and a dark page.
