@@ -1,4 +1,11 @@
-import { addCalendarDays, createMoneyFormatter, type ZonedCalendar } from '@landau/domain';
+import {
+  addCalendarDays,
+  createMoneyFormatter,
+  getEndTime,
+  HOUR_MS,
+  type JourneyInterval,
+  type ZonedCalendar,
+} from '@landau/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -20,6 +27,8 @@ export interface Formatter {
   formatDateTime(timeMs: number): string;
   /** For use inside a sentence: `at 14:30`, `tomorrow at 06:00`, `on Mon 11 Jan at 06:00` */
   formatTimePhrase(timeMs: number): string;
+  /** The time at which a journey ends, with its day when the time alone would be ambiguous. */
+  formatEndTime(interval: JourneyInterval): string;
   formatMoney(amountMinor: number, currency: string): string;
 }
 
@@ -56,13 +65,20 @@ export function createFormatter({ calendar, today, timeZone, regionalSettings }:
     return format(parseISO(date), isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
   }
 
+  const formatDateTime = (timeMs: number) =>
+    translate('common.dateTime', { day: formatDay(timeMs), time: formatTime(timeMs) });
+
   return {
     calendar,
     today,
     foreignZoneName: regionalSettings.timeZone === timeZone ? null : zoneCity,
     formatTime,
     formatDay,
-    formatDateTime: (timeMs) => translate('common.dateTime', { day: formatDay(timeMs), time: formatTime(timeMs) }),
+    formatDateTime,
+    formatEndTime(interval) {
+      const endTimeMs = getEndTime(interval);
+      return endTimeMs - interval.pickup_time < 12 * HOUR_MS ? formatTime(endTimeMs) : formatDateTime(endTimeMs);
+    },
     formatTimePhrase(timeMs) {
       const relativeDay = relativeDays[calendar.getWallTime(timeMs).date] ?? 'otherDay';
       return translate(`common.timePhrase.${relativeDay}`, { day: formatDay(timeMs), time: formatTime(timeMs) });

@@ -38,6 +38,7 @@ const ALLOWED_OPERATIONS = {
   loginCodes: SERVER_ONLY,
   relayPins: SERVER_ONLY,
   sentReminders: SERVER_ONLY,
+  commitReceipts: SERVER_ONLY,
   pushOutbox: SERVER_ONLY,
   passengerOutbox: SERVER_ONLY,
   unknownCollection: SERVER_ONLY,

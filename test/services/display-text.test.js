@@ -63,3 +63,10 @@ test('placeholder syntax in an address stays text', () => {
     '%{destination} $& Bar to Soho',
   );
 });
+
+test.each([
+  [70, '11:55'],
+  [1440, 'Tomorrow, 10:45'],
+])('formatEndTime formats the end of %i minutes from 10:45 as %j', (duration_minutes, expected) => {
+  expect(formatter.formatEndTime({ pickup_time: Date.parse('2027-01-07T10:45Z'), duration_minutes })).toBe(expected);
+});

@@ -1,5 +1,3 @@
-import { getEndTime } from '@landau/domain';
-
 import { isRefusal } from '@/api-client/errors';
 import { useFormatter } from '@/context/formatter-context';
 import { useDispatchJourney } from '@/hooks/dispatch/use-dispatch-journey';
@@ -13,7 +11,7 @@ function ConflictingJourney({ journeyId }: { journeyId: string }) {
   const formatter = useFormatter();
   const { data: journey } = useDispatchJourney(journeyId);
   const text = journey
-    ? `${formatRouteAndTime(journey, formatter)}–${formatter.formatTime(getEndTime(journey))}`
+    ? `${formatRouteAndTime(journey, formatter)}–${formatter.formatEndTime(journey)}`
     : translate('common.loading');
   return <Hint icon="warning" color="warning" text={text} />;
 }

@@ -1,4 +1,4 @@
-import { getEndTime, type Journey, type JourneySummary } from '@landau/domain';
+import type { Journey, JourneySummary } from '@landau/domain';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
@@ -51,7 +51,7 @@ export function OfferTimeline({ summary, schedule, conflicts }: OfferTimelinePro
             <View style={[styles.marker, { backgroundColor: isOffer ? colors.primaryFill : colors.border }]} />
             <View style={styles.entry}>
               <Text variant="small" {...textProps} style={styles.times}>
-                {`${formatStart(entry.pickup_time)}–${formatter.formatTime(getEndTime(entry))}`}
+                {`${formatStart(entry.pickup_time)}–${formatter.formatEndTime(entry)}`}
               </Text>
               <Text variant="small" {...textProps} style={[styles.route, { flexBasis: MIN_ROUTE_WIDTH * fontScale }]}>
                 {isOffer ? translate('jobs.schedule.thisOffer') : formatRoute(entry)}
