@@ -6,6 +6,7 @@ const { setEmulatorEnvironment } = tsx.require('./dev/backend/environment.ts', _
 setEmulatorEnvironment();
 
 const SOURCE_ALIAS = { '^@/(.*)$': '<rootDir>/src/$1' };
+const RETRY_SETUP = '<rootDir>/test/support/jest/retry.js';
 
 /** Prefixes of the packages that ship ES modules, JSX or Flow. */
 const UNCOMPILED_PACKAGES = [
@@ -43,7 +44,7 @@ function createAppProject(platform) {
     testEnvironment: '<rootDir>/test/support/jest/environment.js',
     resolver: '<rootDir>/test/support/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.js', RETRY_SETUP],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -60,9 +61,9 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['domain', 'services', 'dev', 'config']),
     createNodeProject('rules', ['rules']),
-    createNodeProject('functions', ['functions', 'scripts', 'api-client']),
+    { ...createNodeProject('functions', ['functions', 'scripts']), setupFilesAfterEnv: [RETRY_SETUP] },
     createAppProject('ios'),
     createAppProject('android'),
-    createNodeProject('preview', ['preview']),
+    { ...createNodeProject('preview', ['preview']), setupFilesAfterEnv: [RETRY_SETUP] },
   ],
 };

@@ -9,18 +9,17 @@ jest.setTimeout(LOAD_TIMEOUT_MS + MINUTE_MS);
 
 let metro;
 let browser;
-let page;
 
 beforeAll(async () => {
   metro = await startMetro();
   browser = await launchBrowser();
-  page = await openPreview(browser);
 });
 
 afterAll(() => Promise.all([browser?.close(), metro?.stop()]));
 
 test('a new driver signs in to the preview, accepts one offer and declines another', async () => {
   const [owner, driver] = await Promise.all([createTestOwner(), createTestDriver()]);
+  const page = await openPreview(browser);
   await signIn(page, driver.email);
   await waitForText(page, 'No offers right now');
 
