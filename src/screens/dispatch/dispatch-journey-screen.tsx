@@ -3,6 +3,7 @@ import { isActionAllowed, type Journey } from '@landau/domain';
 import { Button, ButtonRow } from '@/components/common/button';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
+import { Text } from '@/components/common/text';
 import { ConfirmedActionSheet } from '@/components/dispatch/confirmed-action-sheet';
 import { JourneyFooter } from '@/components/dispatch/journey-footer';
 import { JourneyStatusCard } from '@/components/dispatch/journey-status-card';
@@ -67,6 +68,9 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
             />
           ))}
         </ButtonRow>
+        <Text selectable variant="small" color="secondaryText" align="center">
+          {translate('dispatch.journey.id', { id: journey.id })}
+        </Text>
       </ScrollContent>
       <JourneyFooter
         status={journey.status}

@@ -145,3 +145,10 @@ test('Discard closes the form without saving', async () => {
   expect(await screen.findByRole('heading', { name: 'Dispatch' })).toBeOnTheScreen();
   expect(await readCreatedJourneys()).toEqual([]);
 });
+
+test('a new journey shows an id that can be typed as a command-line value', async () => {
+  const [{ id }] = await createJourney();
+
+  expect(id).toMatch(/^[0-9A-Z]{12}$/);
+  expect(screen.getByText(`Journey ID: ${id}`)).toBeOnTheScreen();
+});
