@@ -31,6 +31,7 @@ export interface LiveQuery<Data> {
 
 /** The data is null when the document does not exist. */
 export interface DocumentQuery<Item> extends LiveQuery<Item | null> {
+  /** While the document has a listener, the SDK returns its last snapshot and makes no round trip. */
   fetchFromServer(firestore: Firestore): Promise<Item | null>;
 }
 

@@ -28,18 +28,17 @@ export function useOfferDecision(offer: Offer) {
   const localJourneys = useLocalJourneys().data ?? [];
   const pendingAnswer = usePendingAnswer(offer.id);
   const unavailableReason = useClockValue((nowMs) => getOfferUnavailableReason(offer, nowMs));
-  const [lastOutcome, setLastOutcome] = useState<AnswerOutcome>();
+  const [outcomeType, setOutcomeType] = useState<AnswerOutcome['type']>();
   const [requestedSheet, setRequestedSheet] = useState<'decline' | 'conflict' | null>(null);
   const assignedJourney = schedule.find((journey) => journey.id === offer.journey_id);
 
   useAnswerOutcomeListener((offerId, outcome) => {
     if (offerId !== offer.id) return;
-    setLastOutcome(outcome);
+    setOutcomeType(outcome.type);
     if (outcome.type === 'conflict') setRequestedSheet('conflict');
   });
 
   function getStatus(): OfferStatus {
-    const outcomeType = lastOutcome?.type;
     if (assignedJourney || outcomeType === 'accepted') return { type: 'accepted' };
     if (pendingAnswer) return { type: pendingAnswer.phase };
     if (outcomeType === 'declined') return { type: 'unavailable', reason: 'declined' };
@@ -50,7 +49,7 @@ export function useOfferDecision(offer: Offer) {
   const status = getStatus();
   const isOpen = status.type === 'open' || status.type === 'still_open';
   // The server also counts a journey whose completion is still queued on this phone.
-  const comparedJourneys = lastOutcome?.type === 'conflict' ? localJourneys : schedule;
+  const comparedJourneys = outcomeType === 'conflict' ? localJourneys : schedule;
   const conflicts = findScheduleConflicts({ ...offer.journey_summary, id: offer.journey_id }, comparedJourneys);
 
   /** Confirms only the conflicts that the driver can see, so the server refuses when it knows of another. */

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@landau/domain';
 import { screen } from '@testing-library/react-native';
 
-import { findRow, getRowLabels, launchSignedIn, openTab, pressButton, pressControl } from '../../support/app';
+import { findRow, getRowLabels, launchSignedIn, openTab, selectSort } from '../../support/app';
 import { advanceJourney, createAcceptedJourney, createTestDriver, createTestOwner } from '../../support/backend';
 import { getOperatorTime } from './fixtures';
 
@@ -41,8 +41,7 @@ test('sorting by fare puts the highest first and removes the day headings', asyn
   await bookTwoJourneysTomorrow();
   await openAssigned();
 
-  await pressButton(/^Sort by/);
-  await pressControl('radio', 'Fare');
+  await selectSort('Fare');
 
   await screen.findByText('Tomorrow, 11:15');
   expect(getRowLabels()).toEqual([expect.stringContaining('£145.00'), expect.stringContaining('£70.00')]);

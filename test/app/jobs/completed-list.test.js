@@ -1,15 +1,7 @@
 import { DAY_MS } from '@landau/domain';
 import { waitFor } from '@testing-library/react-native';
 
-import {
-  findRow,
-  getRowLabels,
-  launchSignedIn,
-  openTab,
-  pressButton,
-  pressControl,
-  scrollList,
-} from '../../support/app';
+import { findRow, getRowLabels, launchSignedIn, openTab, scrollList, selectSort } from '../../support/app';
 import { createTestDriver } from '../../support/backend';
 import { writeClosedJourney } from './fixtures';
 
@@ -66,8 +58,7 @@ test('sorting by fare covers journeys beyond the loaded page', async () => {
   await writePastJourneys(28);
   await openCompleted();
 
-  await pressButton(/^Sort by/);
-  await pressControl('radio', 'Fare');
+  await selectSort('Fare');
 
   await waitFor(() => expect(getRowLabels()[0]).toContain('Gate 28 to'));
 });
@@ -78,8 +69,7 @@ test('sorting by fare offline sorts the stored page', async () => {
   await findRow(/Gate 1 to/);
   phone.setAirplaneMode(true);
 
-  await pressButton(/^Sort by/);
-  await pressControl('radio', 'Fare');
+  await selectSort('Fare');
 
   await waitFor(() => expect(getRowLabels()[0]).toContain('Gate 3 to'));
 });

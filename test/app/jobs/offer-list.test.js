@@ -9,8 +9,8 @@ import {
   launchSignedIn,
   openTab,
   pressButton,
-  pressControl,
   scrollList,
+  selectSort,
 } from '../../support/app';
 import { createOfferedJourney, createTestDriver, createTestOwner } from '../../support/backend';
 import { getOperatorTime, writeOffer, writeOffers } from './fixtures';
@@ -20,11 +20,6 @@ let driver;
 beforeEach(async () => {
   driver = await createTestDriver();
 });
-
-async function selectSort(label) {
-  await pressButton(/^Sort by/);
-  await pressControl('radio', label);
-}
 
 test('a row reads as one sentence with the time, route, vehicle, fare and time left', async () => {
   await writeOffer(driver, {

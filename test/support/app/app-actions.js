@@ -72,3 +72,8 @@ export function findRow(pattern = /./) {
 export async function openRow(pattern) {
   fireEvent.press(await findRow(pattern));
 }
+
+export async function selectSort(label) {
+  await pressButton(/^Sort by/);
+  await pressControl('radio', label);
+}
