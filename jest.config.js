@@ -6,7 +6,7 @@ const { setEmulatorEnvironment } = tsx.require('./dev/backend/environment.ts', _
 setEmulatorEnvironment();
 
 const SOURCE_ALIAS = { '^@/(.*)$': '<rootDir>/src/$1' };
-const RETRY_SETUP = '<rootDir>/test/support/jest/retry.js';
+const RETRY_SETUP = '<rootDir>/test/support/jest/retry.ts';
 
 /** Prefixes of the packages that ship ES modules, JSX or Flow. */
 const UNCOMPILED_PACKAGES = [
@@ -22,7 +22,7 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 function getTestMatch(directories) {
-  return directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{js,jsx,ts,tsx}`);
+  return directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`);
 }
 
 function createNodeProject(displayName, directories) {
@@ -44,7 +44,7 @@ function createAppProject(platform) {
     testEnvironment: '<rootDir>/test/support/jest/environment.js',
     resolver: '<rootDir>/test/support/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.js', RETRY_SETUP],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.ts', RETRY_SETUP],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
