@@ -30,4 +30,5 @@ export const DEV_OPERATOR: OperatorSettings = {
   country: 'GB',
   dispatch_phone: '+442079460000',
   vehicle_classes: ['Executive', 'Luxury', 'MPV'],
+  drive_minutes_per_10_km: 30,
 };

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 interface Command<Entries extends v.ObjectEntries> {
   usage: string;
-  /** The schema of each required `--flag`. */
+  /** The schema of each `--flag`. */
   flags: Entries;
   /** Resolves to the line that reports the result. */
   run(flags: v.InferOutput<v.ObjectSchema<Entries, undefined>>): Promise<string>;

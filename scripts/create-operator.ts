@@ -1,4 +1,10 @@
-import { createRequiredTextSchema, EmailSchema, LIMITS } from '@landau/domain';
+import {
+  createIntegerSchema,
+  createRequiredTextSchema,
+  DEFAULT_DRIVE_MINUTES_PER_10_KM,
+  EmailSchema,
+  LIMITS,
+} from '@landau/domain';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getCountries } from 'libphonenumber-js';
 import * as v from 'valibot';
@@ -12,7 +18,9 @@ It uses Application Default Credentials (gcloud auth application-default login).
 
 npm run operator:create -- --project my-firebase-project --name "Example Chauffeurs" \\
   --time-zone Europe/London --currency GBP --country GB --dispatch-phone "020 7946 0000" \\
-  --vehicle-classes "Executive, Luxury, MPV" --owner-email owner@example.com --owner-name "Alex Morgan"`;
+  --vehicle-classes "Executive, Luxury, MPV" --owner-email owner@example.com --owner-name "Alex Morgan"
+
+--drive-minutes-per-10-km is the typical drive between two points 10 km apart (default ${DEFAULT_DRIVE_MINUTES_PER_10_KM}).`;
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -49,6 +57,10 @@ runCommand({
       v.array(NameSchema),
       v.nonEmpty('Expected at least one class'),
     ),
+    'drive-minutes-per-10-km': v.optional(
+      v.pipe(v.string(), v.transform(Number), createIntegerSchema(5, 240)),
+      String(DEFAULT_DRIVE_MINUTES_PER_10_KM),
+    ),
     'owner-email': EmailSchema,
     'owner-name': NameSchema,
   },
@@ -68,6 +80,7 @@ runCommand({
         country,
         dispatch_phone: dispatchPhone,
         vehicle_classes: flags['vehicle-classes'],
+        drive_minutes_per_10_km: flags['drive-minutes-per-10-km'],
       },
       owner: { email: flags['owner-email'], display_name: flags['owner-name'] },
     });

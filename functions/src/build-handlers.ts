@@ -18,6 +18,7 @@ import { sendReminders } from './notifications/send-reminders';
 import { acceptOffer } from './offers/accept-offer';
 import { declineOffer } from './offers/decline-offer';
 import { expireOffers } from './offers/expire-offers';
+import { withdrawOffer } from './offers/withdraw-offer';
 import { deliverLivePosition } from './operator/deliver-live-position';
 import { deliverPassengerEvent } from './operator/deliver-passenger-event';
 import { receiveOperatorEvent } from './operator/receive-operator-event';
@@ -29,6 +30,7 @@ import { verifyCode } from './sign-in/verify-code';
 import { changeStage } from './trips/change-stage';
 import { ingestPoints } from './trips/ingest-points';
 import { requestReassignment } from './trips/request-reassignment';
+import { withdrawReassignmentRequest } from './trips/withdraw-reassignment-request';
 
 const EVERY_MINUTE = '* * * * *';
 
@@ -45,6 +47,7 @@ export function buildHandlers(adapters: Adapters) {
     acceptOffer: defineUserCallable('acceptOffer', acceptOffer),
     declineOffer: defineUserCallable('declineOffer', declineOffer),
     requestReassignment: defineUserCallable('requestReassignment', requestReassignment),
+    withdrawReassignmentRequest: defineUserCallable('withdrawReassignmentRequest', withdrawReassignmentRequest),
     changeStage: defineUserCallable('changeStage', changeStage),
     ingestPoints: defineUserCallable('ingestPoints', ingestPoints),
     getRelayNumber: defineUserCallable('getRelayNumber', getRelayNumber),
@@ -53,6 +56,7 @@ export function buildHandlers(adapters: Adapters) {
     createJourney: defineOwnerCallable('createJourney', createJourney),
     updateJourney: defineOwnerCallable('updateJourney', updateJourney),
     offerJourney: defineOwnerCallable('offerJourney', offerJourney),
+    withdrawOffer: defineOwnerCallable('withdrawOffer', withdrawOffer),
     assignJourney: defineOwnerCallable('assignJourney', assignJourney),
     reassignJourney: defineOwnerCallable('reassignJourney', reassignJourney),
     cancelJourney: defineOwnerCallable('cancelJourney', cancelJourney),

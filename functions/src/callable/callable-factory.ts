@@ -4,8 +4,13 @@ import * as v from 'valibot';
 
 import type { Adapters } from '../adapters/adapters';
 import { collections } from '../database/collections';
-import { runIdempotentTransaction, runTransaction } from '../database/transactions';
-import type { CallContext, Handler, PublicHandler } from './handler';
+import {
+  readDocument,
+  runIdempotentTransaction,
+  runTransaction,
+  type TransactionContext,
+} from '../database/transactions';
+import type { Handler, PublicHandler } from './handler';
 import { createFieldRefusal, createRefusal } from './refusal';
 
 function parseRequest<Name extends CallableName>(name: Name, data: unknown): ParsedRequest<Name> {
@@ -17,14 +22,14 @@ function parseRequest<Name extends CallableName>(name: Name, data: unknown): Par
   throw createFieldRefusal(innermostField ?? 'data', issue.message);
 }
 
-async function readAuthorisedProfile(userId: string): Promise<Profile> {
-  const profile = (await collections.profiles.doc(userId).get()).data();
+async function readAuthorisedProfile(context: TransactionContext, userId: string): Promise<Profile> {
+  const profile = await readDocument(context, collections.profiles.doc(userId));
   if (!profile?.authorised) throw createRefusal('not_authorised', `User ${userId} is not authorised`);
   return profile;
 }
 
-async function readOwnerProfile(userId: string): Promise<Profile> {
-  const profile = await readAuthorisedProfile(userId);
+async function readOwnerProfile(context: TransactionContext, userId: string): Promise<Profile> {
+  const profile = await readAuthorisedProfile(context, userId);
   if (profile.role !== 'owner') throw createRefusal('not_owner', `Expected role owner, found ${profile.role}`);
   return profile;
 }
@@ -36,22 +41,16 @@ export function createCallableFactory(adapters: Adapters) {
   }
 
   function restrictCallables(
-    readCallerProfile: (userId: string) => Promise<Profile>,
+    readCallerProfile: typeof readAuthorisedProfile,
     runCallTransaction: typeof runTransaction,
   ) {
     return <Name extends CallableName>(name: Name, handler: Handler<Name>) =>
       onCall(async ({ auth, data }) => {
         if (!auth) throw createRefusal('unauthenticated', `${name} requires a signed-in user`);
-        const runHandler = async (context: CallContext) => handler(parseRequest(name, data), context);
 
         return runCallTransaction(async (context) => {
-          // Reading the profile concurrently saves a round trip. Its refusal still takes precedence, and
-          // discards the handler's writes.
-          const callerProfile = readCallerProfile(auth.uid);
-          const response = runHandler({ ...context, callerId: auth.uid, callerProfile, adapters });
-          await Promise.allSettled([callerProfile, response]);
-          await callerProfile;
-          return response;
+          const callerProfile = await readCallerProfile(context, auth.uid);
+          return handler(parseRequest(name, data), { ...context, callerId: auth.uid, callerProfile, adapters });
         });
       });
   }

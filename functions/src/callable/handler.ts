@@ -5,8 +5,7 @@ import type { TransactionContext } from '../database/transactions';
 
 export interface CallContext extends TransactionContext {
   callerId: string;
-  /** Read in parallel with the handler. Nothing is committed or returned unless it resolves. */
-  callerProfile: Promise<Profile>;
+  callerProfile: Profile;
   adapters: Adapters;
 }
 

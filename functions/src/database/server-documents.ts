@@ -1,5 +1,6 @@
 import {
   EarningSchema,
+  FieldChangeSchema,
   JOURNEY_STATUSES,
   JourneySchema,
   JourneySummarySchema,
@@ -13,8 +14,6 @@ import * as v from 'valibot';
 
 export const StoredJourneySchema = v.object({
   ...JourneySchema.entries,
-  /** When the status or the driver last changed. */
-  status_changed_at: v.nullish(v.number(), 0),
   /** Whether the journey has ever had a driver, and so whether the passenger channel knows of it. */
   was_assigned: v.nullish(v.boolean(), false),
   trip_intervals: v.nullish(
@@ -90,6 +89,8 @@ export const PushJobSchema = v.object({
     'needs_driver',
   ]),
   journey_summary: JourneySummarySchema,
+  /** For an offer that replaces another. */
+  changes: v.optional(v.array(FieldChangeSchema)),
   /** A null `user_id` addresses every owner. */
   recipients: v.array(v.object({ user_id: v.nullable(v.string()), target: NotificationTargetSchema })),
   expires_at: v.number(),

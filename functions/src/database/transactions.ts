@@ -1,5 +1,13 @@
 import { DAY_MS } from '@landau/domain';
-import type { CollectionReference, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  QuerySnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { collections, firestore } from './collections';
 import { encodeDocument } from './encode-document';
@@ -63,7 +71,17 @@ export async function readDocument<Document>(
   return (await transaction.get(reference)).data();
 }
 
-/** Reads `ids` in one round trip, and returns the documents that exist, keyed by id. */
+/** Logs a document that fails its schema and returns undefined, so that it does not stop the others of its read. */
+export function getValidData<Document>(snapshot: DocumentSnapshot<Document>): Document | undefined {
+  try {
+    return snapshot.data();
+  } catch (error) {
+    logger.warn(`Skipped document ${snapshot.ref.path}: ${error}`);
+    return undefined;
+  }
+}
+
+/** Reads `ids` in one round trip, and returns the documents that exist and are valid, keyed by id. */
 export async function readDocuments<Document>(
   { transaction }: TransactionContext,
   collection: CollectionReference<Document>,
@@ -73,17 +91,21 @@ export async function readDocuments<Document>(
   if (ids.length === 0) return documents;
 
   for (const snapshot of await transaction.getAll(...ids.map((id) => collection.doc(id)))) {
-    const document = snapshot.data();
+    const document = getValidData(snapshot);
     if (document) documents.set(snapshot.id, document);
   }
   return documents;
+}
+
+export function listValidDocuments<Document>(snapshot: QuerySnapshot<Document>): Document[] {
+  return snapshot.docs.flatMap((document) => getValidData(document) ?? []);
 }
 
 export async function queryDocuments<Document>(
   { transaction }: TransactionContext,
   query: Query<Document>,
 ): Promise<Document[]> {
-  return (await transaction.get(query)).docs.map((snapshot) => snapshot.data());
+  return listValidDocuments(await transaction.get(query));
 }
 
 export function setDocument<Document>(

@@ -14,7 +14,9 @@ export const assignJourney: Handler<'assignJourney'> = async (request, context) 
   await assertDriverAvailable(context, journey, driverId, request.confirmed_conflict_ids);
 
   if (journey.status === 'offered') {
-    withdrawOffers(context, await readPendingOffers(context, 'journey_id', journey.id), 'journey_assigned');
+    for (const offer of await readPendingOffers(context, 'journey_id', journey.id)) {
+      withdrawOffers(context, [offer], offer.driver_id === driverId ? 'assigned_directly' : 'journey_assigned');
+    }
   }
   notifyDriver(context, 'assigned', { ...journey, driver_id: driverId });
   return { version: transitionJourney(context, journey, { status: 'assigned', driverId }) };

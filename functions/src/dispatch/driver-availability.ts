@@ -2,8 +2,8 @@ import type { Journey } from '@landau/domain';
 
 import { collections } from '../database/collections';
 import { readDocument, type TransactionContext } from '../database/transactions';
-import { assertConflictsConfirmed, assertDriverAuthorised } from '../journeys/journey-checks';
-import { readSchedule } from '../journeys/journey-reads';
+import { assertConflictsConfirmed, readDriverSchedule } from '../journeys/driver-schedule';
+import { assertDriverAuthorised } from '../journeys/journey-checks';
 
 export async function assertDriverAvailable(
   context: TransactionContext,
@@ -13,8 +13,9 @@ export async function assertDriverAvailable(
 ): Promise<void> {
   const [profile, schedule] = await Promise.all([
     readDocument(context, collections.profiles.doc(driverId)),
-    readSchedule(context, driverId),
+    readDriverSchedule(context, driverId),
   ]);
   assertDriverAuthorised(driverId, profile);
-  assertConflictsConfirmed(journey, schedule, confirmedConflictIds);
+  // A reassignment undoes the start of a running trip.
+  assertConflictsConfirmed({ ...journey, status: 'assigned' }, schedule, confirmedConflictIds);
 }

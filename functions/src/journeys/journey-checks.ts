@@ -1,4 +1,4 @@
-import { findScheduleConflicts, isActionAllowed, type Journey, type JourneyAction, type Profile } from '@landau/domain';
+import { isActionAllowed, type Journey, type JourneyAction, type Profile } from '@landau/domain';
 
 import { createRefusal } from '../callable/refusal';
 
@@ -26,12 +26,4 @@ export function assertAssignee(journey: Journey, userId: string): void {
 
 export function assertDriverAuthorised(driverId: string, profile: Profile | undefined): void {
   if (!profile?.authorised) throw createRefusal('driver_not_authorised', `Driver ${driverId} is not authorised`);
-}
-
-export function assertConflictsConfirmed(journey: Journey, schedule: Journey[], confirmedIds: string[]): void {
-  const conflictIds = findScheduleConflicts(journey, schedule).map(({ id }) => id);
-  if (conflictIds.every((id) => confirmedIds.includes(id))) return;
-  throw createRefusal('schedule_conflict', `Journey ${journey.id} conflicts with ${conflictIds.join(', ')}`, {
-    journey_ids: conflictIds,
-  });
 }

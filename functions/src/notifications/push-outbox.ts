@@ -28,6 +28,7 @@ export function enqueueOfferPushes(context: TransactionContext, offers: Offer[])
   setDocument(context, collections.pushOutbox.doc(), {
     push_type: 'offer',
     journey_summary: firstOffer.journey_summary,
+    changes: firstOffer.changes,
     recipients: offers.map(({ id, driver_id }) => ({ user_id: driver_id, target: { type: 'offer', offer_id: id } })),
     expires_at: firstOffer.expires_at,
   });

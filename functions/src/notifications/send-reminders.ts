@@ -10,7 +10,13 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { collections } from '../database/collections';
-import { readDocument, runTransactionPerItem, setDocument, type TransactionContext } from '../database/transactions';
+import {
+  listValidDocuments,
+  readDocument,
+  runTransactionPerItem,
+  setDocument,
+  type TransactionContext,
+} from '../database/transactions';
 import { readProfiles } from '../profiles/read-profiles';
 import { enqueueDriverPush } from './push-outbox';
 
@@ -41,7 +47,7 @@ export async function sendReminders(): Promise<void> {
     .where('pickup_time', '>', Timestamp.fromMillis(nowMs))
     .where('pickup_time', '<=', Timestamp.fromMillis(nowMs + MAX_LEAD_TIME_MS))
     .get();
-  const upcomingJourneys = snapshot.docs.map((document) => document.data());
+  const upcomingJourneys = listValidDocuments(snapshot);
   const profiles = await readProfiles(upcomingJourneys.flatMap(({ driver_id }) => driver_id ?? []));
 
   const dueJourneys = upcomingJourneys.filter((journey) => isReminderDue(journey, profiles, nowMs));

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { collections } from '../database/collections';
-import { runTransactionPerItem, type TransactionContext } from '../database/transactions';
+import { listValidDocuments, runTransactionPerItem, type TransactionContext } from '../database/transactions';
 import { enqueueOwnerPush } from '../notifications/push-outbox';
 import { markExpiredOffers, readPendingOffers } from './offer-store';
 
@@ -20,6 +20,6 @@ export async function expireOffers(): Promise<void> {
     .where('state', '==', 'pending')
     .where('expires_at', '<=', Timestamp.now())
     .get();
-  const journeyIds = new Set(dueOffers.docs.map((snapshot) => snapshot.data().journey_id));
+  const journeyIds = new Set(listValidDocuments(dueOffers).map((offer) => offer.journey_id));
   await runTransactionPerItem(journeyIds, expireJourneyOffers);
 }

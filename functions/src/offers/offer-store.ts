@@ -26,6 +26,19 @@ export async function readCallerOffer(context: CallContext, offerId: string): Pr
   throw createRefusal('not_found', `User ${context.callerId} has no offer ${offerId}`);
 }
 
+/** An answer that names its journey saves a round trip, since the offer and the journey are then read together. */
+export async function readAnswerJourneyId(
+  context: CallContext,
+  { offer_id, journey_id }: { offer_id: string; journey_id: string | null },
+): Promise<string> {
+  return journey_id ?? (await readCallerOffer(context, offer_id)).journey_id;
+}
+
+export function assertOfferJourney(offer: Offer, journeyId: string): void {
+  if (offer.journey_id === journeyId) return;
+  throw createFieldRefusal('journey_id', `Offer ${offer.id} is not for journey ${journeyId}`);
+}
+
 /** Includes offers that are past `expires_at` and that `expireOffers` has not marked yet. */
 export function readPendingOffers(
   context: TransactionContext,
@@ -46,18 +59,17 @@ export function assertAnswerAllowed(offer: Offer, validUntilMs: number | null, n
 export function issueOffers(
   context: TransactionContext,
   journey: Journey,
-  driverIds: string[],
-  expiresAtMs: number,
+  recipients: Pick<Offer, 'driver_id' | 'expires_at' | 'changes'>[],
 ): Offer[] {
   const summary = getJourneySummary(journey);
-  const offers = driverIds.map((driverId): Offer => ({
+  const offers = recipients.map((recipient): Offer => ({
+    ...recipient,
     id: collections.offers.doc().id,
     journey_id: journey.id,
-    driver_id: driverId,
     state: 'pending',
     journey_summary: summary,
     created_at: context.nowMs,
-    expires_at: expiresAtMs,
+    closed_at: null,
     decline_reason: null,
     withdrawal_reason: null,
     replaced_by: null,
@@ -68,20 +80,13 @@ export function issueOffers(
   return offers;
 }
 
-/** Links each withdrawn offer to its driver's offer in `replacements`, if there is one. */
-export function withdrawOffers(
+export function closeOffer(
   context: TransactionContext,
-  offers: Offer[],
-  reason: WithdrawalReason,
-  replacements: Offer[] = [],
+  offer: Offer,
+  fields: Pick<Offer, 'state'> & Partial<Offer>,
 ): void {
-  for (const offer of offers) {
-    updateDocument(context, collections.offers.doc(offer.id), {
-      state: 'withdrawn',
-      withdrawal_reason: reason,
-      replaced_by: replacements.find(({ driver_id }) => driver_id === offer.driver_id)?.id ?? null,
-    });
-  }
+  const closedAtMs = Math.min(context.nowMs, offer.expires_at);
+  updateDocument(context, collections.offers.doc(offer.id), { ...fields, closed_at: closedAtMs });
 }
 
 /** Marks those of `pendingOffers` that are past `expires_at` as expired, and returns the rest. */
@@ -89,7 +94,13 @@ export function markExpiredOffers(context: TransactionContext, pendingOffers: Of
   const openOffers: Offer[] = [];
   for (const offer of pendingOffers) {
     if (isOfferOpen(offer, context.nowMs)) openOffers.push(offer);
-    else updateDocument(context, collections.offers.doc(offer.id), { state: 'expired' });
+    else closeOffer(context, offer, { state: 'expired' });
   }
   return openOffers;
+}
+
+export function withdrawOffers(context: TransactionContext, pendingOffers: Offer[], reason: WithdrawalReason): void {
+  for (const offer of markExpiredOffers(context, pendingOffers)) {
+    closeOffer(context, offer, { state: 'withdrawn', withdrawal_reason: reason });
+  }
 }

@@ -9,8 +9,8 @@ import { readJourney, readSchedule } from '../journeys/journey-reads';
 import { clampEventTime, transitionJourney } from '../journeys/transition-journey';
 
 /** An owner may continue any trip, but only its driver can declare fitness and so start it. */
-async function assertCallerMayChangeStage({ callerId, callerProfile }: CallContext, journey: Journey): Promise<void> {
-  const isOwner = (await callerProfile).role === 'owner';
+function assertCallerMayChangeStage({ callerId, callerProfile }: CallContext, journey: Journey): void {
+  const isOwner = callerProfile.role === 'owner';
   const hasStarted = getStageIndex(journey.status) > getStageIndex('assigned');
   if (!(isOwner && hasStarted)) assertAssignee(journey, callerId);
 }
@@ -41,7 +41,7 @@ export const changeStage: Handler<'changeStage'> = async (request, context) => {
   if (recordedEvent) return { version: recordedEvent.version };
 
   const journey = await readJourney(context, request.journey_id);
-  await assertCallerMayChangeStage(context, journey);
+  assertCallerMayChangeStage(context, journey);
   assertVersion(journey, request.version);
 
   const isStart = journey.status === 'assigned';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { JourneyDetails } from './documents';
+import type { JourneySummary } from './documents';
 import { LatitudeSchema, LongitudeSchema } from './field-schemas';
 import type { Endpoint } from './journey-fields';
 import { normalizeTypedText } from './typed-text';
@@ -29,7 +29,7 @@ export function parseCoordinates(text: string): Coordinates | null {
   return v.is(CoordinatesSchema, coordinates) ? coordinates : null;
 }
 
-export function getEndpointCoordinates(journey: JourneyDetails, endpoint: Endpoint): Coordinates | null {
+export function getEndpointCoordinates(journey: JourneySummary, endpoint: Endpoint): Coordinates | null {
   const lat = journey[`${endpoint}_lat`];
   const lng = journey[`${endpoint}_lng`];
   return lat === null || lng === null ? null : { lat, lng };

@@ -8,6 +8,8 @@ export const REMINDER_MINUTES_OPTIONS = [15, 30, 60] as const;
 export const APPEARANCES = ['light', 'dark', 'auto'] as const;
 export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 export const PAYMENT_STATUSES = ['pending', 'approved', 'paid', 'disputed'] as const;
+export const JOURNEY_TYPES = ['transfer', 'hourly'] as const;
+export const DEFAULT_DRIVE_MINUTES_PER_10_KM = 30;
 
 export type Appearance = (typeof APPEARANCES)[number];
 export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
@@ -40,14 +42,24 @@ export const OperatorSettingsSchema = v.object({
   country: v.string(),
   dispatch_phone: v.string(),
   vehicle_classes: v.array(v.string()),
+  /** The typical time to drive between two points that are 10 km apart in a straight line. */
+  drive_minutes_per_10_km: v.nullish(v.number(), DEFAULT_DRIVE_MINUTES_PER_10_KM),
 });
 export type OperatorSettings = v.InferOutput<typeof OperatorSettingsSchema>;
 
+/** What an offer, a notice or a push may show. It does not identify the passenger. */
 export const JourneySummarySchema = v.object({
   pickup_time: v.number(),
   duration_minutes: v.number(),
   pickup_address: v.string(),
-  dest_address: v.string(),
+  pickup_lat: NullableNumber,
+  pickup_lng: NullableNumber,
+  /** Empty for an hourly hire with no destination. */
+  dest_address: v.nullish(v.string(), ''),
+  dest_lat: NullableNumber,
+  dest_lng: NullableNumber,
+  journey_type: v.nullish(v.picklist(JOURNEY_TYPES), 'transfer'),
+  flight_number: NullableString,
   passengers: v.number(),
   vehicle_class: v.string(),
   fare_minor: v.number(),
@@ -59,11 +71,8 @@ export type JourneySummary = v.InferOutput<typeof JourneySummarySchema>;
 /** The fields of a journey document that an owner edits. */
 export const JourneyDetailsSchema = v.object({
   ...JourneySummarySchema.entries,
-  pickup_lat: NullableNumber,
-  pickup_lng: NullableNumber,
-  dest_lat: NullableNumber,
-  dest_lng: NullableNumber,
   passenger_name: v.string(),
+  sign_name: NullableString,
 });
 export type JourneyDetails = v.InferOutput<typeof JourneyDetailsSchema>;
 
@@ -77,12 +86,24 @@ export const JourneySchema = v.object({
   status: v.picklist(JOURNEY_STATUSES),
   version: v.number(),
   updated_at: v.number(),
+  /** When the status or the driver last changed. */
+  status_changed_at: v.nullish(v.number(), 0),
   reassignment_request: v.nullish(v.object({ reason: v.string(), requested_at: v.number() }), null),
 });
 export type Journey = v.InferOutput<typeof JourneySchema>;
 
 export const JourneyContactSchema = v.object({ id: v.string(), passenger_phone: v.string() });
 export type JourneyContact = v.InferOutput<typeof JourneyContactSchema>;
+
+const ChangedValueSchema = v.fallback(v.nullable(v.union([v.string(), v.number()])), null);
+
+/** A later release can name a field, and give it values, that this one does not know. */
+export const FieldChangeSchema = v.object({
+  field: v.string(),
+  old_value: ChangedValueSchema,
+  new_value: ChangedValueSchema,
+});
+export type FieldChange = v.InferOutput<typeof FieldChangeSchema>;
 
 export const OfferSchema = v.object({
   id: v.string(),
@@ -92,9 +113,13 @@ export const OfferSchema = v.object({
   journey_summary: JourneySummarySchema,
   created_at: v.number(),
   expires_at: v.number(),
+  closed_at: NullableNumber,
+  /** In a replacement: how its terms differ from those of the driver's first offer. */
+  changes: v.nullish(v.array(FieldChangeSchema), []),
   decline_reason: NullableString,
+  /** Null in an offer that the owner withdrew with `withdrawOffer`. */
   withdrawal_reason: v.nullish(
-    v.picklist(['journey_assigned', 'journey_cancelled', 'replaced', 'access_removed']),
+    v.picklist(['journey_assigned', 'assigned_directly', 'journey_cancelled', 'replaced', 'access_removed']),
     null,
   ),
   /** The id of the offer that carries the edited terms, when `withdrawal_reason` is `replaced`. */
@@ -103,22 +128,13 @@ export const OfferSchema = v.object({
 export type Offer = v.InferOutput<typeof OfferSchema>;
 export type WithdrawalReason = NonNullable<Offer['withdrawal_reason']>;
 
-const ChangedValueSchema = v.nullable(v.union([v.string(), v.number()]));
-
-const FieldChangeSchema = v.object({
-  field: v.keyof(JourneyDetailsSchema),
-  old_value: ChangedValueSchema,
-  new_value: ChangedValueSchema,
-});
-export type FieldChange = v.InferOutput<typeof FieldChangeSchema>;
-
 export const ChangeNoticeSchema = v.object({
   id: v.string(),
   journey_id: v.string(),
   driver_id: v.string(),
-  notice_type: v.picklist(['assigned', 'edited', 'removed', 'cancelled']),
+  notice_type: v.fallback(v.picklist(['assigned', 'edited', 'removed', 'cancelled']), 'edited'),
   /** Why an `assigned` notice went to the driver who already had the journey. */
-  cause: v.nullish(v.picklist(['request_declined', 'start_undone']), null),
+  cause: v.fallback(v.nullable(v.picklist(['request_declined', 'start_undone'])), null),
   changes: v.array(FieldChangeSchema),
   journey_summary: JourneySummarySchema,
   created_at: v.number(),

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import {
+  JOURNEY_TYPES,
   JourneyDetailsSchema,
   JourneySummarySchema,
-  type FieldChange,
   type JourneyDetails,
   type JourneySummary,
   type OperatorSettings,
@@ -18,9 +18,21 @@ import {
   LongitudeSchema,
 } from './field-schemas';
 import { LIMITS } from './limits';
+import { normalizeTypedText } from './typed-text';
 
 const MAX_PICKUP_AGE_MS = DAY_MS;
 const MAX_PICKUP_LEAD_MS = 731 * DAY_MS;
+
+const convertEmptyToNull = (text: string) => text || null;
+
+/** Also accepts an aircraft registration such as `G-ABCD`, and a codeshare such as `BA178/AA6143`. */
+export const FlightNumberSchema = v.pipe(
+  v.string(),
+  v.transform((text) => normalizeTypedText(text).replaceAll(' ', '').toUpperCase()),
+  v.maxLength(LIMITS.maxFlightNumberLength),
+  v.regex(/^[A-Z\d/-]*$/, 'Expected letters, digits, hyphens and slashes'),
+  v.transform(convertEmptyToNull),
+);
 
 export const JourneyFieldsSchema = v.strictObject({
   pickup_time: EpochMsSchema,
@@ -28,10 +40,13 @@ export const JourneyFieldsSchema = v.strictObject({
   pickup_address: createRequiredTextSchema(LIMITS.maxAddressLength),
   pickup_lat: v.nullish(LatitudeSchema),
   pickup_lng: v.nullish(LongitudeSchema),
-  dest_address: createRequiredTextSchema(LIMITS.maxAddressLength),
+  dest_address: v.nullish(createTextSchema(LIMITS.maxAddressLength)),
   dest_lat: v.nullish(LatitudeSchema),
   dest_lng: v.nullish(LongitudeSchema),
   passenger_name: createRequiredTextSchema(LIMITS.maxNameLength),
+  sign_name: v.nullish(v.pipe(createTextSchema(LIMITS.maxNameLength), v.transform(convertEmptyToNull))),
+  journey_type: v.nullish(v.picklist(JOURNEY_TYPES)),
+  flight_number: v.nullish(FlightNumberSchema),
   passenger_phone: createRequiredTextSchema(LIMITS.maxPhoneLength),
   passengers: createIntegerSchema(LIMITS.minPassengers, LIMITS.maxPassengers),
   vehicle_class: createRequiredTextSchema(LIMITS.maxNameLength),
@@ -44,7 +59,6 @@ export type JourneyFields = v.InferOutput<typeof JourneyFieldsSchema>;
 export const JourneyEditSchema = v.partial(JourneyFieldsSchema);
 export type JourneyEdit = v.InferOutput<typeof JourneyEditSchema>;
 
-const DETAIL_FIELDS = v.keyof(JourneyDetailsSchema).options;
 export const ENDPOINTS = ['pickup', 'dest'] as const;
 export type Endpoint = (typeof ENDPOINTS)[number];
 
@@ -70,18 +84,6 @@ export function applyJourneyEdit(details: JourneyDetails, edit: JourneyEdit): Jo
   return getJourneyDetails({ ...retainedDetails, ...edit });
 }
 
-export function listFieldChanges(previous: JourneyDetails, next: JourneyDetails): FieldChange[] {
-  return DETAIL_FIELDS.filter((field) => previous[field] !== next[field]).map((field) => ({
-    field,
-    old_value: previous[field],
-    new_value: next[field],
-  }));
-}
-
-export function isSummaryChange({ field }: FieldChange): boolean {
-  return field in JourneySummarySchema.entries;
-}
-
 export function isPickupTimeAllowed(pickupTimeMs: number, nowMs: number): boolean {
   return pickupTimeMs >= nowMs - MAX_PICKUP_AGE_MS && pickupTimeMs <= nowMs + MAX_PICKUP_LEAD_MS;
 }
@@ -101,6 +103,8 @@ export function findInvalidJourneyField(
   if (isNewValue('pickup_time') && !isPickupTimeAllowed(details.pickup_time, nowMs)) return 'pickup_time';
   if (isNewValue('currency') && details.currency !== operator.currency) return 'currency';
   if (isNewValue('vehicle_class') && !operator.vehicle_classes.includes(details.vehicle_class)) return 'vehicle_class';
+  const needsDestination = details.journey_type === 'transfer' || details.dest_lat !== null;
+  if (needsDestination && details.dest_address === '') return 'dest_address';
   for (const endpoint of ENDPOINTS) {
     const [latField, lngField] = [`${endpoint}_lat`, `${endpoint}_lng`] as const;
     if (details[latField] === null && details[lngField] !== null) return latField;

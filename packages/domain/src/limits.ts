@@ -12,6 +12,7 @@ export const LIMITS = {
   maxReasonLength: 200,
   maxMessageLength: 500,
   maxNotesLength: 2000,
+  maxFlightNumberLength: 20,
   maxPhoneLength: 50,
   maxEmailLength: 254,
   maxPushTokenLength: 1024,

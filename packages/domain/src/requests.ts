@@ -19,7 +19,11 @@ const NameSchema = createRequiredTextSchema(LIMITS.maxNameLength);
 const ConflictIdsSchema = v.nullish(v.array(IdSchema), []);
 
 /** An answer that arrives after `valid_until` is refused, so the app can then be certain that it had no effect. */
-const OFFER_ANSWER_ENTRIES = { offer_id: IdSchema, valid_until: v.nullish(EpochMsSchema, null) };
+const OFFER_ANSWER_ENTRIES = {
+  offer_id: IdSchema,
+  journey_id: v.nullish(IdSchema, null),
+  valid_until: v.nullish(EpochMsSchema, null),
+};
 
 export const REQUEST_SCHEMAS = {
   requestCode: v.object({ email: EmailSchema }),
@@ -41,6 +45,7 @@ export const REQUEST_SCHEMAS = {
   acceptOffer: v.object({ ...OFFER_ANSWER_ENTRIES, confirmed_conflict_ids: ConflictIdsSchema }),
   declineOffer: v.object({ ...OFFER_ANSWER_ENTRIES, reason: v.nullish(createTextSchema(LIMITS.maxReasonLength)) }),
   requestReassignment: v.object({ journey_id: IdSchema, reason: createRequiredTextSchema(LIMITS.maxReasonLength) }),
+  withdrawReassignmentRequest: v.object({ journey_id: IdSchema }),
   changeStage: v.object({
     journey_id: IdSchema,
     to_status: v.picklist(JOURNEY_STATUSES),
@@ -74,6 +79,7 @@ export const REQUEST_SCHEMAS = {
     expires_at: v.nullish(EpochMsSchema, null),
     version: v.nullish(VersionSchema, null),
   }),
+  withdrawOffer: v.object({ offer_id: IdSchema }),
   assignJourney: v.object({
     journey_id: IdSchema,
     version: VersionSchema,
@@ -118,7 +124,7 @@ interface Responses {
   getRelayNumber: { relay_number: string; pin: string };
   createJourney: VersionResponse;
   updateJourney: VersionResponse;
-  offerJourney: VersionResponse & { offer_ids: string[] };
+  offerJourney: VersionResponse & { offer_ids: string[]; created_count: number; extended_count: number };
   assignJourney: VersionResponse;
   reassignJourney: VersionResponse;
   cancelJourney: VersionResponse;
