@@ -9,7 +9,9 @@ const REACT_LAYERS = ['./src/screens', './src/components', './src/navigation', '
 module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', 'functions/lib', 'dev/functions/lib', 'coverage', 'ios', 'android']),
   expoConfig,
-  { files: ['**/*.{js,jsx}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // A Jest mock factory cannot use an import.
+  { files: ['test/**', 'bench/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
@@ -18,6 +20,7 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
@@ -26,6 +29,7 @@ module.exports = defineConfig([
             { target: './packages', from: ['./src', './functions'] },
             { target: './functions', from: './src' },
             { target: './src', from: './functions' },
+            { target: ['./src/api-client', './src/utils'], from: './src/services' },
             { target: ['./src/api-client', './src/services'], from: [...REACT_LAYERS, './src/runtime'] },
             { target: ['./src/hooks', './src/context', './src/runtime'], from: ['./src/screens', './src/components'] },
             { target: './src/components', from: './src/screens' },

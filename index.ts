@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { createApiClient } from '@/api-client/api-client';
 import { App } from '@/app';
 import { readFirebaseConfig } from '@/config/firebase-config';
 import { DateTimeField } from '@/native/date-time-field';
@@ -22,7 +23,7 @@ import { createServices } from '@/runtime/create-services';
 import { recordBackgroundFixes } from '@/runtime/trip-task';
 
 const services = createServices({
-  firebase: createFirebaseConnection(readFirebaseConfig()),
+  api: createApiClient(createFirebaseConnection(readFirebaseConfig())),
   storage: AsyncStorage,
   device: deviceService,
   network: createNetworkService(),

@@ -1,11 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { createQueryClient } from '@/api-client/query-client';
 import { ICON_FONT_ASSETS } from '@/components/common/icon';
+import { RenderErrorBoundary } from '@/components/common/render-error-boundary';
 import { FONT_ASSETS } from '@/constants/typography';
 import { FormatterProvider } from '@/context/formatter-context';
 import { ReducedMotionProvider } from '@/context/reduced-motion-context';
@@ -17,29 +19,36 @@ import { AuthStack } from '@/navigation/auth-stack';
 import { NavigationRoot } from '@/navigation/navigation-root';
 import { RootStack } from '@/navigation/root-stack';
 import type { Services } from '@/runtime/create-services';
-import { startPushTokenInvalidation } from '@/runtime/push-token';
+import { startPushTokenInvalidation } from '@/services/notifications/push-token';
 
 function SignedOutApp() {
   const services = useServices();
+  const [queryClient] = useState(createQueryClient);
   useEffect(() => startPushTokenInvalidation(services), [services]);
 
   return (
-    <ThemeProvider appearance="auto">
-      <NavigationRoot>
-        <AuthStack />
-      </NavigationRoot>
-    </ThemeProvider>
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider appearance="auto">
+        <RenderErrorBoundary>
+          <NavigationRoot>
+            <AuthStack />
+          </NavigationRoot>
+        </RenderErrorBoundary>
+      </ThemeProvider>
+    </QueryClientProvider>
   );
 }
 
 function SignedInApp() {
   return (
     <ThemeProvider appearance={useProfile().appearance}>
-      <FormatterProvider>
-        <NavigationRoot>
-          <RootStack />
-        </NavigationRoot>
-      </FormatterProvider>
+      <RenderErrorBoundary>
+        <FormatterProvider>
+          <NavigationRoot>
+            <RootStack />
+          </NavigationRoot>
+        </FormatterProvider>
+      </RenderErrorBoundary>
     </ThemeProvider>
   );
 }
@@ -49,7 +58,7 @@ export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
 
   useEffect(() => {
-    void services.session.restore();
+    void services.session.restoreSession();
   }, [services]);
 
   // The splash screen stays until a navigator is ready, so the first frame has the stored appearance.

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
+import { createApiClient } from '@/api-client/api-client';
 import { App } from '@/app';
 import { deviceService } from '@/native/device';
 import { hapticsService } from '@/native/haptics';
@@ -27,10 +28,12 @@ if (isPreview) patchReactNativeWeb();
 
 const location = createFakeLocationService();
 const services = createServices({
-  firebase: createEmulatorConnection({
-    appName: 'landau-dev',
-    persistence: isPreview ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
-  }),
+  api: createApiClient(
+    createEmulatorConnection({
+      appName: 'landau-dev',
+      persistence: isPreview ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+    }),
+  ),
   storage: AsyncStorage,
   device: deviceService,
   network: createNetworkService(),

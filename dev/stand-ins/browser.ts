@@ -18,6 +18,7 @@ export const browserSystemUi: SystemUiService = {
     document.body.style.backgroundColor = color;
   },
   hideSplashScreen() {},
+  keepScreenAwake: () => () => {},
 };
 
 /** A sheet's text field calls `currentlyFocusedInput` on blur. react-native-web has it only under its former name. */

@@ -1,7 +1,7 @@
 import type { NotificationTarget } from '@landau/domain';
 
-import { createPressEmitter } from '@/services/press-emitter';
-import type { NotificationPermission, PushService, ReminderPayload } from '@/services/push-service';
+import { createPressEmitter } from '@/services/notifications/press-emitter';
+import type { NotificationPermission, PushService, ReminderPayload } from '@/services/notifications/push-service';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 

@@ -1,5 +1,4 @@
 import type { Refusal, RefusalReason } from '@landau/domain';
-import { FirebaseError } from 'firebase/app';
 
 /** The server received the request, refused it and wrote nothing. */
 export class RefusalError extends Error {
@@ -28,5 +27,10 @@ export function isRefusal(error: unknown, reason: RefusalReason): error is Refus
 
 /** The security rules rejected a Firestore read or write. */
 export function isPermissionDenied(error: unknown): boolean {
-  return error instanceof FirebaseError && error.code === 'permission-denied';
+  return error instanceof Error && 'code' in error && error.code === 'permission-denied';
+}
+
+/** A failed connection and a lost authorisation are ordinary, and the app shows both in its own way. */
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof ConnectionError) && !isRefusal(error, 'not_authorised')) console.error(error);
 }

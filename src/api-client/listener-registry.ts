@@ -1,45 +1,50 @@
-import { SECOND_MS } from '@landau/domain';
 import type { QueryClient } from '@tanstack/react-query';
-
-import type { Unsubscribe } from '@/services/platform';
-import { createRetryTimer, type RetryTimer } from '@/services/retry-timer';
 
 import type { ApiClient } from './api-client';
 import { isPermissionDenied } from './errors';
+import type { ParsedSnapshot } from './firestore-listener';
 import type { LiveQuery } from './live-query';
-
-const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+import { createRetryTimer, type RetryTimer } from './retry';
 
 /** A query cache entry. Both fields are absent while the first snapshot is loading. */
 export interface LiveResult<Data> {
   /** The last data from the server or from storage. It survives a failure of the listener. */
   data?: Data;
-  error?: 'denied' | 'failed';
+  /** `incomplete`: the listener works, but a document failed its schema and is missing from `data`. */
+  error?: 'denied' | 'failed' | 'incomplete';
 }
 
 export interface ListenerRegistry {
   /** Keeps the listener of `query` running until the returned function is called. */
-  retain<Data>(query: LiveQuery<Data>, onServerData?: (data: Data) => void): Unsubscribe;
+  retainListener<Data>(query: LiveQuery<Data>, onServerData?: (data: Data) => void): () => void;
   getData<Data>(query: LiveQuery<Data>): Data | undefined;
   setData<Data>(query: LiveQuery<Data>, data: Data): void;
   /** Resubscribes on a new Firestore instance, since the SDK's own backoff can take over a minute. */
-  restartAll(): void;
-  stopAll(): void;
+  restartListeners(): void;
 }
 
 interface Listener {
   query: LiveQuery<unknown>;
   subscribers: Set<(data: unknown) => void>;
   retryTimer: RetryTimer;
-  unsubscribe?: Unsubscribe;
+  unsubscribe?: () => void;
+}
+
+interface Dependencies {
+  api: Pick<ApiClient, 'startListener' | 'resetFirestore'>;
+  queryClient: QueryClient;
+  /** Stops every listener. A query's data stays until its last subscriber releases it. */
+  signal: AbortSignal;
+  onStreamInterrupted(): void;
 }
 
 /** Runs one Firestore listener per retained query, and writes its results into `queryClient` under `[query.key]`. */
-export function createListenerRegistry(
-  api: ApiClient,
-  queryClient: QueryClient,
-  onStreamInterrupted: () => void,
-): ListenerRegistry {
+export function createListenerRegistry({
+  api,
+  queryClient,
+  signal,
+  onStreamInterrupted,
+}: Dependencies): ListenerRegistry {
   const listeners = new Map<string, Listener>();
 
   const getData = <Data>(query: LiveQuery<Data>) => queryClient.getQueryData<LiveResult<Data>>([query.key])?.data;
@@ -47,11 +52,12 @@ export function createListenerRegistry(
     queryClient.setQueryData([query.key], result);
 
   function stopListener(listener: Listener): void {
-    listener.retryTimer.reset();
+    listener.retryTimer.cancelRetry();
     listener.unsubscribe?.();
   }
 
   function startListener(listener: Listener): void {
+    if (signal.aborted) return;
     const { query, subscribers, retryTimer } = listener;
     let isSynchronized = false;
 
@@ -59,46 +65,45 @@ export function createListenerRegistry(
       const isDenied = isPermissionDenied(error);
       if (!isDenied) console.error(`Listener ${query.key} failed`, error);
       setResult(query, { data: getData(query), error: isDenied ? 'denied' : 'failed' });
-      listener.unsubscribe?.();
       retryTimer.scheduleRetry();
     }
 
-    function handleSnapshot(parseData: () => unknown, isFromCache: boolean): void {
+    function handleSnapshot({ data, isFromCache, isIncomplete }: ParsedSnapshot): void {
       if (isFromCache && isSynchronized) onStreamInterrupted();
       isSynchronized = !isFromCache;
       // Offline, the SDK emits an empty snapshot from its cache, which must not replace stored data.
       if (isFromCache) return;
 
-      let data: unknown;
-      try {
-        data = parseData();
-      } catch (error) {
-        return handleError(error);
-      }
-      retryTimer.reset();
-      setResult(query, { data });
+      retryTimer.cancelRetry();
+      if (data === undefined) return void setResult(query, { data: getData(query), error: 'incomplete' });
+      setResult(query, isIncomplete ? { data, error: 'incomplete' } : { data });
       subscribers.forEach((subscriber) => subscriber(data));
     }
 
-    listener.unsubscribe = query.subscribe(api.getFirestore(), { onSnapshot: handleSnapshot, onError: handleError });
+    listener.unsubscribe = api.startListener(query, { onSnapshot: handleSnapshot, onError: handleError });
   }
 
   function addListener(query: LiveQuery<unknown>): Listener {
-    const retryTimer = createRetryTimer(() => startListener(listener), MAX_RETRY_DELAY_MS);
+    const retryTimer = createRetryTimer(() => startListener(listener), signal);
     const listener: Listener = { query, subscribers: new Set(), retryTimer };
     listeners.set(query.key, listener);
     startListener(listener);
     return listener;
   }
 
+  function stopListeners(): void {
+    listeners.forEach(stopListener);
+    api.resetFirestore();
+  }
+  signal.addEventListener('abort', stopListeners);
+
   return {
-    retain<Data>(query: LiveQuery<Data>, onServerData?: (data: Data) => void) {
+    retainListener<Data>(query: LiveQuery<Data>, onServerData?: (data: Data) => void) {
       const listener = listeners.get(query.key) ?? addListener(query);
       const subscriber = (data: unknown) => onServerData?.(data as Data);
       listener.subscribers.add(subscriber);
       return () => {
-        listener.subscribers.delete(subscriber);
-        if (listener.subscribers.size > 0) return;
+        if (!listener.subscribers.delete(subscriber) || listener.subscribers.size > 0) return;
         stopListener(listener);
         listeners.delete(query.key);
         setResult(query, {});
@@ -106,18 +111,9 @@ export function createListenerRegistry(
     },
     getData,
     setData: (query, data) => setResult(query, { data }),
-    restartAll() {
-      listeners.forEach(stopListener);
-      api.resetFirestore();
+    restartListeners() {
+      stopListeners();
       listeners.forEach(startListener);
-    },
-    stopAll() {
-      for (const listener of listeners.values()) {
-        stopListener(listener);
-        listener.subscribers.clear();
-      }
-      listeners.clear();
-      api.resetFirestore();
     },
   };
 }

@@ -3,7 +3,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 
 import { useOperator } from '@/hooks/use-account';
 import { useClockValue } from '@/hooks/use-clock-value';
-import { createFormatter, type Formatter } from '@/utils/formatter';
+import { createFormatter, type Formatter } from '@/utils/text/formatter';
 
 import { createRequiredContext } from './create-required-context';
 import { useServices } from './services-context';

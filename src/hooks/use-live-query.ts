@@ -8,7 +8,7 @@ import { useRuntime } from '@/context/runtime-context';
 /** Runs the listener of `query` while mounted. `query` can be a new object on each render; only its key is compared. */
 export function useLiveQuery<Data>(query: LiveQuery<Data>): LiveResult<Data> {
   const { listeners } = useRuntime();
-  const retainQuery = useEffectEvent(() => listeners.retain(query));
+  const retainQuery = useEffectEvent(() => listeners.retainListener(query));
   useEffect(() => retainQuery(), [query.key]);
 
   return useQuery<LiveResult<Data>>({ queryKey: [query.key], queryFn: skipToken }).data ?? {};

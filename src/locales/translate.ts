@@ -5,10 +5,13 @@ import common from './en/common.json';
 import dispatch from './en/dispatch.json';
 import earnings from './en/earnings.json';
 import jobs from './en/jobs.json';
+import notices from './en/notices.json';
+import offers from './en/offers.json';
+import schedule from './en/schedule.json';
 import settings from './en/settings.json';
 import trip from './en/trip.json';
 
-const en = { auth, common, dispatch, earnings, jobs, settings, trip };
+const en = { auth, common, dispatch, earnings, jobs, notices, offers, schedule, settings, trip };
 
 /** The dotted path of each string. An object with plural forms counts as one string. */
 type KeyPaths<Node> = {

@@ -10,7 +10,7 @@ import notifee, {
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
-import type { ReminderPayload } from '@/services/push-service';
+import type { ReminderPayload } from '@/services/notifications/push-service';
 
 import { createNotificationChannels } from './notification-channels';
 

@@ -2,8 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { withTimeout } from '@/api-client/with-timeout';
-import { createPressEmitter } from '@/services/press-emitter';
-import type { NotificationPermission, PushService } from '@/services/push-service';
+import { createPressEmitter } from '@/services/notifications/press-emitter';
+import type { NotificationPermission, PushService } from '@/services/notifications/push-service';
 
 import {
   cancelReminder,

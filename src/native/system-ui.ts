@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
@@ -14,5 +15,9 @@ export function createSystemUiService(): SystemUiService {
       setBackgroundColorAsync(color).catch(console.error);
     },
     hideSplashScreen: SplashScreen.hide,
+    keepScreenAwake() {
+      activateKeepAwakeAsync().catch(console.error);
+      return () => void deactivateKeepAwake().catch(console.error);
+    },
   };
 }

@@ -4,7 +4,7 @@ import { CodeScreen } from '@/screens/auth/code-screen';
 import { EmailScreen } from '@/screens/auth/email-screen';
 
 import type { AuthStackParams } from './routes';
-import { useStackOptions } from './use-stack-options';
+import { useStackOptions } from '@/hooks/use-stack-options';
 
 const Stack = createNativeStackNavigator<AuthStackParams>();
 

@@ -1,28 +1,24 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
 
 import { ScreenHeader } from '@/components/common/screen';
 import { ScreenFrame } from '@/components/common/screen-frame';
 import { SegmentedControl } from '@/components/common/segmented-control';
 import { SortButton } from '@/components/jobs/sort-button';
 import { useJobBadges } from '@/hooks/jobs/use-job-badges';
+import { useJobSort } from '@/hooks/jobs/use-job-sort';
 import { translate } from '@/locales/translate';
 import { AssignedScreen } from '@/screens/jobs/assigned-screen';
 import { CompletedScreen } from '@/screens/jobs/completed-screen';
 import { OffersScreen } from '@/screens/jobs/offers-screen';
-import { getJourneySortField, type JobSortField } from '@/utils/job-sorting';
+import { getJourneySortField } from '@/utils/job-sorting';
 
 import type { JobsTabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<JobsTabParams>();
 const LIST_NAMES = ['Offers', 'Assigned', 'Completed'] as const;
 
-interface JobsHeaderProps extends BottomTabBarProps {
-  sortField: JobSortField;
-  onSelectSortField(sortField: JobSortField): void;
-}
-
-function JobsHeader({ state, navigation, sortField, onSelectSortField }: JobsHeaderProps) {
+function JobsHeader({ state, navigation }: BottomTabBarProps) {
+  const [sortField, setSortField] = useJobSort();
   const { offerCount, offerLabel, noticeLabel } = useJobBadges();
   const listName = LIST_NAMES[state.index] ?? 'Offers';
   const badges = {
@@ -39,7 +35,7 @@ function JobsHeader({ state, navigation, sortField, onSelectSortField }: JobsHea
         <SortButton
           options={listName === 'Offers' ? ['pickup_time', 'expires_at', 'fare_minor'] : ['pickup_time', 'fare_minor']}
           sortField={listName === 'Offers' ? sortField : getJourneySortField(sortField)}
-          onSelect={onSelectSortField}
+          onSelect={setSortField}
         />
       }
       headerControl={
@@ -60,18 +56,15 @@ function JobsHeader({ state, navigation, sortField, onSelectSortField }: JobsHea
 }
 
 export function JobsTabs() {
-  const [sortField, setSortField] = useState<JobSortField>('pickup_time');
-  const journeySortField = getJourneySortField(sortField);
-
   return (
     <ScreenFrame>
       <Tabs.Navigator
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-        tabBar={(props) => <JobsHeader {...props} sortField={sortField} onSelectSortField={setSortField} />}
+        tabBar={(props) => <JobsHeader {...props} />}
       >
-        <Tabs.Screen name="Offers">{() => <OffersScreen sortField={sortField} />}</Tabs.Screen>
-        <Tabs.Screen name="Assigned">{() => <AssignedScreen sortField={journeySortField} />}</Tabs.Screen>
-        <Tabs.Screen name="Completed">{() => <CompletedScreen sortField={journeySortField} />}</Tabs.Screen>
+        <Tabs.Screen name="Offers" component={OffersScreen} />
+        <Tabs.Screen name="Assigned" component={AssignedScreen} />
+        <Tabs.Screen name="Completed" component={CompletedScreen} />
       </Tabs.Navigator>
     </ScreenFrame>
   );

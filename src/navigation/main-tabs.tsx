@@ -10,11 +10,11 @@ import { SettingsScreen } from '@/screens/settings/settings-screen';
 
 import { JobsTabs } from './jobs-tabs';
 import { MainTabBar } from './main-tab-bar';
-import { MessageAlerts } from './message-alerts';
+import { MessageAlerts } from '@/components/trip/message-alerts';
 import type { MainTabParams } from './routes';
-import { useAnswerAlerts } from './use-answer-alerts';
-import { useArrivalAlerts } from './use-arrival-alerts';
-import { useNotificationPresses } from './use-notification-presses';
+import { useAnswerAlerts } from '@/hooks/alerts/use-answer-alerts';
+import { useNoticeAlerts, useOfferAlerts } from '@/hooks/alerts/use-arrival-alerts';
+import { useNotificationPresses } from '@/hooks/alerts/use-notification-presses';
 
 const Tabs = createBottomTabNavigator<MainTabParams>();
 
@@ -31,7 +31,8 @@ function getTabOptions(titleKey: TranslationKey, selectedIcon: IconName, icon: I
 export function MainTabs() {
   const { offerCount, noticeCount, offerLabel, noticeLabel } = useJobBadges();
   const isOwner = useProfile().role === 'owner';
-  useArrivalAlerts();
+  useOfferAlerts();
+  useNoticeAlerts();
   useAnswerAlerts();
   useNotificationPresses();
 

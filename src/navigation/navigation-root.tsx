@@ -6,7 +6,7 @@ import { ToastHost } from '@/components/common/toast-host';
 import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/theme-context';
 
-/** Holds one navigator, with sheets and toasts above it. */
+/** Holds one navigator, with toasts above it and sheets above those. */
 export function NavigationRoot({ children }: PropsWithChildren) {
   const { systemUi } = useServices();
   const { colors, scheme } = useTheme();
@@ -21,8 +21,9 @@ export function NavigationRoot({ children }: PropsWithChildren) {
 
   return (
     <NavigationContainer theme={navigationTheme} onReady={systemUi.hideSplashScreen}>
-      <SheetHost>{children}</SheetHost>
-      <ToastHost />
+      <SheetHost>
+        <ToastHost>{children}</ToastHost>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -11,14 +11,16 @@ import { NewDriverScreen } from '@/screens/dispatch/new-driver-screen';
 import { NewJourneyScreen } from '@/screens/dispatch/new-journey-screen';
 import { OfferJourneyScreen } from '@/screens/dispatch/offer-journey-screen';
 import { EarningScreen } from '@/screens/earnings/earning-screen';
+import { ChangesScreen } from '@/screens/jobs/changes-screen';
 import { OfferScreen } from '@/screens/jobs/offer-screen';
 import { DeclarationScreen } from '@/screens/trip/declaration-screen';
 import { JourneyScreen } from '@/screens/trip/journey-screen';
 import { MessagesScreen } from '@/screens/trip/messages-screen';
+import { NameSignScreen } from '@/screens/trip/name-sign-screen';
 
 import { MainTabs } from './main-tabs';
 import type { RootStackParams } from './routes';
-import { useStackOptions } from './use-stack-options';
+import { useStackOptions } from '@/hooks/use-stack-options';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -31,6 +33,8 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Offer" component={OfferScreen} getId={({ params }) => params.offerId} />
       <Stack.Screen name="Journey" component={JourneyScreen} getId={({ params }) => params.journeyId} />
+      <Stack.Screen name="Changes" component={ChangesScreen} />
+      <Stack.Screen name="NameSign" component={NameSignScreen} />
       <Stack.Screen name="Declaration" component={DeclarationScreen} getId={({ params }) => params.journeyId} />
       <Stack.Screen name="Messages" component={MessagesScreen} getId={({ params }) => params.journeyId} />
       <Stack.Screen name="Earning" component={EarningScreen} />

@@ -1,5 +1,6 @@
 import type { Earning, Journey } from '@landau/domain';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigationProp, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type AuthStackParams = {
@@ -9,7 +10,7 @@ export type AuthStackParams = {
 
 export type JobsTabParams = {
   Offers: undefined;
-  Assigned: undefined;
+  Assigned: { journeyId?: string } | undefined;
   Completed: undefined;
 };
 
@@ -24,6 +25,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<MainTabParams> | undefined;
   Offer: { offerId: string };
   Journey: { journeyId: string; shouldRequestBackground?: boolean };
+  Changes: undefined;
+  NameSign: { journeyId: string };
   Declaration: { journeyId: string };
   Messages: { journeyId: string };
   /** Takes the list's copy, so that the breakdown also opens offline. */
@@ -42,6 +45,7 @@ export type RootStackParams = {
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<AuthStackParams, Name>;
+export type JobsScreenProps<Name extends keyof JobsTabParams> = BottomTabScreenProps<JobsTabParams, Name>;
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
 
 declare global {
@@ -51,7 +55,12 @@ declare global {
   }
 }
 
-/** Returns the params with which the `Tabs` route shows one of the lists of Jobs. */
-export function getJobsListParams(listName: keyof JobsTabParams): NavigatorScreenParams<MainTabParams> {
-  return { screen: 'Jobs', params: { screen: listName } };
+/** Closes every screen above the tabs, and shows one of the lists of Jobs. Assigned opens at `journeyId`. */
+export function openJobsList(
+  navigation: Pick<NavigationProp<RootStackParams>, 'navigate'>,
+  listName: keyof JobsTabParams,
+  journeyId?: string,
+): void {
+  const params = listName === 'Assigned' ? { screen: listName, params: { journeyId } } : { screen: listName };
+  navigation.navigate('Tabs', { screen: 'Jobs', params }, { pop: true });
 }

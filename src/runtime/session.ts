@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/services/platform';
 import { createStoredValue, getDeviceKey } from '@/services/storage';
+import type { CoreServices } from '@/services/user-context';
 
-import type { CoreServices } from './create-services';
 import { createUserRuntime, type UserRuntime } from './user-runtime';
 
 type EndedStatus = 'signed_out' | 'not_authorised';
@@ -16,11 +16,11 @@ export type SessionState =
 export interface Session {
   store: StoreApi<SessionState>;
   /** Resumes the stored session without waiting for Firebase Auth, which can take 60 s on a connection that hangs. */
-  restore(): Promise<void>;
+  restoreSession(): Promise<void>;
   /** Resolves with the status `signed_in` or `not_authorised`. After a rejection, `customToken` can be used again. */
   signIn(customToken: string): Promise<void>;
   signOut(): Promise<void>;
-  /** For a background task. Before `restore`, it resolves to the stored user's runtime without starting it. */
+  /** For a background task. Before `restoreSession`, it resolves to the stored user's runtime without starting it. */
   getRuntime(): Promise<UserRuntime | null>;
 }
 
@@ -38,7 +38,7 @@ export function createSession(services: CoreServices): Session {
     unsubscribeFromAuth?.();
     // Removed first, because closing can wait for the network and the app can be killed meanwhile.
     await storedUserId.remove().catch(console.error);
-    await runtime.close().catch(console.error);
+    await runtime.clearUserData().catch(console.error);
     await api.signOut().catch(console.error);
     store.setState({ status, runtime: null });
   }
@@ -65,15 +65,15 @@ export function createSession(services: CoreServices): Session {
 
   async function openSession(userId: string): Promise<void> {
     const runtime = getOrCreateRuntime(userId);
-    const isAuthorised = await runtime.load().catch((error: unknown) => {
+    const isAuthorised = await runtime.startServices().catch(async (error: unknown) => {
       currentRuntime = null;
-      runtime.stop();
+      runtime.stopServices();
+      await runtime.offlineCache.removeEntries();
       throw error;
     });
     if (!isAuthorised) return closeSession(runtime, 'not_authorised');
 
     await storedUserId.write(userId).catch(console.error);
-    runtime.start();
     store.setState({ status: 'signed_in', runtime });
     unsubscribeFromAuth = api.onUserChange((currentUserId) => {
       if (currentUserId !== userId) void endSession(runtime, 'signed_out');
@@ -95,7 +95,7 @@ export function createSession(services: CoreServices): Session {
 
   return {
     store,
-    restore: () => transitionMutex.runExclusive(restoreSession),
+    restoreSession: () => transitionMutex.runExclusive(restoreSession),
     signIn: (customToken) => transitionMutex.runExclusive(async () => openSession(await api.signIn(customToken))),
     signOut: () => endSession(store.getState().runtime, 'signed_out'),
     getRuntime: () => transitionMutex.runExclusive(getRuntime),

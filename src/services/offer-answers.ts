@@ -1,134 +1,124 @@
-import { SECOND_MS } from '@landau/domain';
+import { OfferSchema, SECOND_MS, type Offer } from '@landau/domain';
 import * as v from 'valibot';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CallFunction } from '@/api-client/callables';
-import { RefusalError } from '@/api-client/errors';
+import { ConnectionError } from '@/api-client/errors';
+import {
+  ANSWER_ACTIONS,
+  ANSWER_OUTCOMES,
+  fetchAnswerOutcome,
+  sendAnswer,
+  type AnswerOutcome,
+  type AnswerRequest,
+  type AnswerResponse,
+} from '@/api-client/offer-answers';
+import { createRetryingTask } from '@/api-client/retry';
 
-import type { Unsubscribe } from './platform';
-import type { ServerClock } from './server-clock';
-import { createStoredValue, getUserKey, type KeyValueStorage } from './storage';
+import { createPersistedStore } from './persisted-store';
+import type { UserContext } from './user-context';
 
 /** The server refuses a request that arrives later than this after its tap. */
 const ANSWER_VALIDITY_MS = 15 * SECOND_MS;
 /** Covers the commit of a request that arrived just in time, and the error of the clock offset. */
 const COMMIT_MARGIN_MS = 3 * SECOND_MS;
-/** A request with this `valid_until` never writes, so its response only reports the state of the offer. */
-const READ_ONLY_VALIDITY = 0;
-const REQUEST_OPTIONS = { timeoutMs: 5 * SECOND_MS };
-const RETRY_DELAY_MS = SECOND_MS;
 
-const PendingAnswerSchema = v.object({
+const OfferAnswerSchema = v.object({
   offer_id: v.string(),
-  action: v.picklist(['accept', 'decline']),
+  action: v.picklist(ANSWER_ACTIONS),
   valid_until: v.number(),
   /** `checking` follows a request that got no response. */
-  phase: v.picklist(['sending', 'checking']),
+  phase: v.picklist(['sending', 'checking', ...ANSWER_OUTCOMES]),
+  /** Names the journey after the offer has left the driver's list. */
+  offer: v.optional(OfferSchema),
+  decline_reason: v.nullish(v.string()),
+  conflict_ids: v.optional(v.array(v.string())),
+  is_seen: v.optional(v.boolean()),
 });
-export type PendingAnswer = v.InferOutput<typeof PendingAnswerSchema>;
+export type OfferAnswer = v.InferOutput<typeof OfferAnswerSchema>;
+export type AnswerInput = Pick<AnswerRequest, 'action' | 'reason' | 'confirmed_conflict_ids'>;
 
-export type AnswerOutcome =
-  { type: 'accepted'; journeyId: string } | { type: 'conflict' | 'declined' | 'unavailable' | 'open' };
+/** An answer whose outcome is known. */
+export type AnswerResult = OfferAnswer & { phase: AnswerOutcome };
+
+export function isAnswerResult(answer: OfferAnswer): answer is AnswerResult {
+  return answer.phase !== 'sending' && answer.phase !== 'checking';
+}
+
+/** The response to an answer can arrive before the snapshot that closes its offer. */
+export function isOfferClosedByAnswer(answer: OfferAnswer | undefined): boolean {
+  return answer?.phase === 'accepted' || answer?.phase === 'declined' || answer?.phase === 'unavailable';
+}
 
 /** Takes each accept or decline to an outcome that the server has confirmed, across lost responses and restarts. */
-export interface OfferAnswers {
-  store: StoreApi<{ pendingAnswers: PendingAnswer[] }>;
-  load(): Promise<void>;
-  /** Asks the server for the outcome of each loaded answer. It never applies one. */
-  resume(): void;
-  acceptOffer(offerId: string, confirmedConflictIds: string[]): void;
-  declineOffer(offerId: string, reason: string | null): void;
-  onOutcome(listener: (offerId: string, outcome: AnswerOutcome) => void): Unsubscribe;
-  stop(): void;
-}
+export function createOfferAnswers(context: UserContext) {
+  const { callFunction, clock, lifecycle, signal } = context;
+  const store = createPersistedStore(context, 'offer-answers', v.array(OfferAnswerSchema), []);
+  const tasksByOfferId = new Map<string, () => Promise<void>>();
 
-interface Dependencies {
-  userId: string;
-  call: CallFunction;
-  clock: ServerClock;
-  storage: KeyValueStorage;
-}
+  const findAnswer = (offerId: string) => store.getState().find(({ offer_id }) => offer_id === offerId);
+  const updateAnswer = (offerId: string, changes: Partial<OfferAnswer>) =>
+    store.updateState((answers) =>
+      answers.map((answer) => (answer.offer_id === offerId ? { ...answer, ...changes } : answer)),
+    );
 
-/** What the driver entered. It is not stored, and so is null after a restart. */
-type AnswerFields = { confirmed_conflict_ids: string[] } | { reason: string | null } | null;
-
-function getRefusalOutcome({ reason }: RefusalError): AnswerOutcome {
-  if (reason === 'schedule_conflict') return { type: 'conflict' };
-  return { type: reason === 'invalid_request' ? 'open' : 'unavailable' };
-}
-
-export function createOfferAnswers({ userId, call, clock, storage }: Dependencies): OfferAnswers {
-  const store = createStore(() => ({ pendingAnswers: [] as PendingAnswer[] }));
-  const storedAnswers = createStoredValue(storage, getUserKey(userId, 'offer-answers'), v.array(PendingAnswerSchema));
-  const outcomeListeners = new Set<(offerId: string, outcome: AnswerOutcome) => void>();
-  const retryTimeouts = new Map<string, ReturnType<typeof setTimeout>>();
-  let isStopped = false;
-
-  function setPendingAnswer(offerId: string, answer: PendingAnswer | null): Promise<void> {
-    const otherAnswers = store.getState().pendingAnswers.filter((other) => other.offer_id !== offerId);
-    const pendingAnswers = answer ? [...otherAnswers, answer] : otherAnswers;
-    store.setState({ pendingAnswers });
-    return storedAnswers.write(pendingAnswers).catch(console.error);
-  }
-
-  /** Resolves to null when there is no response. */
-  async function sendAnswer(answer: PendingAnswer, fields: AnswerFields): Promise<AnswerOutcome | null> {
-    const request = {
-      ...fields,
-      offer_id: answer.offer_id,
-      valid_until: fields ? answer.valid_until : READ_ONLY_VALIDITY,
-    };
-    try {
-      if (answer.action === 'decline') {
-        await call('declineOffer', request, REQUEST_OPTIONS);
-        return { type: 'declined' };
+  /** Repeats `requestOutcome` until the outcome of `answer` is certain, and stores that outcome. */
+  function resolveAnswer({ offer_id, valid_until }: OfferAnswer, requestOutcome: () => Promise<AnswerResponse>) {
+    const runTask = createRetryingTask(async () => {
+      if (tasksByOfferId.get(offer_id) !== runTask) return;
+      const canRequestStillCommit = clock.getTime() <= valid_until + COMMIT_MARGIN_MS;
+      // The outcome can no longer change, so reading it waits for the return to the foreground.
+      if (!canRequestStillCommit && !lifecycle.isInForeground()) return;
+      try {
+        const { outcome, conflictIds } = await requestOutcome();
+        if (outcome === 'open' && canRequestStillCommit) {
+          throw new ConnectionError(`An earlier request for offer ${offer_id} can commit until ${valid_until}`);
+        }
+        tasksByOfferId.delete(offer_id);
+        await updateAnswer(offer_id, { phase: outcome, conflict_ids: conflictIds });
+      } catch (error) {
+        if (findAnswer(offer_id)?.phase === 'sending') await updateAnswer(offer_id, { phase: 'checking' });
+        throw error;
       }
-      const response = await call('acceptOffer', request, REQUEST_OPTIONS);
-      return { type: 'accepted', journeyId: response.journey_id };
-    } catch (error) {
-      return error instanceof RefusalError ? getRefusalOutcome(error) : null;
-    }
+    }, signal);
+    tasksByOfferId.set(offer_id, runTask);
+    void runTask();
   }
 
-  async function resolveAnswer(answer: PendingAnswer, fields: AnswerFields): Promise<void> {
-    const offerId = answer.offer_id;
-    const canRequestStillCommit = clock.getTime() <= answer.valid_until + COMMIT_MARGIN_MS;
-    const outcome = await sendAnswer(answer, fields);
-    if (isStopped) return;
+  /** Resolves once the answer is stored. Its outcome appears in `store`. */
+  async function answerOffer(offer: Offer, input: AnswerInput): Promise<void> {
+    const previousAnswer = findAnswer(offer.id);
+    if (previousAnswer && !isAnswerResult(previousAnswer)) return;
 
-    if (outcome === null || (outcome.type === 'open' && canRequestStillCommit)) {
-      void setPendingAnswer(offerId, { ...answer, phase: 'checking' });
-      retryTimeouts.set(offerId, setTimeout(resolveAnswer, RETRY_DELAY_MS, answer, fields));
-    } else {
-      void setPendingAnswer(offerId, null);
-      outcomeListeners.forEach((listener) => listener(offerId, outcome));
-    }
+    const nowMs = clock.getTime();
+    const identity = { offer_id: offer.id, action: input.action, valid_until: nowMs + ANSWER_VALIDITY_MS };
+    const answer: OfferAnswer = { ...identity, phase: 'sending', offer, decline_reason: input.reason };
+    // A seen answer stays until its offer expires, so that declining again can reuse the reason.
+    const isRetained = (other: OfferAnswer) => !other.is_seen || (other.offer?.expires_at ?? 0) > nowMs;
+    const write = store.updateState((answers) => [
+      ...answers.filter((other) => other.offer_id !== offer.id && isRetained(other)),
+      answer,
+    ]);
+    const request = { ...input, ...identity, journey_id: offer.journey_id };
+    resolveAnswer(answer, () => write.then(() => sendAnswer(callFunction, request)));
+    await write;
   }
 
-  async function startAnswer(offerId: string, action: PendingAnswer['action'], fields: AnswerFields): Promise<void> {
-    if (store.getState().pendingAnswers.some((answer) => answer.offer_id === offerId)) return;
-    const validUntilMs = clock.getTime() + ANSWER_VALIDITY_MS;
-    const answer: PendingAnswer = { offer_id: offerId, action, valid_until: validUntilMs, phase: 'sending' };
-    await setPendingAnswer(offerId, answer);
-    await resolveAnswer(answer, fields);
+  /** Asks at once for each unknown outcome. An answer from before a restart is only read, never applied. */
+  function checkAnswers(): void {
+    for (const answer of store.getState().filter((answer) => !isAnswerResult(answer))) {
+      const runTask = tasksByOfferId.get(answer.offer_id);
+      if (runTask) void runTask();
+      else resolveAnswer(answer, () => fetchAnswerOutcome(callFunction, answer));
+    }
   }
 
   return {
     store,
-    load: () =>
-      storedAnswers.read().then((answers = []) => {
-        store.setState({ pendingAnswers: answers.map((answer) => ({ ...answer, phase: 'checking' })) });
-      }, console.error),
-    resume: () => store.getState().pendingAnswers.forEach((answer) => resolveAnswer(answer, null)),
-    acceptOffer: (offerId, conflictIds) => void startAnswer(offerId, 'accept', { confirmed_conflict_ids: conflictIds }),
-    declineOffer: (offerId, reason) => void startAnswer(offerId, 'decline', { reason }),
-    onOutcome(listener) {
-      outcomeListeners.add(listener);
-      return () => outcomeListeners.delete(listener);
+    answerOffer,
+    checkAnswers,
+    markResultSeen(offerId: string): void {
+      const answer = findAnswer(offerId);
+      if (answer && isAnswerResult(answer) && !answer.is_seen) void updateAnswer(offerId, { is_seen: true });
     },
-    stop() {
-      isStopped = true;
-      retryTimeouts.forEach((timeout) => clearTimeout(timeout));
-    },
+    removeSeenAnswers: () => store.updateState((answers) => answers.filter(({ is_seen }) => !is_seen)),
   };
 }

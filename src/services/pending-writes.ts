@@ -1,71 +1,66 @@
 import { ProfileSchema, type Preferences } from '@landau/domain';
 import * as v from 'valibot';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiClient } from '@/api-client/api-client';
 import { isPermissionDenied } from '@/api-client/errors';
-import { writePreferences } from '@/api-client/queries/account';
-import { writeAcknowledgement } from '@/api-client/queries/change-notices';
 
-import { createStoredValue, getUserKey, type KeyValueStorage } from './storage';
+import { createPersistedStore } from './persisted-store';
+import type { UserContext } from './user-context';
 
 const PendingWritesSchema = v.object({
   preferences: v.nullable(v.partial(v.pick(ProfileSchema, ['notify_offers', 'reminder_minutes', 'appearance']))),
   acknowledged_notice_ids: v.array(v.string()),
 });
-type PendingWritesState = v.InferOutput<typeof PendingWritesSchema>;
 
-/** The user's direct Firestore writes. Each is stored, and merged over server data, until the server confirms it. */
-export interface PendingWrites {
-  store: StoreApi<PendingWritesState>;
-  load(): Promise<void>;
-  updatePreferences(changes: Partial<Preferences>): void;
-  acknowledgeNotice(noticeId: string): void;
-  /** Sends everything pending again, since a restart of the listeners discards the SDK's own write queue. */
-  flush(): void;
+/** The rules deny a repeated acknowledgement, which also settles the write. */
+function isWriteSettled(write: Promise<void>): Promise<boolean> {
+  return write.then(() => true, isPermissionDenied);
 }
 
-export function createPendingWrites(api: ApiClient, storage: KeyValueStorage, userId: string): PendingWrites {
-  const store = createStore<PendingWritesState>(() => ({ preferences: null, acknowledged_notice_ids: [] }));
-  const storedState = createStoredValue(storage, getUserKey(userId, 'pending-writes'), PendingWritesSchema);
+/** The user's direct Firestore writes. Each is stored, and merged over server data, until the server confirms it. */
+export function createPendingWrites(context: UserContext) {
+  const { api, userId } = context;
+  const store = createPersistedStore(context, 'pending-writes', PendingWritesSchema, {
+    preferences: null,
+    acknowledged_notice_ids: [],
+  });
 
-  function updateState(changes: Partial<PendingWritesState>): void {
-    store.setState(changes);
-    storedState.write(store.getState()).catch(console.error);
+  async function sendPreferences(): Promise<void> {
+    const { preferences } = store.getState();
+    if (!preferences || !(await isWriteSettled(api.writePreferences(userId, preferences)))) return;
+    await store.updateState((state) => (state.preferences === preferences ? { ...state, preferences: null } : state));
   }
 
-  /** Stays pending offline. The rules deny a repeated acknowledgement, which also settles the write. */
-  function waitForWriteResult(write: Promise<void>): Promise<boolean> {
-    return write.then(() => true, isPermissionDenied);
-  }
-
-  async function sendPreferences(preferences: Partial<Preferences>): Promise<void> {
-    const isSettled = await waitForWriteResult(writePreferences(api.getFirestore(), userId, preferences));
-    if (isSettled && store.getState().preferences === preferences) updateState({ preferences: null });
+  function updateNoticeIds(getNextIds: (noticeIds: string[]) => string[]): Promise<void> {
+    return store.updateState((state) => ({
+      ...state,
+      acknowledged_notice_ids: getNextIds(state.acknowledged_notice_ids),
+    }));
   }
 
   async function sendAcknowledgement(noticeId: string): Promise<void> {
-    const isSettled = await waitForWriteResult(writeAcknowledgement(api.getFirestore(), noticeId));
-    const remainingIds = store.getState().acknowledged_notice_ids.filter((id) => id !== noticeId);
-    if (isSettled) updateState({ acknowledged_notice_ids: remainingIds });
+    if (!(await isWriteSettled(api.writeAcknowledgement(noticeId)))) return;
+    await updateNoticeIds((noticeIds) => noticeIds.filter((id) => id !== noticeId));
   }
 
   return {
     store,
-    load: () => storedState.read().then((state) => store.setState(state ?? {}), console.error),
-    updatePreferences(changes) {
-      const preferences = { ...store.getState().preferences, ...changes };
-      updateState({ preferences });
-      void sendPreferences(preferences);
+    updatePreferences(changes: Partial<Preferences>): void {
+      store
+        .updateState((state) => ({ ...state, preferences: { ...state.preferences, ...changes } }))
+        .then(sendPreferences, console.error);
     },
-    acknowledgeNotice(noticeId) {
-      updateState({ acknowledged_notice_ids: [...store.getState().acknowledged_notice_ids, noticeId] });
-      void sendAcknowledgement(noticeId);
+    acknowledgeNotices(newIds: string[]): void {
+      updateNoticeIds((noticeIds) => [...noticeIds, ...newIds]).then(
+        () => newIds.forEach(sendAcknowledgement),
+        console.error,
+      );
     },
-    flush() {
-      const { preferences, acknowledged_notice_ids } = store.getState();
-      if (preferences) void sendPreferences(preferences);
-      acknowledged_notice_ids.forEach(sendAcknowledgement);
+    /** Sends everything pending again, since a restart of the listeners discards the SDK's own write queue. */
+    flushWrites(): void {
+      void sendPreferences();
+      store.getState().acknowledged_notice_ids.forEach(sendAcknowledgement);
     },
   };
 }
+
+export type PendingWrites = ReturnType<typeof createPendingWrites>;

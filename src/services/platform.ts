@@ -1,11 +1,13 @@
 import type { Appearance } from '@landau/domain';
 
+import type { RegionalSettings } from '@/utils/text/formatter';
+
 export type Unsubscribe = () => void;
 
 export interface DeviceService {
   /** Epoch milliseconds by the device's own clock, which can be wrong. Use `ServerClock` for business rules. */
   getTime(): number;
-  getRegionalSettings(): { locale: string; timeZone: string; uses24HourClock: boolean };
+  getRegionalSettings(): RegionalSettings;
 }
 
 export interface NetworkService {
@@ -34,4 +36,6 @@ export interface SystemUiService {
   setAppearance(appearance: Appearance): void;
   setBackgroundColor(color: string): void;
   hideSplashScreen(): void;
+  /** Stops the screen from dimming or locking, until the returned function is called. */
+  keepScreenAwake(): () => void;
 }

@@ -9,9 +9,10 @@ export interface ServerClock {
   /** Reads the stored offset. Only the first call does any work. */
   loadOffset(): Promise<void>;
   getTime(): number;
+  getOffset(): number;
   toServerTime(deviceTimeMs: number): number;
   /** Measures the offset with `fetchServerTime`, and rejects when that rejects. */
-  synchronize(fetchServerTime: () => Promise<number>): Promise<void>;
+  synchronizeOffset(fetchServerTime: () => Promise<number>): Promise<void>;
   /** Calls `listener` every second, when the offset changes, and on `notifySubscribers`. */
   subscribe(listener: () => void): Unsubscribe;
   notifySubscribers(): void;
@@ -35,8 +36,9 @@ export function createServerClock(storage: KeyValueStorage, getDeviceTime: () =>
       return loadPromise;
     },
     getTime: () => toServerTime(getDeviceTime()),
+    getOffset: () => offsetMs,
     toServerTime,
-    async synchronize(fetchServerTime) {
+    async synchronizeOffset(fetchServerTime) {
       const requestTimeMs = getDeviceTime();
       const serverTimeMs = await fetchServerTime();
       const minOffsetMs = serverTimeMs - getDeviceTime();

@@ -11,7 +11,7 @@ export interface KeyValueStorage {
 }
 
 export interface StoredValue<Value> {
-  /** Resolves to undefined when nothing is stored. Rejects when the read fails or the value has another format. */
+  /** Resolves to undefined when nothing is stored, or when the value is corrupt. Rejects when the read fails. */
   read(): Promise<Value | undefined>;
   write(value: Value): Promise<void>;
   remove(): Promise<void>;
@@ -31,11 +31,20 @@ export function createStoredValue<Value>(
   key: string,
   schema: v.GenericSchema<unknown, Value>,
 ): StoredValue<Value> {
-  const envelopeSchema = v.object({ format_version: v.literal(FORMAT_VERSION), value: v.unknown() });
+  const envelopeSchema = v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.object({ format_version: v.literal(FORMAT_VERSION), value: schema }),
+  );
   return {
     async read() {
       const json = await storage.getItem(key);
-      return json === null ? undefined : v.parse(schema, v.parse(envelopeSchema, JSON.parse(json)).value);
+      if (json === null) return undefined;
+      const result = v.safeParse(envelopeSchema, json);
+      if (result.success) return result.output.value;
+      // Reading it again cannot succeed, so it must not block the next write.
+      console.error(`Stored value ${key} is corrupt: ${v.summarize(result.issues)}`);
+      return undefined;
     },
     write: (value) => storage.setItem(key, JSON.stringify({ format_version: FORMAT_VERSION, value })),
     remove: () => storage.removeItem(key),

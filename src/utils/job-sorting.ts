@@ -2,7 +2,8 @@ import type { Journey, JourneySummary, Offer } from '@landau/domain';
 
 import type { JourneySortField } from '@/api-client/queries/journeys';
 
-export type JobSortField = JourneySortField | 'expires_at';
+export const JOB_SORT_FIELDS = ['pickup_time', 'expires_at', 'fare_minor'] as const;
+export type JobSortField = (typeof JOB_SORT_FIELDS)[number];
 
 /** Earliest pickup first, or highest fare first with the pickup time as the tie-breaker. */
 function compareSummaries(first: JourneySummary, second: JourneySummary, sortField: JobSortField): number {

@@ -1,4 +1,4 @@
-import { getEndpointCoordinates, getShortAddress, type Endpoint, type JourneyDetails } from '@landau/domain';
+import { getEndpointCoordinates, getShortAddress, type Endpoint, type JourneySummary } from '@landau/domain';
 
 export type NavigationApp = 'appleMaps' | 'systemMap' | 'googleMaps' | 'waze';
 
@@ -18,12 +18,25 @@ function encodeText(text: string): string {
   return encodeURIComponent(text).replaceAll('(', '%28').replaceAll(')', '%29');
 }
 
-/** Returns links to the coordinates of `endpoint`, or to its address when it has none. */
-export function getNavigationLinks(journey: JourneyDetails, endpoint: Endpoint, platform: string): NavigationLinks {
+/** Returns the coordinates of `endpoint` as a URL parameter, or its address when it has none. */
+export function formatMapTarget(journey: JourneySummary, endpoint: Endpoint): string {
+  const coordinates = getEndpointCoordinates(journey, endpoint);
+  if (!coordinates) return encodeText(journey[`${endpoint}_address`]);
+  // toFixed avoids exponent notation for a longitude near the prime meridian.
+  return `${coordinates.lat.toFixed(6)},${coordinates.lng.toFixed(6)}`;
+}
+
+/** Returns a link that previews the drive between two results of `formatMapTarget`. */
+export function getRouteUrl(origin: string, destination: string, platform: string): string {
+  return platform === 'ios'
+    ? `https://maps.apple.com/?saddr=${origin}&daddr=${destination}&dirflg=d`
+    : `https://www.google.com/maps/dir/?api=1&origin=${origin}&destination=${destination}&travelmode=driving`;
+}
+
+export function getNavigationLinks(journey: JourneySummary, endpoint: Endpoint, platform: string): NavigationLinks {
   const address = journey[`${endpoint}_address`];
   const coordinates = getEndpointCoordinates(journey, endpoint);
-  // toFixed avoids exponent notation for a longitude near the prime meridian.
-  const target = coordinates ? `${coordinates.lat.toFixed(6)},${coordinates.lng.toFixed(6)}` : encodeText(address);
+  const target = formatMapTarget(journey, endpoint);
   const wazeLink: NavigationLink = { app: 'waze', url: `waze://?${coordinates ? 'll' : 'q'}=${target}&navigate=yes` };
 
   if (platform === 'ios') {

@@ -1,22 +1,24 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-interface ToastContent {
+export interface ToastContent {
   title: string;
   body?: string;
+  tone?: 'info' | 'success' | 'warning';
+  /** Opens what the toast is about. */
   onPress?: () => void;
 }
 
+export function getToastLabel({ title, body }: ToastContent): string {
+  return body ? `${title}. ${body}` : title;
+}
+
+export function announceToast(content: ToastContent): void {
+  AccessibilityInfo.announceForAccessibility(getToastLabel(content));
+}
+
 /** Shows a short notice, and announces it to screen readers, which the toast library does not do. */
-export function showToast({ title, body, onPress }: ToastContent): void {
-  Toast.show({
-    type: 'info',
-    text1: title,
-    text2: body,
-    onPress() {
-      Toast.hide();
-      onPress?.();
-    },
-  });
-  AccessibilityInfo.announceForAccessibility(body ? `${title}. ${body}` : title);
+export function showToast(content: ToastContent): void {
+  Toast.show({ type: 'info', props: content });
+  announceToast(content);
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createLocationService, defineLocationTask } from '@/native/location';
 
-import { createMemoryStorage } from '../support/app/fake-platform';
+import { createMemoryStorage } from '../support/fake-platform';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => {

@@ -1,9 +1,9 @@
 import { createZonedCalendar, DAY_MS, HOUR_MS, MINUTE_MS } from '@landau/domain';
 
-import { formatConflict } from '@/utils/conflict-text';
-import { formatApproximateDuration, formatCountdown } from '@/utils/countdown-text';
-import { createFormatter } from '@/utils/formatter';
-import { formatDuration, formatRoute } from '@/utils/journey-text';
+import { formatConflict } from '@/utils/text/schedule';
+import { formatApproximateDuration, formatCountdown } from '@/utils/text/duration';
+import { createFormatter } from '@/utils/text/formatter';
+import { formatDuration, formatRoute } from '@/utils/text/journey';
 
 const timeZone = 'Europe/London';
 const formatter = createFormatter({

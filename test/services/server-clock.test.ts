@@ -1,6 +1,6 @@
 import { createServerClock } from '@/services/server-clock';
 
-import { createMemoryStorage } from '../support/app/fake-platform';
+import { createMemoryStorage } from '../support/fake-platform';
 
 let storage, deviceTimeMs, clock;
 
@@ -11,7 +11,7 @@ beforeEach(() => {
 });
 
 function synchronizeClock(serverTimeMs, roundTripMs) {
-  return clock.synchronize(async () => {
+  return clock.synchronizeOffset(async () => {
     deviceTimeMs += roundTripMs;
     return serverTimeMs;
   });

@@ -1,5 +1,4 @@
-import { OperatorSettingsSchema, ProfileSchema, type Preferences } from '@landau/domain';
-import { doc, updateDoc, type Firestore } from 'firebase/firestore';
+import { OperatorSettingsSchema, ProfileSchema } from '@landau/domain';
 
 import { createDocumentQuery } from '../live-query';
 
@@ -7,8 +6,4 @@ export const operatorQuery = createDocumentQuery('settings/operator', OperatorSe
 
 export function createProfileQuery(userId: string) {
   return createDocumentQuery(`profiles/${userId}`, ProfileSchema);
-}
-
-export function writePreferences(firestore: Firestore, userId: string, changes: Partial<Preferences>): Promise<void> {
-  return updateDoc(doc(firestore, 'profiles', userId), changes);
 }

@@ -1,18 +1,14 @@
-import { ChangeNoticeSchema } from '@landau/domain';
-import { collection, doc, query, serverTimestamp, updateDoc, where, type Firestore } from 'firebase/firestore';
+import { ChangeNoticeSchema, getMinNoticePickupTime } from '@landau/domain';
 
 import { createCollectionQuery } from '../live-query';
 
-export function createUnacknowledgedNoticesQuery(driverId: string) {
-  return createCollectionQuery(`unacknowledged-notices/${driverId}`, ChangeNoticeSchema, (firestore) =>
-    query(
-      collection(firestore, 'changeNotices'),
-      where('driver_id', '==', driverId),
-      where('acknowledged_at', '==', null),
-    ),
-  );
-}
-
-export function writeAcknowledgement(firestore: Firestore, noticeId: string): Promise<void> {
-  return updateDoc(doc(firestore, 'changeNotices', noticeId), { acknowledged_at: serverTimestamp() });
+/** Some notices are never acknowledged, so this omits those of journeys that ended over a day before `nowMs`. */
+export function createUnacknowledgedNoticesQuery(driverId: string, nowMs: number) {
+  return createCollectionQuery('changeNotices', ChangeNoticeSchema, {
+    filters: [
+      ['driver_id', '==', driverId],
+      ['acknowledged_at', '==', null],
+      ['journey_summary.pickup_time', '>=', new Date(getMinNoticePickupTime(nowMs))],
+    ],
+  });
 }

@@ -1,5 +1,4 @@
 import { CLOSED_STATUSES, JourneySchema, SCHEDULED_STATUSES } from '@landau/domain';
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { createCollectionQuery, createDocumentQuery } from '../live-query';
 
@@ -7,26 +6,24 @@ export type JourneySortField = 'pickup_time' | 'fare_minor';
 
 /** The driver's journeys from `assigned` through `on_board`. */
 export function createAssignedJourneysQuery(driverId: string) {
-  return createCollectionQuery(`assigned-journeys/${driverId}`, JourneySchema, (firestore) =>
-    query(
-      collection(firestore, 'journeys'),
-      where('driver_id', '==', driverId),
-      where('status', 'in', SCHEDULED_STATUSES),
-    ),
-  );
+  return createCollectionQuery('journeys', JourneySchema, {
+    filters: [
+      ['driver_id', '==', driverId],
+      ['status', 'in', SCHEDULED_STATUSES],
+    ],
+  });
 }
 
 /** The driver's completed and cancelled journeys, in descending order of `sortField`. */
 export function createClosedJourneysQuery(driverId: string, sortField: JourneySortField, maxCount: number) {
-  return createCollectionQuery(`closed-journeys/${driverId}/${sortField}/${maxCount}`, JourneySchema, (firestore) =>
-    query(
-      collection(firestore, 'journeys'),
-      where('driver_id', '==', driverId),
-      where('status', 'in', CLOSED_STATUSES),
-      orderBy(sortField, 'desc'),
-      limit(maxCount),
-    ),
-  );
+  return createCollectionQuery('journeys', JourneySchema, {
+    filters: [
+      ['driver_id', '==', driverId],
+      ['status', 'in', CLOSED_STATUSES],
+    ],
+    order: [sortField, 'desc'],
+    limit: maxCount,
+  });
 }
 
 export function createJourneyQuery(journeyId: string) {

@@ -1,12 +1,23 @@
 import { OfferSchema } from '@landau/domain';
-import { collection, query, where } from 'firebase/firestore';
 
 import { createCollectionQuery, createDocumentQuery } from '../live-query';
 
 export function createPendingOffersQuery(driverId: string) {
-  return createCollectionQuery(`pending-offers/${driverId}`, OfferSchema, (firestore) =>
-    query(collection(firestore, 'offers'), where('driver_id', '==', driverId), where('state', '==', 'pending')),
-  );
+  return createCollectionQuery('offers', OfferSchema, {
+    filters: [
+      ['driver_id', '==', driverId],
+      ['state', '==', 'pending'],
+    ],
+  });
+}
+
+export function createClosedOffersQuery(driverId: string, minClosedAtMs: number) {
+  return createCollectionQuery('offers', OfferSchema, {
+    filters: [
+      ['driver_id', '==', driverId],
+      ['closed_at', '>=', new Date(minClosedAtMs)],
+    ],
+  });
 }
 
 export function createOfferQuery(offerId: string) {

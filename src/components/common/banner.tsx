@@ -9,7 +9,7 @@ import { Icon, type IconName } from './icon';
 import { Row, RowContent } from './row';
 import { Text } from './text';
 
-const TONES = {
+export const BANNER_TONES = {
   info: {
     icon: 'information-circle',
     iconColor: 'secondaryText',
@@ -22,7 +22,7 @@ const TONES = {
 } as const;
 
 export interface BannerProps {
-  tone?: keyof typeof TONES;
+  tone?: keyof typeof BANNER_TONES;
   icon?: IconName;
   title: string;
   body?: string;
@@ -31,7 +31,7 @@ export interface BannerProps {
 /** A persistent message. `children` are its actions. */
 export function Banner({ tone = 'info', icon, title, body, children }: PropsWithChildren<BannerProps>) {
   const { colors } = useTheme();
-  const toneStyle = TONES[tone];
+  const toneStyle = BANNER_TONES[tone];
 
   return (
     <Card style={[styles.banner, { backgroundColor: colors[toneStyle.fill] }]}>

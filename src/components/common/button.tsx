@@ -60,6 +60,7 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         size === 'main' && styles.main,
+        flexGrow !== undefined && styles.growing,
         isCollapsed && styles.collapsed,
         { flexGrow, backgroundColor: fill && colors[fill], borderColor: border ? colors[border] : 'transparent' },
       ]}
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   main: { minHeight: MAIN_CONTROL_HEIGHT },
+  growing: { paddingHorizontal: SPACING.sm },
   collapsed: { paddingHorizontal: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   iconButton: { alignItems: 'center', justifyContent: 'center' },

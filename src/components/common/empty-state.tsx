@@ -2,10 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useRuntime } from '@/context/runtime-context';
 import { useTheme } from '@/context/theme-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
-import { useRequest } from '@/hooks/use-request';
+import { useConnectionCheck, useIsOffline } from '@/hooks/use-connection';
 import { translate } from '@/locales/translate';
 
 import { Button } from './button';
@@ -38,7 +36,7 @@ export function EmptyState({ icon, title, body, children }: PropsWithChildren<Em
 export function LoadingState({ hasFailed }: { hasFailed: boolean }) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  const retry = useRequest(useRuntime().connection.reconnect);
+  const retry = useConnectionCheck();
 
   if (!hasFailed && !isOffline) {
     return (
@@ -56,7 +54,7 @@ export function LoadingState({ hasFailed }: { hasFailed: boolean }) {
         variant="outline"
         size="compact"
         isPending={retry.isPending}
-        onPress={retry.run}
+        onPress={retry.mutate}
       />
     </EmptyState>
   );

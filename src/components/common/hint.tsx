@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { ColorName } from '@/constants/colors';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
@@ -12,7 +14,7 @@ export interface HintProps {
 }
 
 /** One short line of status, with an icon so that colour is not its only signal. */
-export function Hint({ icon, text, color = 'secondaryText' }: HintProps) {
+export const Hint = memo(function Hint({ icon, text, color = 'secondaryText' }: HintProps) {
   return (
     <Row>
       <Icon name={icon} color={color} />
@@ -21,7 +23,7 @@ export function Hint({ icon, text, color = 'secondaryText' }: HintProps) {
       </Text>
     </Row>
   );
-}
+});
 
 /** An inline error, announced when it appears. It renders nothing without `text`. */
 export function ErrorHint({ text }: { text: string | null | undefined }) {

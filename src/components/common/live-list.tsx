@@ -1,10 +1,13 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import type { LiveResult } from '@/api-client/listener-registry';
 import { SPACING } from '@/constants/layout';
-import { useRuntime } from '@/context/runtime-context';
 import { useTheme } from '@/context/theme-context';
-import { useRequest } from '@/hooks/use-request';
+import type { ToastSubject } from '@/context/toast-context';
+import { useConnectionCheck } from '@/hooks/use-connection';
+import { useSubjectsInView } from '@/hooks/use-toast';
 import { translate } from '@/locales/translate';
 
 import { Banner } from './banner';
@@ -13,13 +16,24 @@ import { EmptyState, LoadingState, type EmptyStateProps } from './empty-state';
 // By default FlashList keeps the scroll position, which hides a row that is inserted at the top.
 const MAINTAIN_POSITION = { disabled: true };
 
-type ForwardedProps = 'renderItem' | 'keyExtractor' | 'getItemType' | 'onEndReached' | 'ListHeaderComponent';
+type ForwardedProps =
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'onEndReached'
+  | 'ListHeaderComponent'
+  | 'onScrollBeginDrag'
+  | 'onViewableItemsChanged';
 
 interface LiveListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProps> {
   /** Undefined while loading. */
   items: Item[] | undefined;
-  hasFailed: boolean;
+  error: LiveResult<unknown>['error'];
   isLoadingMore?: boolean;
+  ref?: RefObject<FlashListRef<Item> | null>;
+  footer?: ReactElement;
+  /** What a row shows, and so needs no toast while the row is in view. */
+  listSubjects?(item: Item): ToastSubject[];
   /** Omit it when the list's header already says that the list is empty. */
   emptyState?: EmptyStateProps;
 }
@@ -28,20 +42,44 @@ function RowSeparator() {
   return <View style={styles.separator} />;
 }
 
+/** Says that a list is out of date or lacks an item. It renders nothing without `error`. */
+export function ListWarning({ error }: Pick<LiveResult<unknown>, 'error'>) {
+  if (!error) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={translate(error === 'incomplete' ? 'common.listIncomplete' : 'common.listOutdated')}
+    />
+  );
+}
+
 /** A list of cards with pull to refresh and its loading, error and empty states. Rows are recycled, so hold no state. */
-export function LiveList<Item>({ items, hasFailed, isLoadingMore, emptyState, ...listProps }: LiveListProps<Item>) {
+export function LiveList<Item>(props: LiveListProps<Item>) {
+  const { items, error, isLoadingMore, emptyState, ref, footer, listSubjects, ...listProps } = props;
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
   const { colors } = useTheme();
-  const refresh = useRequest(useRuntime().connection.reconnect);
+  const refresh = useConnectionCheck();
+  const hasFailed = error !== undefined;
+
+  useSubjectsInView((subject) => {
+    if (!listSubjects || !items?.length || !listRef.current) return false;
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    // The last visible row is usually cut off, unless the list ends with it.
+    const visibleItems = items.slice(startIndex, endIndex === items.length - 1 ? undefined : endIndex);
+    return visibleItems.flatMap(listSubjects).includes(subject);
+  });
 
   return (
     <>
       {hasFailed && items && (
         <View style={styles.warning}>
-          <Banner tone="warning" title={translate('common.listOutdated')} />
+          <ListWarning error={error} />
         </View>
       )}
       <FlashList
         {...listProps}
+        ref={listRef}
         data={items}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
@@ -50,12 +88,12 @@ export function LiveList<Item>({ items, hasFailed, isLoadingMore, emptyState, ..
         ListEmptyComponent={
           items ? emptyState && <EmptyState {...emptyState} /> : <LoadingState hasFailed={hasFailed} />
         }
-        ListFooterComponent={isLoadingMore ? <LoadingState hasFailed={hasFailed} /> : null}
+        ListFooterComponent={isLoadingMore ? <LoadingState hasFailed={hasFailed} /> : footer}
         ListFooterComponentStyle={styles.footer}
         refreshControl={
           <RefreshControl
             refreshing={refresh.isPending}
-            onRefresh={refresh.run}
+            onRefresh={refresh.mutate}
             tintColor={colors.primary}
             colors={[colors.primary]}
             progressBackgroundColor={colors.surface}

@@ -1,14 +1,12 @@
-import { useStore } from 'zustand';
-
 import { useFormatter } from '@/context/formatter-context';
-import { useRuntime } from '@/context/runtime-context';
+import { useConnectionState } from '@/hooks/use-connection';
 import { translate } from '@/locales/translate';
 
 import { Banner } from './banner';
 
 export function OfflineBanner() {
   const { formatTimePhrase } = useFormatter();
-  const { status, lastSyncTimeMs } = useStore(useRuntime().connection.store);
+  const { status, lastSyncTimeMs } = useConnectionState();
   if (status !== 'offline') return null;
 
   const title =

@@ -1,19 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { use, type PropsWithChildren, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme-context';
+import { useToastAnchor } from '@/hooks/use-toast';
 import { translate } from '@/locales/translate';
 
 import { IconButton } from './button';
+import { DOUBLE_TAP_GUARD_MS, TapGuard } from './tap-guard';
 
-/** Keeps its children clear of the system bars and the keyboard. */
+/** Keeps its children clear of the system bars and the keyboard. A double tap on the previous screen does not reach them. */
 export function ScreenFrame({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const frameStyle = {
     backgroundColor: colors.background,
@@ -24,12 +27,12 @@ export function ScreenFrame({ children }: PropsWithChildren) {
   };
 
   return (
-    <View style={[styles.fill, frameStyle]}>
+    <TapGuard durationMs={DOUBLE_TAP_GUARD_MS} contentKey={String(isFocused)} style={[styles.fill, frameStyle]}>
       {/* Android is edge-to-edge and does not resize the window, so it needs the padding as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {children}
       </KeyboardAvoidingView>
-    </View>
+    </TapGuard>
   );
 }
 
@@ -50,7 +53,11 @@ export function ScrollContent({ ref, children }: PropsWithChildren<{ ref?: Ref<S
 /** Holds a screen's main actions under the thumb. Its border marks where the scrolling content is cut off. */
 export function ScreenFooter({ children }: PropsWithChildren) {
   const { colors } = useTheme();
-  return <View style={[styles.footer, { borderColor: colors.border }]}>{children}</View>;
+  return (
+    <View onLayout={useToastAnchor()} style={[styles.footer, { borderColor: colors.border }]}>
+      {children}
+    </View>
+  );
 }
 
 export function BackButton() {

@@ -21,7 +21,7 @@ interface ScreenProps {
 }
 
 export function ScreenHeader({ title, type = 'detail', headerAction, headerControl }: ScreenProps) {
-  const { foreignZoneName } = useFormatter();
+  const { operatorZoneLabel } = useFormatter();
 
   return (
     <View style={styles.header}>
@@ -36,8 +36,8 @@ export function ScreenHeader({ title, type = 'detail', headerAction, headerContr
       </WrappingRow>
       {headerControl}
       <OfflineBanner />
-      {foreignZoneName !== null && (
-        <Hint icon="globe-outline" text={translate('common.timeZoneNote', { city: foreignZoneName })} />
+      {operatorZoneLabel !== null && (
+        <Hint icon="globe-outline" text={translate('common.timeZoneNote', { city: operatorZoneLabel })} />
       )}
     </View>
   );

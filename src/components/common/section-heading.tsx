@@ -4,9 +4,7 @@ import { Text } from './text';
 export function SectionHeading({ title, detail }: { title: string; detail?: string }) {
   return (
     <WrappingRow accessible role="heading">
-      <Text variant="small" weight="semibold" color="secondaryText">
-        {title}
-      </Text>
+      <Text weight="semibold">{title}</Text>
       {detail ? (
         <Text variant="small" color="secondaryText">
           {detail}

@@ -18,6 +18,7 @@ import { useTheme } from '@/context/theme-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { useRegisterSheet } from './sheet-host';
+import { DOUBLE_TAP_GUARD_MS, TapGuard } from './tap-guard';
 import { Text } from './text';
 
 const NO_SLIDE = { duration: 0 };
@@ -84,7 +85,9 @@ function OpenSheet({ title, description, onClose, children }: OpenSheetProps) {
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
+            <TapGuard
+              durationMs={DOUBLE_TAP_GUARD_MS}
+              contentKey={title}
               role="dialog"
               onAccessibilityEscape={onClose}
               style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
@@ -98,7 +101,7 @@ function OpenSheet({ title, description, onClose, children }: OpenSheetProps) {
                 </Text>
               ) : null}
               {children}
-            </View>
+            </TapGuard>
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>

@@ -3,7 +3,7 @@ import type { Journey, Profile } from '@landau/domain';
 import type { LiveResult } from '@/api-client/listener-registry';
 import { useFormatter } from '@/context/formatter-context';
 import { translate } from '@/locales/translate';
-import { formatRouteAndTime } from '@/utils/notice-text';
+import { formatRouteAndTime } from '@/utils/text/journey';
 
 import { Banner } from '../common/banner';
 import { LoadingState } from '../common/empty-state';

@@ -1,7 +1,7 @@
 import type { ChangeNotice, DispatchAlert } from '@landau/domain';
 
 import { translate } from '@/locales/translate';
-import { formatUnacknowledgedNotice } from '@/utils/dispatch/dispatch-text';
+import { formatUnacknowledgedNotice } from '@/utils/text/dispatch';
 import { listNewestPerDriver } from '@/utils/dispatch/driver-documents';
 
 import type { HintProps } from '../common/hint';

@@ -1,7 +1,7 @@
 import type { ConfirmedAction } from '@/hooks/dispatch/use-confirmed-actions';
 import { useDriverNames } from '@/hooks/dispatch/use-drivers';
 import { translate, type TranslationKey } from '@/locales/translate';
-import { formatStatus } from '@/utils/journey-text';
+import { formatStatus } from '@/utils/text/journey';
 
 import { RequestSheet } from './request-sheet';
 

@@ -5,7 +5,7 @@ import type { DispatchRow, JourneyRow } from '@/utils/dispatch/dispatch-rows';
 
 import type { HintProps } from '../common/hint';
 import { SectionHeading } from '../common/section-heading';
-import { getStatusLabel, SummaryCard } from '../jobs/summary-card';
+import { getStatusLabel, JourneyCard } from '../jobs/journey-card';
 import { getNoticeHint, listAlertHints } from './alert-hints';
 
 interface DispatchListRowProps {
@@ -45,7 +45,7 @@ export const DispatchListRow = memo(function DispatchListRow({
       );
     case 'notice':
       return (
-        <SummaryCard
+        <JourneyCard
           summary={row.notice.journey_summary}
           status={{ text: translate('dispatch.list.notAcknowledged'), color: 'warning' }}
           hints={[getNoticeHint(row.notice, getDriverName)]}
@@ -54,7 +54,7 @@ export const DispatchListRow = memo(function DispatchListRow({
       );
     case 'journey':
       return (
-        <SummaryCard
+        <JourneyCard
           summary={row.journey}
           status={getStatusLabel(row.journey.status)}
           hints={listJourneyHints(row, getDriverName)}

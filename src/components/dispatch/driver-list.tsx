@@ -23,7 +23,7 @@ export function DriverList({ search, aboveFilter, belowFilter, renderDriver }: D
   return (
     <LiveList<Profile>
       items={search.matchingDrivers}
-      hasFailed={search.hasFailed}
+      error={search.error}
       keyExtractor={(driver) => driver.id}
       renderItem={({ item }) => renderDriver(item)}
       ListHeaderComponent={

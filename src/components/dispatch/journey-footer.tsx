@@ -2,7 +2,7 @@ import { getNextStage, isActionAllowed, isActiveStatus, type JourneyStatus, type
 
 import { useOfflineReason } from '@/hooks/dispatch/use-offline-reason';
 import { translate } from '@/locales/translate';
-import { formatStatus } from '@/utils/journey-text';
+import { formatStatus } from '@/utils/text/journey';
 
 import { Button, ButtonRow } from '../common/button';
 import { DisabledReason, ErrorHint } from '../common/hint';

@@ -5,7 +5,7 @@ import { View, type ScrollView } from 'react-native';
 import { ConnectionError, isRefusal } from '@/api-client/errors';
 import { useJourneyForm } from '@/hooks/dispatch/use-journey-form';
 import { translate } from '@/locales/translate';
-import { getActionFailureText } from '@/utils/dispatch/dispatch-text';
+import { getActionFailureText } from '@/utils/text/dispatch';
 import { JOURNEY_FORM_FIELDS, type JourneyFormField, type JourneyWithContact } from '@/utils/dispatch/journey-form';
 
 import { ScrollContent } from '../common/screen-frame';
@@ -73,21 +73,21 @@ export function JourneyForm({ journeyId, original = null, current, onSaved }: Jo
         }
         disabledReason={isClosed ? translate('dispatch.form.closed') : null}
         isPending={isSaving}
-        onPress={submission.run}
+        onPress={submission.mutate}
       />
 
       <ScheduleConflictSheet
         error={submission.error}
         confirmLabel={translate('dispatch.conflict.saveAnyway')}
-        onConfirm={(conflictIds) => submission.run({ conflictIds })}
-        onClose={submission.clearError}
+        onConfirm={(conflictIds) => submission.mutate({ conflictIds })}
+        onClose={submission.reset}
       />
       {original && current && isRefusal(submission.error, 'version_conflict') && (
         <VersionConflictSheet
           original={original}
           current={current}
-          onConfirm={(version) => submission.run({ version })}
-          onClose={submission.clearError}
+          onConfirm={(version) => submission.mutate({ version })}
+          onClose={submission.reset}
         />
       )}
       <DiscardGuard isDirty={isDirty} isSaved={isSaved} onSaved={onSaved} />

@@ -2,7 +2,7 @@ import type { ChangeNotice, DispatchAlert, Journey } from '@landau/domain';
 
 import { useDriverNames } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
-import { formatStatus } from '@/utils/journey-text';
+import { formatStatus } from '@/utils/text/journey';
 
 import { Card } from '../common/card';
 import { Hint } from '../common/hint';

@@ -4,7 +4,7 @@ import { useFormatter } from '@/context/formatter-context';
 import { useDispatchTime } from '@/hooks/dispatch/use-dispatch-time';
 import { useDriverNames } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
-import { formatOfferAnswer } from '@/utils/dispatch/dispatch-text';
+import { formatOfferAnswer } from '@/utils/text/dispatch';
 
 import { Card } from '../common/card';
 import { Icon } from '../common/icon';

@@ -3,7 +3,7 @@ import { getOfferExpiry, MINUTE_MS } from '@landau/domain';
 import { useFormatter } from '@/context/formatter-context';
 import { useClockValue } from '@/hooks/use-clock-value';
 import { translate } from '@/locales/translate';
-import { formatDuration } from '@/utils/journey-text';
+import { formatDuration } from '@/utils/text/duration';
 
 import { Hint } from '../common/hint';
 import { SegmentedControl } from '../common/segmented-control';

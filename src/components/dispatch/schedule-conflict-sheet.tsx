@@ -2,7 +2,7 @@ import { isRefusal } from '@/api-client/errors';
 import { useFormatter } from '@/context/formatter-context';
 import { useDispatchJourney } from '@/hooks/dispatch/use-dispatch-journey';
 import { translate } from '@/locales/translate';
-import { formatRouteAndTime } from '@/utils/notice-text';
+import { formatRouteAndTime } from '@/utils/text/journey';
 
 import { Hint } from '../common/hint';
 import { RequestSheet } from './request-sheet';

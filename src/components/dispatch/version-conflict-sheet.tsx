@@ -4,8 +4,8 @@ import { useFormatter } from '@/context/formatter-context';
 import { useDriverNames } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
 import type { JourneyWithContact } from '@/utils/dispatch/journey-form';
-import { formatStatus } from '@/utils/journey-text';
-import { describeChanges } from '@/utils/notice-text';
+import { formatStatus } from '@/utils/text/journey';
+import { describeChanges } from '@/utils/text/notice';
 
 import { LabelledValue } from '../common/labelled-value';
 import { RequestSheet } from './request-sheet';
@@ -20,10 +20,7 @@ interface VersionConflictSheetProps {
 /** Shows what has changed since the form opened, before the owner's edit is applied on top. */
 export function VersionConflictSheet({ original, current, onConfirm, onClose }: VersionConflictSheetProps) {
   const getDriverName = useDriverNames();
-  const changes = describeChanges(
-    { changes: listFieldChanges(original, current), journey_summary: current },
-    useFormatter(),
-  );
+  const changes = describeChanges(listFieldChanges(original, current), current.currency, useFormatter());
 
   return (
     <RequestSheet

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/context/formatter-context';
-import { formatRoute } from '@/utils/journey-text';
+import { formatRoute } from '@/utils/text/journey';
 
 import { ListCard } from '../common/card';
 import { Row, RowContent, WrappingRow } from '../common/row';

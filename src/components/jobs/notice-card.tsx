@@ -1,84 +1,48 @@
-import type { ChangeNotice } from '@landau/domain';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { JourneyNotice, JourneyNoticeType } from '@landau/domain';
+import { useNavigation } from '@react-navigation/native';
 
-import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
-import { useTheme } from '@/context/theme-context';
-import type { NoticeAcknowledgement } from '@/hooks/jobs/use-change-notices';
+import { useNoticeAcknowledgement } from '@/hooks/jobs/use-change-notices';
 import { translate } from '@/locales/translate';
-import { formatRoute } from '@/utils/journey-text';
-import { describeNotice, type ChangeDescription } from '@/utils/notice-text';
+import { formatRoute } from '@/utils/text/journey';
 
-import { Button } from '../common/button';
-import { Card } from '../common/card';
-import { Text } from '../common/text';
+import { AcknowledgeableCard, type AcknowledgeableCardProps } from './acknowledgeable-card';
+import { ChangeList } from './change-list';
 
-/** At the default text size. With less room than this, the button moves under the text. */
-const MIN_TEXT_WIDTH = 168;
+const NOTICE_STYLES: Record<JourneyNoticeType, Pick<AcknowledgeableCardProps, 'icon' | 'color'>> = {
+  assigned: { icon: 'add-circle', color: 'success' },
+  returned: { icon: 'add-circle', color: 'success' },
+  edited: { icon: 'create', color: 'warning' },
+  request_declined: { icon: 'alert-circle', color: 'warning' },
+  start_undone: { icon: 'alert-circle', color: 'warning' },
+  removed: { icon: 'remove-circle', color: 'error' },
+  cancelled: { icon: 'close-circle', color: 'error' },
+};
 
-function ChangeLine({ change: { label, values }, hasLabel }: { change: ChangeDescription; hasLabel: boolean }) {
-  if (!values)
-    return hasLabel && <Text variant="small">{translate('jobs.notice.fieldChanged', { field: label })}</Text>;
-
-  return (
-    <Text variant="small" aria-label={translate('jobs.notice.valueChanged', { field: label, ...values })}>
-      {hasLabel && `${label}: `}
-      <Text variant="small" color="secondaryText" style={styles.oldValue}>
-        {values.oldValue}
-      </Text>
-      {' → '}
-      <Text variant="small" weight="semibold">
-        {values.newValue}
-      </Text>
-    </Text>
-  );
+interface NoticeCardProps {
+  notice: JourneyNotice;
+  /** The card's position in a list of notices. */
+  index?: number;
+  /** The card is on its journey's own screen. */
+  isJourneyOpen?: boolean;
 }
 
-export function NoticeCard({
-  notice,
-  acknowledgement,
-}: {
-  notice: ChangeNotice;
-  acknowledgement: NoticeAcknowledgement;
-}) {
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const { title, subtitle, changes } = describeNotice(notice, useFormatter());
+export function NoticeCard({ notice, index = 0, isJourneyOpen = false }: NoticeCardProps) {
+  const { journeyId, type, summary, changes, noticeIds } = notice;
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatter();
+  const acknowledgeNotices = useNoticeAcknowledgement();
 
   return (
-    <Card style={[styles.card, { backgroundColor: colors.warningBackground }]}>
-      <View style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]} accessible>
-        <Text weight="semibold" color="warning">
-          {title}
-        </Text>
-        <Text variant="small">{subtitle}</Text>
-        {changes.map((change) => (
-          <ChangeLine key={change.label} change={change} hasLabel={changes.length > 1} />
-        ))}
-      </View>
-      <Button
-        label={translate('jobs.notice.acknowledge')}
-        accessibilityLabel={translate('jobs.notice.acknowledgeLabel', {
-          title,
-          route: formatRoute(notice.journey_summary),
-        })}
-        variant="outline"
-        size="compact"
-        isDisabled={acknowledgement.isCoolingDown}
-        onPress={() => acknowledgement.acknowledgeNotice(notice.id)}
-      />
-    </Card>
+    <AcknowledgeableCard
+      {...NOTICE_STYLES[type]}
+      contentKey={`${noticeIds.at(-1)}/${index}`}
+      title={translate(`notices.titles.${type}`)}
+      description={`${formatDateTime(summary.pickup_time)}\n${formatRoute(summary)}`}
+      onOpen={isJourneyOpen ? undefined : () => navigation.navigate('Journey', { journeyId }, { pop: true })}
+      onAcknowledge={() => acknowledgeNotices(noticeIds)}
+    >
+      {changes.length > 0 && <ChangeList changes={changes} currency={summary.currency} />}
+    </AcknowledgeableCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingVertical: SPACING.md,
-  },
-  content: { flexGrow: 1, flexShrink: 1 },
-  oldValue: { textDecorationLine: 'line-through' },
-});

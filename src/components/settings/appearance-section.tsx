@@ -1,6 +1,6 @@
 import { APPEARANCES } from '@landau/domain';
 
-import { useRuntime } from '@/context/runtime-context';
+import { usePreferenceUpdate } from '@/hooks/settings/use-preferences';
 import { useProfile } from '@/hooks/use-account';
 import { translate } from '@/locales/translate';
 
@@ -8,7 +8,7 @@ import { SegmentedControl } from '../common/segmented-control';
 import { SettingsSection } from './settings-section';
 
 export function AppearanceSection() {
-  const { pendingWrites } = useRuntime();
+  const updatePreferences = usePreferenceUpdate();
   const profile = useProfile();
   const title = translate('settings.appearance.title');
 
@@ -19,7 +19,7 @@ export function AppearanceSection() {
         segmentRole="radio"
         segments={APPEARANCES.map((value) => ({ value, label: translate(`settings.appearance.${value}`) }))}
         selectedValue={profile.appearance}
-        onSelect={(appearance) => pendingWrites.updatePreferences({ appearance })}
+        onSelect={(appearance) => updatePreferences({ appearance })}
       />
     </SettingsSection>
   );

@@ -1,7 +1,5 @@
-import { useStore } from 'zustand';
-
-import { useRuntime } from '@/context/runtime-context';
 import { useServices } from '@/context/services-context';
+import { usePreferenceUpdate, usePushStatus } from '@/hooks/settings/use-preferences';
 import { useProfile } from '@/hooks/use-account';
 import { translate } from '@/locales/translate';
 
@@ -13,8 +11,8 @@ import { SwitchRow } from './switch-row';
 
 export function NotificationsSection() {
   const { linking } = useServices();
-  const { pendingWrites, pushRegistration } = useRuntime();
-  const status = useStore(pushRegistration.store, (state) => state.status);
+  const updatePreferences = usePreferenceUpdate();
+  const status = usePushStatus();
   const profile = useProfile();
 
   return (
@@ -24,7 +22,7 @@ export function NotificationsSection() {
           label={translate('settings.notifications.offers')}
           description={translate('settings.notifications.offersHelp')}
           isChecked={profile.notify_offers}
-          onChange={(isChecked) => pendingWrites.updatePreferences({ notify_offers: isChecked })}
+          onChange={(isChecked) => updatePreferences({ notify_offers: isChecked })}
         />
       </Card>
       {status === 'blocked' && (

@@ -1,8 +1,8 @@
 import { REMINDER_MINUTES_OPTIONS } from '@landau/domain';
 
-import { useRuntime } from '@/context/runtime-context';
 import { useServices } from '@/context/services-context';
 import { useCanScheduleExactAlarms } from '@/hooks/settings/use-can-schedule-exact-alarms';
+import { usePreferenceUpdate } from '@/hooks/settings/use-preferences';
 import { useProfile } from '@/hooks/use-account';
 import { translate } from '@/locales/translate';
 
@@ -13,7 +13,7 @@ import { SettingsSection } from './settings-section';
 
 export function ReminderSection() {
   const { push } = useServices();
-  const { pendingWrites } = useRuntime();
+  const updatePreferences = usePreferenceUpdate();
   const profile = useProfile();
   const canScheduleExactAlarms = useCanScheduleExactAlarms();
   const title = translate('settings.leadTime.title');
@@ -28,7 +28,7 @@ export function ReminderSection() {
           label: translate('common.duration.minutes', { minutes }),
         }))}
         selectedValue={profile.reminder_minutes}
-        onSelect={(minutes) => pendingWrites.updatePreferences({ reminder_minutes: minutes })}
+        onSelect={(minutes) => updatePreferences({ reminder_minutes: minutes })}
       />
       {profile.push_token === null && !canScheduleExactAlarms && (
         <Banner

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/context/services-context';
 import { useUnsentWork } from '@/hooks/trip/use-unsent-work';
-import { useRequest } from '@/hooks/use-request';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 
 import { Button } from '../common/button';
@@ -11,7 +11,7 @@ import { Sheet } from '../common/sheet';
 
 /** Asks for confirmation while trip updates are unsent. The sheet closes by itself once they have been sent. */
 export function SignOutButton() {
-  const signOut = useRequest(useServices().session.signOut);
+  const signOut = useExclusiveMutation(useServices().session.signOut);
   const { stageCount, pointCount, messageCount } = useUnsentWork();
   const hasUnsentWork = stageCount + pointCount + messageCount > 0;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -24,7 +24,7 @@ export function SignOutButton() {
         label={translate('settings.signOut')}
         variant="outline"
         isPending={signOut.isPending}
-        onPress={hasUnsentWork ? () => setIsSheetOpen(true) : signOut.run}
+        onPress={hasUnsentWork ? () => setIsSheetOpen(true) : signOut.mutate}
       />
       <Sheet
         isOpen={isSheetOpen}
@@ -49,7 +49,7 @@ export function SignOutButton() {
           label={translate('settings.unsent.confirm')}
           variant="destructive"
           isPending={signOut.isPending}
-          onPress={signOut.run}
+          onPress={signOut.mutate}
         />
         <Button label={translate('settings.unsent.cancel')} isDisabled={signOut.isPending} onPress={closeSheet} />
       </Sheet>

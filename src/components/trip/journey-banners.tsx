@@ -2,11 +2,12 @@ import { findScheduleConflicts, isActiveStatus, type Journey } from '@landau/dom
 
 import { useFormatter } from '@/context/formatter-context';
 import { useSchedule } from '@/hooks/jobs/use-assigned-journeys';
-import { useChangeNotices } from '@/hooks/jobs/use-change-notices';
+import { useJourneyNotice } from '@/hooks/jobs/use-change-notices';
+import { useScheduleParameters } from '@/hooks/jobs/use-driver-schedule';
 import { useUnsentStageCount } from '@/hooks/trip/use-unsent-work';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { translate } from '@/locales/translate';
-import { formatConflict } from '@/utils/conflict-text';
+import { formatConflict } from '@/utils/text/schedule';
 
 import { Banner } from '../common/banner';
 import { LocationWarning } from './location-warning';
@@ -18,8 +19,7 @@ function CompletedBanner({ journeyId }: { journeyId: string }) {
 
 /** Takes over from the cancellation's notice, which says the same, once that is acknowledged. */
 function CancelledBanner({ journeyId }: { journeyId: string }) {
-  const notices = useChangeNotices();
-  if (notices.some((notice) => notice.journey_id === journeyId && notice.notice_type === 'cancelled')) return null;
+  if (useJourneyNotice(journeyId)) return null;
   return (
     <Banner
       tone="warning"
@@ -45,7 +45,9 @@ function ReassignmentBanner({ reason }: { reason: string }) {
 
 export function JourneyBanners({ journey }: { journey: Journey }) {
   const formatter = useFormatter();
-  const conflicts = findScheduleConflicts(journey, useSchedule());
+  const schedule = useSchedule();
+  const parameters = useScheduleParameters(schedule);
+  const conflicts = findScheduleConflicts(journey, schedule, parameters);
 
   if (journey.status === 'completed') return <CompletedBanner journeyId={journey.id} />;
   if (journey.status === 'cancelled') return <CancelledBanner journeyId={journey.id} />;
@@ -54,7 +56,7 @@ export function JourneyBanners({ journey }: { journey: Journey }) {
       {isActiveStatus(journey.status) && <LocationWarning journeyId={journey.id} />}
       {journey.reassignment_request && <ReassignmentBanner reason={journey.reassignment_request.reason} />}
       {conflicts.map((conflict) => (
-        <Banner key={conflict.id} tone="warning" title={formatConflict(journey, conflict, formatter)} />
+        <Banner key={conflict.id} tone="warning" title={formatConflict(journey, conflict, parameters, formatter)} />
       ))}
     </>
   );

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '@/context/formatter-context';
 import { useClockValue } from '@/hooks/use-clock-value';
 import { translate } from '@/locales/translate';
-import { formatApproximateDuration } from '@/utils/countdown-text';
-import { formatDuration } from '@/utils/journey-text';
+import { formatApproximateDuration, formatDuration } from '@/utils/text/duration';
 
 import { WrappingRow } from '../common/row';
 import { Text } from '../common/text';
@@ -34,7 +33,9 @@ export function JourneyHeading({ journey }: { journey: Journey }) {
           </Text>
         )}
       </View>
-      <Text variant="title">{formatMoney(journey.fare_minor, journey.currency)}</Text>
+      <Text variant="title" isStruckThrough={journey.status === 'cancelled'}>
+        {formatMoney(journey.fare_minor, journey.currency)}
+      </Text>
     </WrappingRow>
   );
 }

@@ -1,10 +1,10 @@
-import { useChangeNotices, useNoticeAcknowledgement } from '@/hooks/jobs/use-change-notices';
+import { useJourneyNotice } from '@/hooks/jobs/use-change-notices';
+import { useSubjectsInView } from '@/hooks/use-toast';
 
 import { NoticeCard } from '../jobs/notice-card';
 
 export function JourneyNotices({ journeyId }: { journeyId: string }) {
-  const acknowledgement = useNoticeAcknowledgement();
-  return useChangeNotices()
-    .filter((notice) => notice.journey_id === journeyId)
-    .map((notice) => <NoticeCard key={notice.id} notice={notice} acknowledgement={acknowledgement} />);
+  const notice = useJourneyNotice(journeyId);
+  useSubjectsInView((subject) => subject === `notice/${journeyId}`);
+  return notice ? <NoticeCard notice={notice} isJourneyOpen /> : null;
 }

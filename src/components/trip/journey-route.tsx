@@ -42,7 +42,7 @@ export function JourneyRoute({ journey }: { journey: Journey }) {
               label={translate(`trip.navigation.apps.${app}`)}
               icon="navigate"
               variant="soft"
-              onPress={() => openLink.run(url)}
+              onPress={() => openLink.mutate(url)}
             />
           ))}
           <ErrorHint text={openLink.error === null ? null : translate('trip.navigation.openFailed')} />

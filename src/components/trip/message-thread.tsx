@@ -1,12 +1,10 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
-import { createMessagesQuery } from '@/api-client/queries/messages';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
-import { useRuntime } from '@/context/runtime-context';
 import { useMessageThread } from '@/hooks/trip/use-message-thread';
-import { useNewItemsListener } from '@/hooks/use-new-items-listener';
+import { useNewItems } from '@/hooks/use-new-items';
 import { translate } from '@/locales/translate';
 
 import { Banner } from '../common/banner';
@@ -28,10 +26,14 @@ export function MessageThread({ journeyId, passengerName }: { journeyId: string;
   const messageCount = (messages?.length ?? 0) + outgoingMessages.length;
   const visibleMessages = expandedAtCount === null ? messages?.slice(-INITIAL_MESSAGE_COUNT) : messages;
 
-  useNewItemsListener(createMessagesQuery(useRuntime().userId, journeyId), (newMessages) => {
-    const replies = newMessages.filter((message) => message.sender === 'passenger');
-    replies.forEach(({ body }) => AccessibilityInfo.announceForAccessibility(`${passengerName}: ${body}`));
-  });
+  useNewItems(
+    messages,
+    ({ id }) => id,
+    (newMessages) => {
+      const replies = newMessages.filter((message) => message.sender === 'passenger');
+      replies.forEach(({ body }) => AccessibilityInfo.announceForAccessibility(`${passengerName}: ${body}`));
+    },
+  );
 
   return (
     <ScrollView

@@ -1,6 +1,6 @@
 import { useRuntime } from '@/context/runtime-context';
 import { useServices } from '@/context/services-context';
-import { useRequest } from '@/hooks/use-request';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { LocationScope } from '@/services/location-service';
 import type { LocationProblem } from '@/services/trip/location-problem';
@@ -19,12 +19,12 @@ interface PermissionRequestSheetProps {
 /** Explains why `scope` is needed before it shows the system prompt. */
 export function PermissionRequestSheet({ scope, onAnswered, onClose }: PermissionRequestSheetProps) {
   const { trip } = useRuntime();
-  const request = useRequest(() => trip.requestPermission(scope).catch(console.error).then(onAnswered));
+  const request = useExclusiveMutation(() => trip.requestPermission(scope).catch(console.error).then(onAnswered));
 
   return (
     <Sheet isOpen title={translate(`trip.permission.${scope}.title`)} onClose={onClose}>
       <Text color="secondaryText">{translate(`trip.permission.${scope}.help`)}</Text>
-      <Button label={translate('trip.permission.continue')} isPending={request.isPending} onPress={request.run} />
+      <Button label={translate('trip.permission.continue')} isPending={request.isPending} onPress={request.mutate} />
       <Button label={translate('trip.notNow')} variant="outline" onPress={onClose} />
     </Sheet>
   );

@@ -9,7 +9,6 @@ import { Hint } from '../common/hint';
 import { Row, RowContent } from '../common/row';
 import { Text } from '../common/text';
 import { StageStepper } from './stage-stepper';
-import { StepBackButton } from './step-back-button';
 
 function SharingStatus() {
   const permission = useLocationPermission();
@@ -45,7 +44,6 @@ export function ProgressCard({ journey }: { journey: Journey }) {
           <SharingStatus />
         </>
       )}
-      {journey.status === 'arrived_pickup' && <StepBackButton journey={journey} />}
     </Card>
   );
 }

@@ -1,11 +1,10 @@
 import { LIMITS } from '@landau/domain';
 import { useState } from 'react';
 
-import { useRuntime } from '@/context/runtime-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
-import { useRequest } from '@/hooks/use-request';
+import { useCallable } from '@/hooks/use-callable';
+import { useIsOffline } from '@/hooks/use-connection';
 import { translate } from '@/locales/translate';
-import { getErrorText, getLengthError } from '@/utils/error-text';
+import { getErrorText, getLengthError } from '@/utils/text/error';
 
 import { Button, ButtonRow } from '../common/button';
 import { DisabledReason, ErrorHint } from '../common/hint';
@@ -20,11 +19,10 @@ interface ReassignmentFormProps {
 }
 
 export function ReassignmentForm({ journeyId, initialReason, onChangeReason, onClose }: ReassignmentFormProps) {
-  const { call } = useRuntime();
   const isOffline = useIsOffline();
   const [text, setText] = useState(initialReason);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const request = useRequest(() => call('requestReassignment', { journey_id: journeyId, reason: text }).then(onClose));
+  const request = useCallable('requestReassignment');
   const isEmpty = text.trim() === '';
   const lengthError = getLengthError(text, LIMITS.maxReasonLength);
 
@@ -35,7 +33,8 @@ export function ReassignmentForm({ journeyId, initialReason, onChangeReason, onC
 
   function submitRequest(): void {
     setWasSubmitted(true);
-    if (!isEmpty && lengthError === null) request.run();
+    if (!isEmpty && lengthError === null)
+      request.mutate({ journey_id: journeyId, reason: text }, { onSuccess: onClose });
   }
 
   return (

@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStorageRequest } from '@/hooks/trip/use-storage-request';
 import { translate } from '@/locales/translate';
 import type { StageChange } from '@/services/trip/stage-state';
-import { formatRoute, formatStatus } from '@/utils/journey-text';
+import { formatRoute, formatStatus } from '@/utils/text/journey';
 
 import { Banner } from '../common/banner';
 import { Button, ButtonRow } from '../common/button';
@@ -27,7 +27,7 @@ function ConflictBanner({ change }: { change: StageChange }) {
         label={translate('trip.conflict.resume')}
         size="compact"
         isPending={resume.isPending}
-        onPress={resume.run}
+        onPress={resume.mutate}
       />
     </Banner>
   );
@@ -62,7 +62,7 @@ function UnrecordedBanner({ journeyId, route, changes }: UnrecordedTrip) {
           variant="outline"
           size="compact"
           flexGrow={1}
-          onPress={() => dismiss.run(journeyId)}
+          onPress={() => dismiss.mutate(journeyId)}
         />
       </ButtonRow>
     </Banner>

@@ -7,7 +7,7 @@ import { FADE_DURATION_MS } from '@/constants/motion';
 import { useIsMotionReduced } from '@/context/reduced-motion-context';
 import { useTheme } from '@/context/theme-context';
 import { translate } from '@/locales/translate';
-import { formatStatus } from '@/utils/journey-text';
+import { formatStatus } from '@/utils/text/journey';
 
 import { Text } from '../common/text';
 

@@ -45,7 +45,7 @@ export function StartTripButton({ journey }: { journey: Journey }) {
       <Button
         label={translate('trip.stage.actions.en_route_pickup')}
         isDisabled={refusalText !== null}
-        onPress={start.run}
+        onPress={start.mutate}
       />
       {activeSheet === 'request' && (
         <PermissionRequestSheet

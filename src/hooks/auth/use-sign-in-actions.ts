@@ -6,7 +6,7 @@ import { useServices } from '@/context/services-context';
 
 export function useSignInActions() {
   const { api, clock, session } = useServices();
-  const call = api.createCaller(null);
+  const callFunction = api.createCaller(null);
   // A code works once. Its token is kept, so that a retry after a later failure does not need a new code.
   const verifiedCodeRef = useRef<{ code: string; token: string }>(null);
 
@@ -14,7 +14,7 @@ export function useSignInActions() {
     /** A rate limit is not a failure: it means that a code has been sent, which the user can still enter. */
     async requestCode(email: string): Promise<{ isSent: boolean; resendTimeMs: number }> {
       try {
-        await call('requestCode', { email });
+        await callFunction('requestCode', { email });
         return { isSent: true, resendTimeMs: clock.getTime() + CODE_RESEND_INTERVAL_MS };
       } catch (error) {
         if (!isRefusal(error, 'rate_limited')) throw error;
@@ -24,7 +24,7 @@ export function useSignInActions() {
 
     async signIn(email: string, code: string): Promise<{ isAuthorised: boolean }> {
       if (verifiedCodeRef.current?.code !== code) {
-        const { token } = await call('verifyCode', { email, code });
+        const { token } = await callFunction('verifyCode', { email, code });
         verifiedCodeRef.current = { code, token };
       }
       await session.signIn(verifiedCodeRef.current.token);

@@ -17,7 +17,7 @@ export type ConfirmedAction = { journey: Journey } & (
 /** The actions of the journey screen that need only a confirmation. */
 export function useConfirmedActions(journeyId: string) {
   const navigation = useNavigation();
-  const { call } = useRuntime();
+  const { callFunction } = useRuntime();
   const { clock } = useServices();
   const [selectedAction, setSelectedAction] = useState<ConfirmedAction | null>(null);
   const [sentActionType, setSentActionType] = useState<ConfirmedAction['type'] | null>(null);
@@ -28,7 +28,7 @@ export function useConfirmedActions(journeyId: string) {
     const target = { journey_id: journeyId, version: action.journey.version };
     switch (action.type) {
       case 'advance':
-        await call('changeStage', {
+        await callFunction('changeStage', {
           ...target,
           to_status: action.stage,
           request_id: nanoid(),
@@ -36,10 +36,10 @@ export function useConfirmedActions(journeyId: string) {
         });
         break;
       case 'cancel':
-        await call('cancelJourney', target);
+        await callFunction('cancelJourney', target);
         break;
       case 'delete':
-        await call('deleteJourney', { journey_id: journeyId });
+        await callFunction('deleteJourney', { journey_id: journeyId });
         if (navigation.isFocused()) navigation.goBack();
     }
     return translate(`dispatch.${action.type}.done`);
@@ -49,6 +49,6 @@ export function useConfirmedActions(journeyId: string) {
     selectedAction,
     pendingActionType: request.isPending ? sentActionType : null,
     selectAction: setSelectedAction,
-    confirmAction: request.run,
+    confirmAction: request.mutate,
   };
 }

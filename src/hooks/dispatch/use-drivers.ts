@@ -34,7 +34,7 @@ export function useDriverSearch({ isAccessRequired }: { isAccessRequired: boolea
     return drivers?.filter((driver) => normalizeName(driver.display_name).includes(searchText));
   }, [drivers, filterText]);
 
-  return { drivers, matchingDrivers, hasFailed: error !== undefined, filterText, setFilterText };
+  return { drivers, matchingDrivers, error, filterText, setFilterText };
 }
 
 export type DriverSearch = ReturnType<typeof useDriverSearch>;

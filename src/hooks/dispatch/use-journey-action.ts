@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 
 import { isRefusal } from '@/api-client/errors';
 import { useServices } from '@/context/services-context';
-import { getActionFailureText } from '@/utils/dispatch/dispatch-text';
+import { getActionFailureText } from '@/utils/text/dispatch';
 import { showToast } from '@/utils/toast';
 
-import { useRequest, type RequestState } from '../use-request';
+import { useExclusiveMutation, type Mutation } from '../use-exclusive-mutation';
 
 /**
  * Runs `sendRequest`, which resolves to its success message, and then shows the journey's screen with any failure.
  * `error` holds only the refusals that the owner can resolve where they are.
  */
-export function useJourneyAction<Args extends unknown[]>(
+export function useJourneyAction<Variables = void>(
   journeyId: string,
-  sendRequest: (...args: Args) => Promise<string>,
-): RequestState<Args> {
+  sendRequest: (variables: Variables) => Promise<string>,
+): Mutation<Variables, void> {
   const navigation = useNavigation();
   const { haptics } = useServices();
 
@@ -24,9 +24,9 @@ export function useJourneyAction<Args extends unknown[]>(
     else if (failureText) showToast({ title: failureText });
   }
 
-  return useRequest(async (...args: Args) => {
+  return useExclusiveMutation(async (variables: Variables) => {
     try {
-      showToast({ title: await sendRequest(...args) });
+      showToast({ title: await sendRequest(variables) });
       showOutcome();
     } catch (error) {
       if (isRefusal(error, 'schedule_conflict') || isRefusal(error, 'driver_not_authorised')) throw error;

@@ -17,7 +17,7 @@ import {
 } from '@/utils/dispatch/journey-form';
 
 import { useOperator } from '../use-account';
-import { useRequest } from '../use-request';
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 import { useJourneyWriter, type SaveConfirmations } from './use-journey-writer';
 
 /** The state of the form that edits `original`, or creates a journey when that is null. */
@@ -54,7 +54,7 @@ export function useJourneyForm(journeyId: string, original: JourneyWithContact |
     }
   }
 
-  const submission = useRequest((newConfirmations?: SaveConfirmations) =>
+  const submission = useExclusiveMutation((newConfirmations?: SaveConfirmations) =>
     form.handleSubmit((fields) => saveFields(fields, newConfirmations))(),
   );
 

@@ -14,14 +14,14 @@ export interface SaveConfirmations {
 
 /** Returns a function that saves the form: as an edit of `original`, or as a new journey when that is null. */
 export function useJourneyWriter(journeyId: string, original: JourneyWithContact | null) {
-  const { call } = useRuntime();
+  const { callFunction } = useRuntime();
   // A request with no response may have been applied, so later edits are compared with its fields too.
   const baselinesRef = useRef<JourneyFields[]>(original ? [original] : []);
 
   async function updateJourney(fields: JourneyFields, version: number, conflictIds?: string[]): Promise<void> {
     const edit = buildJourneyEdit(baselinesRef.current, fields);
     if (Object.keys(edit).length === 0) return;
-    await call('updateJourney', {
+    await callFunction('updateJourney', {
       journey_id: journeyId,
       version,
       journey_fields: edit,
@@ -32,7 +32,7 @@ export function useJourneyWriter(journeyId: string, original: JourneyWithContact
   /** Where an earlier attempt created the journey, what has been typed since is saved as an edit. */
   async function createJourney(fields: JourneyFields, conflictIds?: string[]): Promise<void> {
     try {
-      const { version } = await call('createJourney', { journey_id: journeyId, journey_fields: fields });
+      const { version } = await callFunction('createJourney', { journey_id: journeyId, journey_fields: fields });
       if (version > INITIAL_JOURNEY_VERSION) await updateJourney(fields, version, conflictIds);
     } catch (error) {
       const existsWithOtherFields = isRefusal(error, 'invalid_request') && error.details.field === 'journey_id';

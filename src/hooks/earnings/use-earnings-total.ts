@@ -6,7 +6,7 @@ import { FIRST_PAGE_SIZE } from '@/constants/paging';
 import { useRuntime } from '@/context/runtime-context';
 import { useServices } from '@/context/services-context';
 
-import { useIsOffline } from '../use-is-offline';
+import { useIsOffline } from '../use-connection';
 import { useLiveQuery } from '../use-live-query';
 
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
@@ -28,7 +28,7 @@ export function useEarningsTotal(range: TimeRange, currency: string): TotalResul
 
   const { data: total, isError } = useQuery({
     queryKey: ['earnings-total', range, currency, newestIds],
-    queryFn: () => fetchEarningsTotal(api.getFirestore(), { driverId: userId, currency, range }),
+    queryFn: () => fetchEarningsTotal(api, { driverId: userId, currency, range }),
     enabled: newestIds !== undefined && !isOffline,
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,

@@ -2,8 +2,10 @@ import { isScheduledStatus, type Journey } from '@landau/domain';
 import { useMemo } from 'react';
 
 import type { LiveResult } from '@/api-client/listener-registry';
+import { useRuntime } from '@/context/runtime-context';
 
 import { useLocalJourneys } from '../trip/use-local-journeys';
+import { useLiveQuery } from '../use-live-query';
 
 const EMPTY_SCHEDULE: Journey[] = [];
 
@@ -13,7 +15,20 @@ export function useAssignedJourneys(): LiveResult<Journey[]> {
   return { data: useMemo(() => journeys?.filter(({ status }) => isScheduledStatus(status)), [journeys]), error };
 }
 
-/** The journeys to check for schedule conflicts. The server checks again, so it can be empty while loading. */
+/** As `useAssignedJourneys`, but empty while loading. */
 export function useSchedule(): Journey[] {
   return useAssignedJourneys().data ?? EMPTY_SCHEDULE;
+}
+
+/** The driver's assigned journeys, and the newest page of their closed ones. */
+export function useOwnJourneys(): LiveResult<Journey[]> {
+  const { data: localJourneys, error } = useLocalJourneys();
+  const { data: closedJourneys = EMPTY_SCHEDULE } = useLiveQuery(useRuntime().queries.closedJourneys);
+
+  const data = useMemo(() => {
+    // A journey that has just closed is in both lists for a moment.
+    const closedIds = new Set(closedJourneys.map(({ id }) => id));
+    return localJourneys?.filter(({ id }) => !closedIds.has(id)).concat(closedJourneys);
+  }, [localJourneys, closedJourneys]);
+  return { data, error };
 }

@@ -1,43 +1,34 @@
-import type { ChangeNotice } from '@landau/domain';
+import { foldChangeNotices, HOUR_MS, type JourneyNotice } from '@landau/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { createUnacknowledgedNoticesQuery } from '@/api-client/queries/change-notices';
+import type { LiveResult } from '@/api-client/listener-registry';
 import { useRuntime } from '@/context/runtime-context';
 
+import { useClockValue } from '../use-clock-value';
 import { useLiveQuery } from '../use-live-query';
-import { useTapCooldown } from '../use-tap-cooldown';
+import { useOwnJourneys } from './use-assigned-journeys';
 
-/** The notices that the driver has not acknowledged, newest first. */
-export function useChangeNotices(): ChangeNotice[] {
-  const { userId, pendingWrites } = useRuntime();
-  const { data: notices } = useLiveQuery(createUnacknowledgedNoticesQuery(userId));
+/** One notice for each journey with a change that the driver has not acknowledged, newest first. */
+export function useChangeNotices(): LiveResult<JourneyNotice[]> {
+  const { queries, pendingWrites } = useRuntime();
+  const { data: notices, error } = useLiveQuery(queries.changeNotices);
+  const { data: journeys } = useOwnJourneys();
   const acknowledgedIds = useStore(pendingWrites.store, (state) => state.acknowledged_notice_ids);
+  const hourStartMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
 
-  return useMemo(
-    () =>
-      (notices ?? [])
-        .filter((notice) => !acknowledgedIds.includes(notice.id))
-        .sort((first, second) => second.created_at - first.created_at),
-    [notices, acknowledgedIds],
-  );
+  const data = useMemo(() => {
+    const unacknowledgedNotices = notices?.filter(({ id }) => !acknowledgedIds.includes(id));
+    return unacknowledgedNotices && journeys && foldChangeNotices(unacknowledgedNotices, journeys, hourStartMs);
+  }, [notices, acknowledgedIds, journeys, hourStartMs]);
+  return { data, error };
 }
 
-export interface NoticeAcknowledgement {
-  acknowledgeNotice(noticeId: string): void;
-  isCoolingDown: boolean;
+export function useJourneyNotice(journeyId: string): JourneyNotice | undefined {
+  return useChangeNotices().data?.find((notice) => notice.journeyId === journeyId);
 }
 
-/** Share one between the notices of a list: the next one takes its position, and a double tap must not dismiss it. */
-export function useNoticeAcknowledgement(): NoticeAcknowledgement {
-  const { pendingWrites } = useRuntime();
-  const { isCoolingDown, startCooldown } = useTapCooldown();
-
-  return {
-    isCoolingDown,
-    acknowledgeNotice(noticeId) {
-      startCooldown();
-      pendingWrites.acknowledgeNotice(noticeId);
-    },
-  };
+/** Returns a function that acknowledges notices at once, and tells dispatch when there is a connection. */
+export function useNoticeAcknowledgement(): (noticeIds: string[]) => void {
+  return useRuntime().pendingWrites.acknowledgeNotices;
 }

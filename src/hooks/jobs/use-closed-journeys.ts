@@ -2,21 +2,20 @@ import type { Journey } from '@landau/domain';
 import { useMemo } from 'react';
 
 import { createClosedJourneysQuery, type JourneySortField } from '@/api-client/queries/journeys';
-import { FIRST_PAGE_SIZE } from '@/constants/paging';
 import { useRuntime } from '@/context/runtime-context';
 
 import { useLocalJourneys } from '../trip/use-local-journeys';
-import { useIsOffline } from '../use-is-offline';
+import { useIsOffline } from '../use-connection';
 import { useLiveQuery } from '../use-live-query';
 import { usePagedLiveQuery, type PagedResult } from '../use-paged-live-query';
 
 /** The driver's completed and cancelled journeys, including those whose completion is still queued. */
 export function useClosedJourneys(sortField: JourneySortField): PagedResult<Journey> {
-  const { userId } = useRuntime();
+  const { userId, queries } = useRuntime();
   const result = usePagedLiveQuery((maxCount) => createClosedJourneysQuery(userId, sortField, maxCount));
   const localJourneys = useLocalJourneys().data;
   // Only the newest page is stored, so offline it stands in for every order.
-  const storedPage = useLiveQuery(createClosedJourneysQuery(userId, 'pickup_time', FIRST_PAGE_SIZE)).data;
+  const storedPage = useLiveQuery(queries.closedJourneys).data;
   const isOffline = useIsOffline();
   const loadedJourneys = result.data ?? (isOffline ? storedPage : undefined);
 

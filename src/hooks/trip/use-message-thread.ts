@@ -8,7 +8,7 @@ import type { OutgoingMessage } from '@/services/trip/message-outbox';
 import { useLiveQuery } from '../use-live-query';
 
 export function useOutgoingMessages(journeyId: string): OutgoingMessage[] {
-  const messages = useStore(useRuntime().messageOutbox.store, (state) => state.messages);
+  const messages = useStore(useRuntime().messageOutbox.store);
   return messages.filter((message) => message.journey_id === journeyId);
 }
 

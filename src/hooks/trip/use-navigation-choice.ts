@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useServices } from '@/context/services-context';
 import { getNavigationLinks } from '@/utils/navigation-apps';
 
-import { useRequest } from '../use-request';
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 
 /** The state of the navigation sheet. `endpoint` is null while it is closed. */
 export function useNavigationChoice(journey: Journey) {
@@ -13,13 +13,13 @@ export function useNavigationChoice(journey: Journey) {
   const [endpoint, setEndpoint] = useState<Endpoint | null>(null);
   const [installedFlags, setInstalledFlags] = useState<boolean[]>([]);
   const closeSheet = () => setEndpoint(null);
-  const openLink = useRequest((url: string) => linking.openUrl(url).then(closeSheet));
+  const openLink = useExclusiveMutation((url: string) => linking.openUrl(url).then(closeSheet));
   // Derived on each render, so that an open sheet follows an edit of the address.
   const { systemLink, appLinks } = getNavigationLinks(journey, endpoint ?? 'pickup', Platform.OS);
 
   async function openSheet(targetEndpoint: Endpoint): Promise<void> {
     setInstalledFlags(await Promise.all(appLinks.map(({ url }) => linking.canOpenUrl(url).catch(() => false))));
-    openLink.clearError();
+    openLink.reset();
     setEndpoint(targetEndpoint);
   }
 

@@ -3,14 +3,14 @@ import { useServices } from '@/context/services-context';
 import { translate } from '@/locales/translate';
 import { showToast } from '@/utils/toast';
 
-import { useRequest, type RequestState } from '../use-request';
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 
-export function usePassengerCall(journeyId: string): RequestState<[]> {
-  const { call } = useRuntime();
+export function usePassengerCall(journeyId: string) {
+  const { callFunction } = useRuntime();
   const { linking } = useServices();
 
-  return useRequest(async () => {
-    const { relay_number: phoneNumber, pin } = await call('getRelayNumber', { journey_id: journeyId });
+  return useExclusiveMutation(async () => {
+    const { relay_number: phoneNumber, pin } = await callFunction('getRelayNumber', { journey_id: journeyId });
     // Each comma is a pause, after which the dialler sends the PIN as tones.
     await linking.openUrl(`tel:${phoneNumber},,${pin}`).catch(() => {
       showToast({

@@ -1,9 +1,9 @@
 import { translate } from '@/locales/translate';
 
-import { useRequest } from '../use-request';
+import { useExclusiveMutation } from '../use-exclusive-mutation';
 
-/** As `useRequest`, for an action that can fail only by failing to read or write the phone's storage. */
-export function useStorageRequest<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
-  const { run, isPending, error } = useRequest(action);
-  return { run, isPending, errorText: error === null ? null : translate('trip.storageError') };
+/** As `useExclusiveMutation`, for an action that can fail only by failing to read or write the phone's storage. */
+export function useStorageRequest<Variables = void>(action: (variables: Variables) => Promise<unknown>) {
+  const { mutate, isPending, error } = useExclusiveMutation(action);
+  return { mutate, isPending, errorText: error === null ? null : translate('trip.storageError') };
 }

@@ -7,7 +7,7 @@ import { useTripState } from './use-trip-state';
 
 /** Counts the stage changes, location points and messages that the server has yet to confirm. */
 export function useUnsentWork(): { stageCount: number; pointCount: number; messageCount: number } {
-  const messages = useStore(useRuntime().messageOutbox.store, (state) => state.messages);
+  const messages = useStore(useRuntime().messageOutbox.store);
   return {
     stageCount: useTripState((state) => state.stages.pendingChanges.length),
     pointCount: useTripState((state) => state.unsentPointCount),

@@ -7,11 +7,11 @@ import { Button } from '@/components/common/button';
 import { ErrorHint } from '@/components/common/hint';
 import { useSignInActions } from '@/hooks/auth/use-sign-in-actions';
 import { useClockValue } from '@/hooks/use-clock-value';
-import { useRequest } from '@/hooks/use-request';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { AuthScreenProps } from '@/navigation/routes';
-import { formatCountdown } from '@/utils/countdown-text';
-import { getErrorText } from '@/utils/error-text';
+import { formatCountdown } from '@/utils/text/duration';
+import { getErrorText } from '@/utils/text/error';
 import { showToast } from '@/utils/toast';
 
 export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
@@ -23,7 +23,7 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
     nowMs < resendTimeMs ? formatCountdown(resendTimeMs - nowMs) : null,
   );
 
-  const submission = useRequest(async (submittedCode: string) => {
+  const submission = useExclusiveMutation(async (submittedCode: string) => {
     setIsCodeIncomplete(submittedCode.length < CODE_LENGTH);
     if (submittedCode.length < CODE_LENGTH) return;
     const { isAuthorised } = await signIn(email, submittedCode);
@@ -33,11 +33,11 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
   function changeCode(newCode: string): void {
     setCode(newCode);
     setIsCodeIncomplete(false);
-    submission.clearError();
-    if (newCode.length === CODE_LENGTH && newCode !== code) submission.run(newCode);
+    submission.reset();
+    if (newCode.length === CODE_LENGTH && newCode !== code) submission.mutate(newCode);
   }
 
-  const resend = useRequest(async () => {
+  const resend = useExclusiveMutation(async () => {
     const response = await requestCode(email);
     navigation.setParams({ resendTimeMs: response.resendTimeMs });
     if (response.isSent) changeCode('');
@@ -53,7 +53,7 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
         label={translate('auth.signIn')}
         isPending={submission.isPending}
         isDisabled={resend.isPending}
-        onPress={() => submission.run(code)}
+        onPress={() => submission.mutate(code)}
       />
       <Button
         label={resendCountdown ? translate('auth.resendIn', { duration: resendCountdown }) : translate('auth.resend')}
@@ -61,7 +61,7 @@ export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
         size="compact"
         isPending={resend.isPending}
         isDisabled={resendCountdown !== null || submission.isPending}
-        onPress={resend.run}
+        onPress={resend.mutate}
       />
       <ErrorHint text={getErrorText(resend.error)} />
     </AuthScreen>

@@ -11,10 +11,10 @@ import { TextField } from '@/components/common/text-field';
 import { useServices } from '@/context/services-context';
 import { useSignInActions } from '@/hooks/auth/use-sign-in-actions';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useRequest } from '@/hooks/use-request';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { AuthScreenProps } from '@/navigation/routes';
-import { getErrorText } from '@/utils/error-text';
+import { getErrorText } from '@/utils/text/error';
 
 export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
   const isUnauthorised = useStore(useServices().session.store, (state) => state.status === 'not_authorised');
@@ -23,7 +23,7 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
   const [isEmailInvalid, setIsEmailInvalid] = useState(false);
   useAnnouncement(isUnauthorised ? translate('auth.notAuthorised') : null);
 
-  const submission = useRequest(async () => {
+  const submission = useExclusiveMutation(async () => {
     const email = v.safeParse(EmailSchema, emailText);
     setIsEmailInvalid(!email.success);
     if (!email.success) return;
@@ -45,7 +45,7 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
         label={translate('auth.emailLabel')}
         value={emailText}
         onChangeText={setEmailText}
-        onSubmitEditing={submission.run}
+        onSubmitEditing={() => submission.mutate()}
         error={isEmailInvalid ? translate('auth.emailInvalid') : null}
         keyboardType="email-address"
         autoComplete="email"
@@ -54,7 +54,7 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
         returnKeyType="send"
       />
       <ErrorHint text={getErrorText(submission.error)} />
-      <Button label={translate('auth.sendCode')} isPending={submission.isPending} onPress={submission.run} />
+      <Button label={translate('auth.sendCode')} isPending={submission.isPending} onPress={submission.mutate} />
     </AuthScreen>
   );
 }

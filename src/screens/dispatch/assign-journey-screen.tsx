@@ -13,13 +13,13 @@ import { useDriverNames, useDriverSearch } from '@/hooks/dispatch/use-drivers';
 import { useJourneyAction } from '@/hooks/dispatch/use-journey-action';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
-import { getErrorText } from '@/utils/error-text';
-import { formatRouteAndTime } from '@/utils/notice-text';
+import { getErrorText } from '@/utils/text/error';
+import { formatRouteAndTime } from '@/utils/text/journey';
 
 /** Assigns a journey, or reassigns one that has a driver. */
 export function AssignJourneyScreen({ route }: RootScreenProps<'AssignJourney'>) {
   const { journey } = route.params;
-  const { call } = useRuntime();
+  const { callFunction } = useRuntime();
   const formatter = useFormatter();
   const getDriverName = useDriverNames();
   const search = useDriverSearch({ isAccessRequired: true });
@@ -32,8 +32,8 @@ export function AssignJourneyScreen({ route }: RootScreenProps<'AssignJourney'>)
   const submission = useJourneyAction(journey.id, async (conflictIds?: string[]) => {
     setIsConfirming(false);
     const request = { journey_id: journey.id, version: journey.version, confirmed_conflict_ids: conflictIds };
-    if (!isReassignment && driverId !== null) await call('assignJourney', { ...request, driver_id: driverId });
-    else await call('reassignJourney', { ...request, driver_id: driverId, confirmation });
+    if (!isReassignment && driverId !== null) await callFunction('assignJourney', { ...request, driver_id: driverId });
+    else await callFunction('reassignJourney', { ...request, driver_id: driverId, confirmation });
 
     if (driverId === null) return translate('dispatch.reassign.nobody.done');
     return translate('dispatch.assign.done', { name: getDriverName(driverId) });
@@ -80,7 +80,7 @@ export function AssignJourneyScreen({ route }: RootScreenProps<'AssignJourney'>)
         errorText={isRefusal(submission.error, 'schedule_conflict') ? null : getErrorText(submission.error)}
         disabledReason={selection ? null : translate('dispatch.assign.chooseDriver')}
         isPending={submission.isPending}
-        onPress={isReassignment ? openConfirmation : submission.run}
+        onPress={isReassignment ? openConfirmation : submission.mutate}
       />
 
       {isConfirming && (
@@ -89,15 +89,15 @@ export function AssignJourneyScreen({ route }: RootScreenProps<'AssignJourney'>)
           newDriverId={driverId}
           confirmation={confirmation}
           onChangeConfirmation={setConfirmation}
-          onConfirm={submission.run}
+          onConfirm={submission.mutate}
           onClose={() => setIsConfirming(false)}
         />
       )}
       <ScheduleConflictSheet
         error={submission.error}
         confirmLabel={translate('dispatch.conflict.assignAnyway')}
-        onConfirm={submission.run}
-        onClose={submission.clearError}
+        onConfirm={submission.mutate}
+        onClose={submission.reset}
       />
     </Screen>
   );

@@ -15,7 +15,7 @@ import { RouteCard } from '@/components/jobs/route-card';
 import { JourneyHeading } from '@/components/trip/journey-heading';
 import { useConfirmedActions } from '@/hooks/dispatch/use-confirmed-actions';
 import { useDispatchJourney, useJourneyActivity } from '@/hooks/dispatch/use-dispatch-journey';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useIsOffline } from '@/hooks/use-connection';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 

@@ -47,7 +47,7 @@ export function DispatchScreen() {
     >
       <LiveList<DispatchRow>
         items={rows}
-        hasFailed={error !== undefined}
+        error={error}
         isLoadingMore={isLoadingMore}
         onEndReached={loadMore}
         keyExtractor={(row) => row.key}

@@ -16,14 +16,14 @@ import { SectionHeading } from '@/components/common/section-heading';
 import { AccessRemovalSheet } from '@/components/dispatch/access-removal-sheet';
 import { DriverNameForm } from '@/components/dispatch/driver-name-form';
 import { SubmitFooter } from '@/components/dispatch/submit-footer';
-import { getStatusLabel, SummaryCard } from '@/components/jobs/summary-card';
+import { getStatusLabel, JourneyCard } from '@/components/jobs/journey-card';
 import { SPACING } from '@/constants/layout';
 import { useRuntime } from '@/context/runtime-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
-import { useRequest } from '@/hooks/use-request';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
-import { getErrorText } from '@/utils/error-text';
+import { getErrorText } from '@/utils/text/error';
 import { sortJourneys } from '@/utils/job-sorting';
 import { showToast } from '@/utils/toast';
 
@@ -49,14 +49,14 @@ function DriverHeader({ driver, journeyCount }: { driver: Profile; journeyCount:
 
 function DriverDetail({ driver }: { driver: Profile }) {
   const navigation = useNavigation();
-  const { call, userId } = useRuntime();
+  const { callFunction, userId } = useRuntime();
   const { data, error } = useLiveQuery(createAssignedJourneysQuery(driver.id));
   const journeys = data && sortJourneys(data, 'pickup_time');
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const accessChange = useRequest(async (authorised: boolean) => {
+  const accessChange = useExclusiveMutation(async (authorised: boolean) => {
     setIsConfirming(false);
-    await call('updateDriver', { driver_id: driver.id, authorised });
+    await callFunction('updateDriver', { driver_id: driver.id, authorised });
     showToast({ title: translate(authorised ? 'dispatch.drivers.restored' : 'dispatch.drivers.removal.done') });
   });
 
@@ -64,11 +64,11 @@ function DriverDetail({ driver }: { driver: Profile }) {
     <>
       <LiveList<Journey>
         items={journeys}
-        hasFailed={error !== undefined}
+        error={error}
         keyExtractor={(journey) => journey.id}
         ListHeaderComponent={<DriverHeader driver={driver} journeyCount={journeys?.length} />}
         renderItem={({ item: journey }) => (
-          <SummaryCard
+          <JourneyCard
             summary={journey}
             status={getStatusLabel(journey.status)}
             onPress={() => navigation.navigate('DispatchJourney', { journeyId: journey.id })}
@@ -81,13 +81,13 @@ function DriverDetail({ driver }: { driver: Profile }) {
         errorText={getErrorText(accessChange.error)}
         disabledReason={driver.id === userId ? translate('common.refusals.self_update_forbidden') : null}
         isPending={accessChange.isPending}
-        onPress={() => (driver.authorised ? setIsConfirming(true) : accessChange.run(true))}
+        onPress={() => (driver.authorised ? setIsConfirming(true) : accessChange.mutate(true))}
       />
       {isConfirming && (
         <AccessRemovalSheet
           driver={driver}
           schedule={{ data: journeys, error }}
-          onConfirm={() => accessChange.run(false)}
+          onConfirm={() => accessChange.mutate(false)}
           onClose={() => setIsConfirming(false)}
         />
       )}

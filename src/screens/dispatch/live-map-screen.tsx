@@ -10,8 +10,8 @@ import { useLiveTrips, type LiveTrip } from '@/hooks/dispatch/use-live-trips';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { MapMarker } from '@/services/native-views';
-import { formatPositionAge } from '@/utils/dispatch/dispatch-text';
-import { formatStatus } from '@/utils/journey-text';
+import { formatPositionAge } from '@/utils/text/dispatch';
+import { formatStatus } from '@/utils/text/journey';
 
 function listMarkers(trips: LiveTrip[]): MapMarker[] {
   return trips.flatMap(({ journey, driverName, position, positionAgeMs }) => {
@@ -36,7 +36,7 @@ export function LiveMapScreen({ navigation }: RootScreenProps<'LiveMap'>) {
       )}
       <LiveList<LiveTrip>
         items={trips}
-        hasFailed={error !== undefined}
+        error={error}
         keyExtractor={(trip) => trip.journey.id}
         renderItem={({ item }) => <LiveTripRow trip={item} onPress={openJourney} />}
         emptyState={{

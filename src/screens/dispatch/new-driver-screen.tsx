@@ -9,12 +9,12 @@ import { TextField } from '@/components/common/text-field';
 import { DiscardGuard } from '@/components/dispatch/discard-guard';
 import { SubmitFooter } from '@/components/dispatch/submit-footer';
 import { useRuntime } from '@/context/runtime-context';
-import { useRequest } from '@/hooks/use-request';
+import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 import { DriverFormSchema, type DriverFormValues } from '@/utils/dispatch/driver-form';
 import { resolveFormValues } from '@/utils/dispatch/form-resolver';
-import { getErrorText } from '@/utils/error-text';
+import { getErrorText } from '@/utils/text/error';
 import { showToast } from '@/utils/toast';
 
 const FIELDS = [
@@ -23,7 +23,7 @@ const FIELDS = [
 ] as const;
 
 export function NewDriverScreen({ navigation }: RootScreenProps<'NewDriver'>) {
-  const { call } = useRuntime();
+  const { callFunction } = useRuntime();
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm<DriverFormValues>({
     defaultValues: { display_name: '', email: '' },
@@ -32,7 +32,7 @@ export function NewDriverScreen({ navigation }: RootScreenProps<'NewDriver'>) {
 
   async function createDriver(values: DriverFormValues): Promise<void> {
     try {
-      await call('createDriver', values);
+      await callFunction('createDriver', values);
       showToast({ title: translate('dispatch.drivers.added', { name: values.display_name }) });
       setIsSaved(true);
     } catch (error) {
@@ -40,7 +40,7 @@ export function NewDriverScreen({ navigation }: RootScreenProps<'NewDriver'>) {
       form.setError('email', { message: translate('dispatch.drivers.emailInUse') });
     }
   }
-  const submission = useRequest(form.handleSubmit(createDriver));
+  const submission = useExclusiveMutation(form.handleSubmit(createDriver));
 
   return (
     <Screen title={translate('dispatch.drivers.newTitle')}>
@@ -69,7 +69,7 @@ export function NewDriverScreen({ navigation }: RootScreenProps<'NewDriver'>) {
         label={translate('dispatch.drivers.save')}
         errorText={getErrorText(submission.error)}
         isPending={submission.isPending || isSaved}
-        onPress={submission.run}
+        onPress={submission.mutate}
       />
       <DiscardGuard isDirty={form.formState.isDirty} isSaved={isSaved} onSaved={navigation.goBack} />
     </Screen>

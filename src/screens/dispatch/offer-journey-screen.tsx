@@ -18,9 +18,9 @@ import { useDriverSearch } from '@/hooks/dispatch/use-drivers';
 import { useJourneyAction } from '@/hooks/dispatch/use-journey-action';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
-import { formatOfferAnswer } from '@/utils/dispatch/dispatch-text';
-import { getErrorText } from '@/utils/error-text';
-import { formatRouteAndTime } from '@/utils/notice-text';
+import { formatOfferAnswer } from '@/utils/text/dispatch';
+import { getErrorText } from '@/utils/text/error';
+import { formatRouteAndTime } from '@/utils/text/journey';
 
 function getDisabledReason(selectedCount: number): string | null {
   if (selectedCount === 0) return translate('dispatch.offer.chooseDrivers');
@@ -30,7 +30,7 @@ function getDisabledReason(selectedCount: number): string | null {
 
 export function OfferJourneyScreen({ route }: RootScreenProps<'OfferJourney'>) {
   const { journey } = route.params;
-  const { call } = useRuntime();
+  const { callFunction } = useRuntime();
   const { clock } = useServices();
   const formatter = useFormatter();
   const nowMs = useDispatchTime();
@@ -41,7 +41,7 @@ export function OfferJourneyScreen({ route }: RootScreenProps<'OfferJourney'>) {
 
   const submission = useJourneyAction(journey.id, async () => {
     const expiresAtMs = getOfferExpiry(journey.pickup_time, clock.getTime(), lifetimeMs);
-    await call('offerJourney', {
+    await callFunction('offerJourney', {
       journey_id: journey.id,
       version: journey.version,
       driver_ids: selectedIds,
@@ -93,7 +93,7 @@ export function OfferJourneyScreen({ route }: RootScreenProps<'OfferJourney'>) {
         errorText={getErrorText(submission.error)}
         disabledReason={getDisabledReason(selectedIds.length)}
         isPending={submission.isPending}
-        onPress={submission.run}
+        onPress={submission.mutate}
       />
     </Screen>
   );

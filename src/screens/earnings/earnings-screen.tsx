@@ -17,7 +17,7 @@ export function EarningsScreen() {
     <Screen type="tab" title={translate('common.tabs.earnings')}>
       <LiveList<Earning>
         items={earnings}
-        hasFailed={error !== undefined}
+        error={error}
         isLoadingMore={isLoadingMore}
         onEndReached={loadMore}
         keyExtractor={(earning) => earning.id}

@@ -1,54 +1,91 @@
-import { isActiveStatus } from '@landau/domain';
+import { compareScheduleEntries } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
-import type { JourneySortField } from '@/api-client/queries/journeys';
+import { Banner } from '@/components/common/banner';
 import { LiveList } from '@/components/common/live-list';
 import { SectionHeading } from '@/components/common/section-heading';
+import { AgendaDayHeading, AgendaGapRow } from '@/components/jobs/agenda-rows';
 import { AssignedJourneyRow } from '@/components/jobs/assigned-journey-row';
+import { DayStrip } from '@/components/jobs/day-strip';
 import { NoticeCard } from '@/components/jobs/notice-card';
+import { NoticesLine } from '@/components/jobs/notices-line';
 import { StageAlerts } from '@/components/trip/stage-alerts';
 import { useFormatter } from '@/context/formatter-context';
+import type { ToastSubject } from '@/context/toast-context';
+import { useAgendaScroll } from '@/hooks/jobs/use-agenda-scroll';
 import { useAssignedJourneys, useSchedule } from '@/hooks/jobs/use-assigned-journeys';
-import { useChangeNotices, useNoticeAcknowledgement } from '@/hooks/jobs/use-change-notices';
+import { useChangeNotices } from '@/hooks/jobs/use-change-notices';
+import { useDriverSchedule } from '@/hooks/jobs/use-driver-schedule';
+import { useJobSort } from '@/hooks/jobs/use-job-sort';
 import { translate } from '@/locales/translate';
+import type { JobsScreenProps } from '@/navigation/routes';
 import { buildAssignedRows, type AssignedRow } from '@/utils/assigned-rows';
-import { sortJourneys } from '@/utils/job-sorting';
+import { getJourneySortField } from '@/utils/job-sorting';
+import { listStripDays } from '@/utils/strip-days';
+import { formatLongShift } from '@/utils/text/schedule';
 
-export function AssignedScreen({ sortField }: { sortField: JourneySortField }) {
-  const navigation = useNavigation();
-  const { calendar, formatDay, formatMoney } = useFormatter();
-  const { data: journeys, error } = useAssignedJourneys();
+function listRowSubjects(row: AssignedRow): ToastSubject[] {
+  if (row.type === 'notices') return row.notices.map(({ journeyId }) => `notice/${journeyId}` as const);
+  return row.type === 'journey' ? [`answer/${row.journey.id}`] : [];
+}
+
+export function AssignedScreen({ navigation, route }: JobsScreenProps<'Assigned'>) {
+  const rootNavigation = useNavigation();
+  const formatter = useFormatter();
+  const { calendar, today } = formatter;
+  const sortField = getJourneySortField(useJobSort()[0]);
+  const assignedJourneys = useAssignedJourneys();
+  const { data: notices, error: noticesError } = useChangeNotices();
   const schedule = useSchedule();
-  const notices = useChangeNotices();
-  const acknowledgement = useNoticeAcknowledgement();
-  const openJourney = useCallback((journeyId: string) => navigation.navigate('Journey', { journeyId }), [navigation]);
-
-  const rows = useMemo(
-    () => journeys && buildAssignedRows(journeys, notices, sortField, calendar),
-    [journeys, notices, sortField, calendar],
+  const { journeys, parameters } = useDriverSchedule();
+  const [nextJourney] = [...schedule].sort(compareScheduleEntries);
+  const openJourney = useCallback(
+    (journeyId: string) => rootNavigation.navigate('Journey', { journeyId }),
+    [rootNavigation],
   );
-  const hasActiveTrip = schedule.some((journey) => isActiveStatus(journey.status));
-  const nextJourney = hasActiveTrip ? undefined : sortJourneys(schedule, 'pickup_time')[0];
+  // A journey reads as just accepted only until the driver leaves the list.
+  useEffect(() => navigation.addListener('blur', () => navigation.setParams({ journeyId: undefined })), [navigation]);
+
+  const rows = useMemo(() => {
+    const noticeRows: AssignedRow[] = notices?.length ? [{ type: 'notices', key: 'notices', notices }] : [];
+    return noticeRows.concat(buildAssignedRows({ journeys, parameters, sortField, calendar }));
+  }, [notices, journeys, parameters, sortField, calendar]);
+  const stripDays = useMemo(
+    () =>
+      listStripDays(
+        rows.flatMap((row) => (row.type === 'journey' && row.date) || []),
+        today,
+      ),
+    [rows, today],
+  );
+  const { selectedDate, scrollToDate, listProps } = useAgendaScroll(rows, route.params);
 
   function renderRow({ item: row }: { item: AssignedRow }) {
     switch (row.type) {
-      case 'notice':
-        return <NoticeCard notice={row.notice} acknowledgement={acknowledgement} />;
+      case 'notices':
+        return row.notices.length === 1 && row.notices[0] ? (
+          <NoticeCard notice={row.notices[0]} />
+        ) : (
+          <NoticesLine notices={row.notices} />
+        );
       case 'active_heading':
         return <SectionHeading title={translate('jobs.assigned.inProgress')} />;
-      case 'day': {
-        const total = formatMoney(row.totalFareMinor, row.firstJourney.currency);
-        const detail = translate('jobs.assigned.dayTotal', { count: row.journeyCount, total });
-        return <SectionHeading title={formatDay(row.firstJourney.pickup_time)} detail={detail} />;
-      }
+      case 'day':
+        return <AgendaDayHeading journeys={row.journeys} />;
+      case 'long_shift':
+        return <Banner tone="warning" icon="moon" title={formatLongShift(row.shift, formatter)} />;
+      case 'gap':
+        return <AgendaGapRow gap={row.gap} />;
       case 'journey':
         return (
           <AssignedJourneyRow
             journey={row.journey}
             schedule={schedule}
-            notice={notices.find((notice) => notice.journey_id === row.journey.id)}
-            isNextToStart={row.journey.id === nextJourney?.id}
+            parameters={parameters}
+            noticeType={notices?.find(({ journeyId }) => journeyId === row.journey.id)?.type}
+            isJustAccepted={row.journey.id === route.params?.journeyId}
+            isNextToStart={row.journey.id === nextJourney?.id && row.journey.status === 'assigned'}
             hasDayHeading={row.hasDayHeading}
             onPress={openJourney}
           />
@@ -57,19 +94,26 @@ export function AssignedScreen({ sortField }: { sortField: JourneySortField }) {
   }
 
   return (
-    <LiveList<AssignedRow>
-      key={sortField}
-      items={rows}
-      hasFailed={error !== undefined}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      ListHeaderComponent={<StageAlerts isListHeader />}
-      renderItem={renderRow}
-      emptyState={{
-        icon: 'calendar-outline',
-        title: translate('jobs.empty.assigned'),
-        body: translate('jobs.empty.assignedHelp'),
-      }}
-    />
+    <>
+      {sortField === 'pickup_time' && schedule.length > 0 && (
+        <DayStrip days={stripDays} selectedDate={selectedDate} onSelect={scrollToDate} />
+      )}
+      <LiveList<AssignedRow>
+        {...listProps}
+        key={sortField}
+        items={assignedJourneys.data && rows}
+        error={assignedJourneys.error ?? noticesError}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        listSubjects={listRowSubjects}
+        ListHeaderComponent={<StageAlerts isListHeader />}
+        renderItem={renderRow}
+        emptyState={{
+          icon: 'calendar-outline',
+          title: translate('jobs.empty.assigned'),
+          body: translate('jobs.empty.assignedHelp'),
+        }}
+      />
+    </>
   );
 }

@@ -1,20 +1,24 @@
-import type { Journey } from '@landau/domain';
+import { HOUR_MS, type Journey } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
-import type { JourneySortField } from '@/api-client/queries/journeys';
+import { DisclosureRow } from '@/components/common/disclosure-row';
 import { LiveList } from '@/components/common/live-list';
-import { getStatusLabel, SummaryCard } from '@/components/jobs/summary-card';
+import { getStatusLabel, JourneyCard } from '@/components/jobs/journey-card';
 import { StageAlerts } from '@/components/trip/stage-alerts';
-import { useUnsentStageHint } from '@/components/trip/use-unsent-stage-hint';
 import { useClosedJourneys } from '@/hooks/jobs/use-closed-journeys';
+import { useJobSort } from '@/hooks/jobs/use-job-sort';
+import { useUnsentStageHint } from '@/hooks/trip/use-unsent-stage-hint';
+import { useClockValue } from '@/hooks/use-clock-value';
 import { translate } from '@/locales/translate';
+import { getJourneySortField } from '@/utils/job-sorting';
 
 function ClosedJourneyRow({ journey }: { journey: Journey }) {
   const navigation = useNavigation();
   const unsentHint = useUnsentStageHint(journey.id);
 
   return (
-    <SummaryCard
+    <JourneyCard
       summary={journey}
       status={getStatusLabel(journey.status)}
       hints={unsentHint ? [unsentHint] : []}
@@ -23,18 +27,36 @@ function ClosedJourneyRow({ journey }: { journey: Journey }) {
   );
 }
 
-export function CompletedScreen({ sortField }: { sortField: JourneySortField }) {
+export function CompletedScreen() {
+  const sortField = getJourneySortField(useJobSort()[0]);
   const { data: journeys, error, isLoadingMore, loadMore } = useClosedJourneys(sortField);
+  const hourStartMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
+  // By pickup time these would come before all the work that was done, so they are folded.
+  const upcomingJourneys = new Set(
+    journeys?.filter(({ status, pickup_time }) => status === 'cancelled' && pickup_time > hourStartMs),
+  );
+  const [isUpcomingExpanded, setIsUpcomingExpanded] = useState(false);
 
   return (
     <LiveList<Journey>
       key={sortField}
-      items={journeys}
-      hasFailed={error !== undefined}
+      items={journeys?.filter((journey) => isUpcomingExpanded || !upcomingJourneys.has(journey))}
+      error={error}
       isLoadingMore={isLoadingMore}
       onEndReached={loadMore}
       keyExtractor={(journey) => journey.id}
-      ListHeaderComponent={<StageAlerts isListHeader />}
+      ListHeaderComponent={
+        <>
+          <StageAlerts isListHeader />
+          {upcomingJourneys.size > 0 && (
+            <DisclosureRow
+              label={translate('jobs.cancelledAhead', { count: upcomingJourneys.size })}
+              isExpanded={isUpcomingExpanded}
+              onChange={setIsUpcomingExpanded}
+            />
+          )}
+        </>
+      }
       renderItem={({ item: journey }) => <ClosedJourneyRow journey={journey} />}
       emptyState={{
         icon: 'checkmark-done-outline',

@@ -1,42 +1,45 @@
 import type { Offer } from '@landau/domain';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow } from '@/components/common/button';
-import { Card } from '@/components/common/card';
+import { Banner } from '@/components/common/banner';
+import { Button } from '@/components/common/button';
 import { EmptyState, LoadingState } from '@/components/common/empty-state';
-import { DisabledReason } from '@/components/common/hint';
 import { WrappingRow } from '@/components/common/row';
 import { Screen } from '@/components/common/screen';
-import { ScreenFooter, ScrollContent } from '@/components/common/screen-frame';
+import { ScrollContent } from '@/components/common/screen-frame';
 import { Sheet } from '@/components/common/sheet';
 import { Text } from '@/components/common/text';
-import { DeclineForm } from '@/components/jobs/decline-form';
+import { ChangeList } from '@/components/jobs/change-list';
 import { NotesCard } from '@/components/jobs/notes-card';
-import { OfferCountdown } from '@/components/jobs/offer-countdown';
-import { OfferStatusBanner } from '@/components/jobs/offer-status-banner';
-import { OfferTimeline } from '@/components/jobs/offer-timeline';
 import { RouteCard } from '@/components/jobs/route-card';
+import { ConflictSheet } from '@/components/offers/conflict-sheet';
+import { DeclineForm } from '@/components/offers/decline-form';
+import { OfferCountdown } from '@/components/offers/offer-countdown';
+import { OfferFooter } from '@/components/offers/offer-footer';
+import { ScheduleCard } from '@/components/offers/schedule-card';
 import { useFormatter } from '@/context/formatter-context';
-import { useOffer } from '@/hooks/jobs/use-offer';
-import { useAnswerOutcomeListener } from '@/hooks/jobs/use-offer-answers';
-import { useOfferDecision } from '@/hooks/jobs/use-offer-decision';
+import { useRouteLink } from '@/hooks/jobs/use-route-link';
+import { useOffer } from '@/hooks/offers/use-offer';
+import { useOfferDecision } from '@/hooks/offers/use-offer-decision';
+import { useOfferExit } from '@/hooks/offers/use-offer-exit';
+import { useClockValue } from '@/hooks/use-clock-value';
+import { useSubjectsInView } from '@/hooks/use-toast';
 import { translate } from '@/locales/translate';
-import { getJobsListParams, type RootScreenProps } from '@/navigation/routes';
+import type { RootScreenProps } from '@/navigation/routes';
 
-type Navigation = RootScreenProps<'Offer'>['navigation'];
-
-function OfferDetail({ offer, navigation }: { offer: Offer; navigation: Navigation }) {
+function OfferDetail({ offer }: { offer: Offer }) {
   const { formatMoney, formatDateTime } = useFormatter();
   const decision = useOfferDecision(offer);
-  const { summary, status, isOpen, isOffline, conflicts, closeSheet } = decision;
+  const { summary, status, activeSheet, closeSheet } = decision;
   const isUndecided = status.type !== 'accepted' && status.type !== 'unavailable';
-  const offlineReason = isOpen && isOffline ? translate('jobs.offer.offline') : null;
+  const hasPickupPassed = useClockValue((nowMs) => summary.pickup_time < nowMs);
+  useSubjectsInView((subject) => subject === `answer/${offer.journey_id}` || subject === `offer/${offer.journey_id}`);
 
   return (
     <>
       <ScrollContent>
         <WrappingRow>
-          <View accessible style={{ flexShrink: 1 }}>
+          <View accessible style={styles.terms}>
             <Text variant="display">{formatMoney(summary.fare_minor, summary.currency)}</Text>
             <Text variant="heading" weight="medium">
               {formatDateTime(summary.pickup_time)}
@@ -44,96 +47,64 @@ function OfferDetail({ offer, navigation }: { offer: Offer; navigation: Navigati
           </View>
           {isUndecided && <OfferCountdown offer={offer} />}
         </WrappingRow>
+        {isUndecided && hasPickupPassed && (
+          <Banner tone="warning" icon="alarm" title={translate('offers.pickupPassed')} />
+        )}
+        {isUndecided && offer.changes.length > 0 && (
+          <Banner tone="warning" icon="create" title={translate('offers.changed')}>
+            <ChangeList changes={offer.changes} currency={summary.currency} />
+          </Banner>
+        )}
         <RouteCard summary={summary} />
+        {isUndecided && <ScheduleCard decision={decision} />}
         <NotesCard notes={summary.notes} />
-        {isUndecided && (
-          <Card>
-            <OfferTimeline summary={summary} schedule={decision.schedule} conflicts={conflicts} />
-          </Card>
-        )}
       </ScrollContent>
-
-      <ScreenFooter>
-        <OfferStatusBanner
-          offer={offer}
-          status={status}
-          onOpenOffer={(offerId) => navigation.replace('Offer', { offerId })}
-          onOpenJourney={(journeyId) => navigation.replace('Journey', { journeyId })}
-        />
-        <DisabledReason text={offlineReason} />
-        <ButtonRow>
-          <Button
-            label={translate('jobs.offer.decline')}
-            variant="outline"
-            flexGrow={1}
-            isDisabled={!isOpen || isOffline}
-            isPending={decision.pendingAction === 'decline'}
-            onPress={decision.requestDecline}
-          />
-          <Button
-            label={translate('jobs.offer.accept')}
-            flexGrow={3}
-            isDisabled={!isOpen || isOffline}
-            isPending={decision.pendingAction === 'accept'}
-            onPress={decision.requestAccept}
-          />
-        </ButtonRow>
-      </ScreenFooter>
+      <OfferFooter offer={offer} decision={decision} />
 
       <Sheet
-        isOpen={decision.activeSheet === 'decline'}
-        title={translate('jobs.decline.title')}
-        description={translate('jobs.decline.help')}
+        isOpen={activeSheet === 'decline'}
+        title={translate('offers.declineForm.title')}
+        description={translate('offers.declineForm.help')}
         onClose={closeSheet}
       >
-        <DeclineForm onDecline={decision.confirmDecline} onCancel={closeSheet} />
-      </Sheet>
-      <Sheet
-        isOpen={decision.activeSheet === 'conflict'}
-        title={translate(conflicts.length > 1 ? 'jobs.schedule.confirmTitleMany' : 'jobs.schedule.confirmTitle')}
-        description={translate('jobs.schedule.confirmHelp')}
-        onClose={closeSheet}
-      >
-        {/* The server can report a conflict before the listener has delivered that journey. */}
-        {conflicts.length > 0 ? (
-          <OfferTimeline summary={summary} schedule={conflicts} conflicts={conflicts} />
-        ) : (
-          <LoadingState hasFailed={false} />
-        )}
-        <DisabledReason text={offlineReason} />
-        {/* "Go back" is last, so the second half of a double tap on Accept lands on it. */}
-        <Button
-          label={translate('jobs.schedule.acceptAnyway')}
-          isDisabled={isOffline || conflicts.length === 0}
-          onPress={decision.confirmAccept}
+        <DeclineForm
+          initialReason={decision.answer?.decline_reason ?? null}
+          onDecline={decision.confirmDecline}
+          onCancel={closeSheet}
         />
-        <Button label={translate('jobs.schedule.goBack')} variant="outline" onPress={closeSheet} />
       </Sheet>
+      {activeSheet === 'conflict' && <ConflictSheet decision={decision} />}
     </>
   );
 }
 
-export function OfferScreen({ navigation, route }: RootScreenProps<'Offer'>) {
+export function OfferScreen({ route }: RootScreenProps<'Offer'>) {
   const { offerId } = route.params;
   const { data: offer, error } = useOffer(offerId);
+  const { openJourneyRoute } = useRouteLink();
+  useOfferExit(offerId);
 
-  useAnswerOutcomeListener((answeredOfferId, outcome) => {
-    if (answeredOfferId !== offerId || !navigation.isFocused()) return;
-    if (outcome.type === 'accepted') navigation.popTo('Tabs', getJobsListParams('Assigned'));
-    if (outcome.type === 'declined') navigation.goBack();
-  });
-
+  const routeButton = offer && offer.journey_summary.dest_address !== '' && (
+    <Button
+      label={translate('offers.viewRoute')}
+      icon="map-outline"
+      variant="soft"
+      size="compact"
+      isCollapsible
+      onPress={() => openJourneyRoute(offer.journey_summary)}
+    />
+  );
   return (
-    <Screen title={translate('jobs.offer.title')}>
+    <Screen title={translate('offers.title')} headerAction={routeButton}>
       {offer ? (
-        <OfferDetail offer={offer} navigation={navigation} />
+        <OfferDetail offer={offer} />
       ) : (
         <ScrollContent>
           {offer === null ? (
             <EmptyState
               icon="file-tray-outline"
-              title={translate('jobs.offer.unavailable')}
-              body={translate('jobs.offer.unavailableReasons.withdrawn')}
+              title={translate('offers.results.unavailable')}
+              body={translate('offers.missingHelp')}
             />
           ) : (
             <LoadingState hasFailed={error !== undefined} />
@@ -143,3 +114,7 @@ export function OfferScreen({ navigation, route }: RootScreenProps<'Offer'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { flexShrink: 1 },
+});

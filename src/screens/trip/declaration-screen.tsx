@@ -19,7 +19,7 @@ import { useStageChange } from '@/hooks/trip/use-stage-change';
 import { useStartRefusalText } from '@/hooks/trip/use-start-refusal-text';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
-import { formatRoute } from '@/utils/journey-text';
+import { formatRoute } from '@/utils/text/journey';
 
 function DeclarationForm({ journey, onStarted }: { journey: Journey; onStarted(): void }) {
   const [declaration, setDeclaration] = useState<Declaration>({ rested: false, unimpaired: false, fit: false });
@@ -57,7 +57,7 @@ function DeclarationForm({ journey, onStarted }: { journey: Journey; onStarted()
           label={translate('trip.declaration.submit')}
           isDisabled={disabledReason !== null || journey.status !== 'assigned'}
           isPending={isPending}
-          onPress={() => changeStage('en_route_pickup', declaration)}
+          onPress={() => changeStage({ toStatus: 'en_route_pickup', declaration })}
         />
       </ScreenFooter>
     </>

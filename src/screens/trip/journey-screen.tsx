@@ -6,7 +6,7 @@ import type { ScrollView } from 'react-native';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
 import { NotesCard } from '@/components/jobs/notes-card';
-import { DispatchActions } from '@/components/trip/dispatch-actions';
+import { JourneyActions } from '@/components/trip/journey-actions';
 import { JourneyBanners } from '@/components/trip/journey-banners';
 import { JourneyHeading } from '@/components/trip/journey-heading';
 import { JourneyNotices } from '@/components/trip/journey-notices';
@@ -17,6 +17,7 @@ import { PermissionRequestSheet } from '@/components/trip/permission-sheets';
 import { ProgressCard } from '@/components/trip/progress-card';
 import { StageAlerts } from '@/components/trip/stage-alerts';
 import { StageFooter } from '@/components/trip/stage-footer';
+import { useJourneyNotice } from '@/hooks/jobs/use-change-notices';
 import { useJourney } from '@/hooks/trip/use-journey';
 import { useStageAlerts } from '@/hooks/trip/use-stage-alerts';
 import { translate } from '@/locales/translate';
@@ -25,6 +26,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 function JourneyDetail({ journey }: { journey: Journey }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { alertCount } = useStageAlerts();
+  const noticeTimeMs = useJourneyNotice(journey.id)?.createdAtMs;
   const isFocused = useIsFocused();
   // At the pickup the driver needs the notes and the passenger first, so the route moves below them.
   const isAtPickup = journey.status === 'arrived_pickup';
@@ -32,7 +34,7 @@ function JourneyDetail({ journey }: { journey: Journey }) {
   // The stepper and the warnings are at the top, where a scrolled screen would hide their change.
   useEffect(() => {
     if (isFocused) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isFocused, journey.status, alertCount]);
+  }, [isFocused, journey.status, alertCount, noticeTimeMs]);
 
   return (
     <>
@@ -43,10 +45,10 @@ function JourneyDetail({ journey }: { journey: Journey }) {
         <JourneyBanners journey={journey} />
         {journey.status !== 'cancelled' && <ProgressCard journey={journey} />}
         {!isAtPickup && <JourneyRoute journey={journey} />}
-        <NotesCard notes={journey.notes} />
         {isScheduledStatus(journey.status) && <PassengerCard journey={journey} />}
+        <NotesCard notes={journey.notes} />
         {isAtPickup && <JourneyRoute journey={journey} />}
-        <DispatchActions journey={journey} />
+        <JourneyActions journey={journey} />
       </ScrollContent>
       <StageFooter journey={journey} />
     </>

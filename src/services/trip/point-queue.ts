@@ -41,7 +41,11 @@ export function createPointQueue({ userId, storage, store, signal }: TripContext
       .map((key) => Number(key.slice(keyPrefix.length)))
       .sort((first, second) => first - second);
     return Promise.all(
-      indexes.map(async (index) => ({ index, points: (await getStoredChunk(index).read()) ?? [], isDirty: false })),
+      indexes.map(async (index) => {
+        // A corrupt chunk reads as undefined, and the next write removes it.
+        const points = await getStoredChunk(index).read();
+        return { index, points: points ?? [], isDirty: points === undefined };
+      }),
     );
   }
 

@@ -34,7 +34,7 @@ export interface StageQueue {
   sendNextChange(): Promise<boolean>;
 }
 
-export function createStageQueue({ userId, storage, clock, call, store, signal }: TripContext): StageQueue {
+export function createStageQueue({ userId, storage, clock, callFunction, store, signal }: TripContext): StageQueue {
   const storedState = createStoredValue(storage, getUserKey(userId, 'trip/stages'), StageStateSchema);
   const mutex = new Mutex();
 
@@ -65,7 +65,7 @@ export function createStageQueue({ userId, storage, clock, call, store, signal }
   async function sendChange(change: StageChange): Promise<StageTransition> {
     const { request_id, journey_id, to_status, version, occurred_at, declaration } = change;
     try {
-      await call('changeStage', { request_id, journey_id, to_status, version, occurred_at, declaration });
+      await callFunction('changeStage', { request_id, journey_id, to_status, version, occurred_at, declaration });
       return (state) => confirmChange(state, change);
     } catch (error) {
       // Authorisation can be restored, and the change is then still valid.

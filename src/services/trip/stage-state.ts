@@ -58,7 +58,10 @@ export function applyStageChanges<Revision extends JourneyRevision>(
   if (!isScheduledStatus(journey.status)) return journey;
 
   const lastChange = getJourneyChanges(state.pendingChanges, journey.id).at(-1);
-  if (lastChange) return { ...journey, status: lastChange.to_status, version: lastChange.version + 1 };
+  if (lastChange) {
+    const { to_status, version, occurred_at } = lastChange;
+    return { ...journey, status: to_status, version: version + 1, status_changed_at: occurred_at };
+  }
 
   // A response can arrive before the snapshot that contains its change.
   const revision = findServerRevision(state, journey.id);

@@ -20,9 +20,9 @@ const TASK_UPLOAD_TIMEOUT_MS = 10 * SECOND_MS;
 export interface TripEngine {
   store: StoreApi<TripState>;
   /** Reads the stored queues. It sends nothing and leaves location updates as they are. */
-  load(): Promise<void>;
+  loadQueues(): Promise<void>;
   /** Sends both queues now, without waiting for a scheduled retry. Never rejects. */
-  flush(): Promise<void>;
+  flushQueues(): Promise<void>;
   /** Resolves to null once the change is stored, or to why it is not allowed. Sending continues afterwards. */
   changeStage(journey: Journey, toStatus: Stage, declaration?: Declaration): Promise<StageRefusalReason | null>;
   /** Makes this phone share the location of a trip that was started on another. A stage change does the same. */
@@ -37,17 +37,14 @@ export interface TripEngine {
   /** Reads the permission, and starts or stops tracking. Call it at launch and on each return to the foreground. */
   refreshTracking(): Promise<void>;
   requestPermission(scope: LocationScope): Promise<void>;
-  /** Stops the engine and its location updates. The queues stay stored under the user. */
-  close(): Promise<void>;
-  /** Ends all sending and writing, and leaves location updates running, as the end of the process does. */
-  stop(): void;
+  /** Stops location updates. Call it once `signal` is aborted. The queues stay stored under the user. */
+  stopTracking(): Promise<void>;
 }
 
-/** A user must have at most one engine that is not stopped, because an engine caches the stored queues. */
+/** A user must have at most one engine whose `signal` is not aborted, because an engine caches the stored queues. */
 export function createTripEngine(dependencies: TripDependencies): TripEngine {
   const store = createTripStore();
-  const abortController = new AbortController();
-  const context = { ...dependencies, store, signal: abortController.signal };
+  const context = { ...dependencies, store };
   const stageQueue = createStageQueue(context);
   const pointQueue = createPointQueue(context);
   const uploader = createTripUploader(context, stageQueue, pointQueue);
@@ -58,7 +55,7 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
     // Reading the stored trip starts nothing: Android refuses to start its foreground service from a headless launch.
     if (!previousState.isLoaded || state.stages.activeTrip === previousState.stages.activeTrip) return;
     void reconcileTracking();
-    if (state.stages.activeTrip === null) void uploader.flush();
+    if (state.stages.activeTrip === null) void uploader.flushQueues();
   });
 
   /** Updates outlive their trip when the process is killed before stopping them, or when an upload reports the end. */
@@ -84,44 +81,37 @@ export function createTripEngine(dependencies: TripDependencies): TripEngine {
     await reconcileTracking();
   }
 
-  function stop(): void {
-    unsubscribeFromStore();
-    abortController.abort();
-  }
+  context.signal.addEventListener('abort', unsubscribeFromStore);
 
   return {
     store,
-    async load() {
+    async loadQueues() {
       await Promise.all([stageQueue.readState(), pointQueue.readBatch()]);
     },
-    flush: uploader.flush,
+    flushQueues: uploader.flushQueues,
     async changeStage(journey, toStatus, declaration) {
       const refusalReason = await stageQueue.enqueueChange(journey, toStatus, declaration ?? null);
-      void uploader.flush();
+      void uploader.flushQueues();
       return refusalReason;
     },
     trackJourney: (journeyId) =>
       stageQueue.updateState((state) => startTracking(state, journeyId, dependencies.clock.getTime())),
     async resumeStageQueue() {
       await stageQueue.updateState(rebaseChanges);
-      void uploader.flush();
+      void uploader.flushQueues();
     },
     dismissUnrecordedChanges: (journeyId) =>
       stageQueue.updateState((state) => dismissUnrecordedChanges(state, journeyId)),
     recordFixes,
     async syncJourneys(journeys) {
       await stageQueue.updateState((state) => replaceServerRevisions(state, journeys));
-      void uploader.flush();
+      void uploader.flushQueues();
     },
     refreshTracking,
     async requestPermission(scope) {
       await dependencies.location.requestPermission(scope);
       await refreshTracking();
     },
-    async close() {
-      stop();
-      await reconcileTracking();
-    },
-    stop,
+    stopTracking: reconcileTracking,
   };
 }

@@ -1,10 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CallFunction } from '@/api-client/callables';
-
-import type { LocationPermission, LocationScope, LocationService } from '../location-service';
-import type { ServerClock } from '../server-clock';
-import type { KeyValueStorage } from '../storage';
+import type { LocationPermission, LocationScope } from '../location-service';
+import type { UserContext } from '../user-context';
 import { EMPTY_STAGE_STATE, type StageState } from './stage-state';
 
 export type TrackingStatus = LocationScope | 'off' | 'failed';
@@ -19,19 +16,14 @@ export interface TripState {
   permission: LocationPermission | null;
 }
 
-export interface TripDependencies {
-  userId: string;
-  storage: KeyValueStorage;
-  clock: ServerClock;
-  location: LocationService;
-  call: CallFunction;
-}
+export type TripDependencies = Pick<
+  UserContext,
+  'userId' | 'storage' | 'clock' | 'location' | 'callFunction' | 'signal'
+>;
 
 /** What the parts of one trip engine share. */
 export interface TripContext extends TripDependencies {
   store: StoreApi<TripState>;
-  /** Aborted when the engine is stopped. Another engine may own the user's storage keys from then on. */
-  signal: AbortSignal;
 }
 
 export function createTripStore(): StoreApi<TripState> {

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@landau/domain';
 
+import { createRetryingTask } from '@/api-client/retry';
+
 import type { PointQueue } from './point-queue';
-import { createQueueSender } from './queue-sender';
 import type { StageQueue } from './stage-queue';
 import { isTripStartPending } from './stage-state';
 import { markTripEnded } from './stage-transitions';
@@ -12,13 +13,13 @@ const UPLOAD_INTERVAL_MS = 4 * SECOND_MS;
 
 export interface TripUploader {
   /** Sends both queues now. Resolves when each is empty, blocked or waiting for a retry. */
-  flush(): Promise<void>;
+  flushQueues(): Promise<void>;
   /** Flushes at most once per `UPLOAD_INTERVAL_MS`. A call inside the interval schedules a flush for its end. */
   flushThrottled(): Promise<void>;
 }
 
 export function createTripUploader(
-  { call, clock, signal }: TripContext,
+  { callFunction, clock, signal }: TripContext,
   stageQueue: StageQueue,
   pointQueue: PointQueue,
 ): TripUploader {
@@ -34,7 +35,10 @@ export function createTripUploader(
     if (points.length === 0) return false;
 
     const trip = state.activeTrip;
-    const { ended_journey_ids } = await call('ingestPoints', { points, tracking_started_at: trip?.startedAtMs });
+    const { ended_journey_ids } = await callFunction('ingestPoints', {
+      points,
+      tracking_started_at: trip?.startedAtMs,
+    });
     // No listener runs in the background, so this response is what stops tracking there.
     if (trip && ended_journey_ids.includes(trip.journeyId)) {
       await stageQueue.updateState((currentState) =>
@@ -52,10 +56,14 @@ export function createTripUploader(
     return wasSent;
   }
 
-  const flushPoints = createQueueSender(sendNextBatch, signal);
-  const flushStages = createQueueSender(sendNextChange, signal);
+  async function drainQueue(sendNext: () => Promise<boolean>): Promise<void> {
+    while (!signal.aborted && (await sendNext()));
+  }
 
-  async function flush(): Promise<void> {
+  const flushPoints = createRetryingTask(() => drainQueue(sendNextBatch), signal);
+  const flushStages = createRetryingTask(() => drainQueue(sendNextChange), signal);
+
+  async function flushQueues(): Promise<void> {
     await flushStages();
     await flushPoints();
   }
@@ -70,8 +78,8 @@ export function createTripUploader(
       return;
     }
     lastFlushTimeMs = clock.getTime();
-    await flush();
+    await flushQueues();
   }
 
-  return { flush, flushThrottled };
+  return { flushQueues, flushThrottled };
 }

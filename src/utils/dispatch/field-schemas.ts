@@ -11,7 +11,7 @@ import * as v from 'valibot';
 
 import { translate, type TranslationKey } from '@/locales/translate';
 
-import { getLengthError } from '../error-text';
+import { getLengthError } from '../text/error';
 
 // Each schema turns what the owner entered into a request's value, or into the message to show beside the field.
 

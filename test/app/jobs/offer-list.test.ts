@@ -133,7 +133,7 @@ describe('an offer that arrives in the open app', () => {
   test('is not announced again after a reconnect', async () => {
     await findRow();
 
-    await getRuntime(phone).connection.reconnect();
+    await getRuntime(phone).connection.restartCheck();
 
     expect(phone.haptics.playFeedback).toHaveBeenCalledTimes(1);
   });

@@ -142,7 +142,7 @@ describe('when the operator has not configured passenger contact', () => {
 test('a reply that arrives outside the thread gives a toast that opens it', async () => {
   const { journey, phone } = await launchOnJourney({ status: 'en_route_pickup' });
   // A finished check means that the thread's listener has its first snapshot.
-  await getRuntime(phone).connection.reconnect();
+  await getRuntime(phone).connection.restartCheck();
 
   await sendOperatorEvent('message.received', { journey_id: journey.id, message_id: journey.id, body: 'At door 4' });
   await pressButton('New message from your passenger. At door 4');

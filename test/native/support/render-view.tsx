@@ -3,7 +3,7 @@ import { render } from '@testing-library/react-native';
 import { ServicesContext } from '@/context/services-context';
 import { ThemeProvider } from '@/context/theme-context';
 
-import { createFakeDevice } from '../../support/app/fake-platform';
+import { createFakeDevice } from '../../support/fake-platform';
 
 const services = { device: createFakeDevice(), systemUi: { setAppearance() {}, setBackgroundColor() {} } };
 

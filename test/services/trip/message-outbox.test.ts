@@ -4,7 +4,13 @@ import { createMessageOutbox } from '@/services/trip/message-outbox';
 import { createFaultyStorage, drainMicrotasks, failOperation } from './trip-fixture';
 
 function createOutbox(storage, call) {
-  return createMessageOutbox({ userId: 'driver-1', storage, clock: { getTime: () => 1000 }, call });
+  return createMessageOutbox({
+    userId: 'driver-1',
+    storage,
+    clock: { getTime: () => 1000 },
+    callFunction: call,
+    signal: new AbortController().signal,
+  });
 }
 
 const sendHangingRequest = () => new Promise(() => {});
@@ -15,10 +21,10 @@ test('a retry repeats the id of the failed request', async () => {
   await outbox.addMessage('journey-1', 'I am outside');
   await drainMicrotasks();
 
-  await outbox.retryMessage(outbox.store.getState().messages[0]);
+  await outbox.retryMessage(outbox.store.getState()[0]);
 
   expect(call.mock.calls[1]).toEqual(call.mock.calls[0]);
-  expect(outbox.store.getState().messages).toMatchObject([{ status: 'sent' }]);
+  expect(outbox.store.getState()).toMatchObject([{ status: 'sent' }]);
 });
 
 test('a message that was in flight at a restart reads as failed, and is not sent again', async () => {
@@ -27,9 +33,9 @@ test('a message that was in flight at a restart reads as failed, and is not sent
   const call = jest.fn();
   const outbox = createOutbox(storage, call);
 
-  await outbox.load();
+  await outbox.store.loadState();
 
-  expect(outbox.store.getState().messages).toMatchObject([{ body: 'I am outside', status: 'failed' }]);
+  expect(outbox.store.getState()).toMatchObject([{ body: 'I am outside', status: 'failed' }]);
   expect(call).not.toHaveBeenCalled();
 });
 
@@ -38,10 +44,10 @@ test('a failed read does not overwrite the stored messages', async () => {
   await createOutbox(storage, sendHangingRequest).addMessage('journey-1', 'First');
   const outbox = createOutbox(storage, sendHangingRequest);
   failOperation(storage, 'getItem');
-  await expect(outbox.load()).rejects.toThrow('getItem failed');
+  await expect(outbox.store.loadState()).rejects.toThrow('getItem failed');
   failOperation(storage, null);
 
   await outbox.addMessage('journey-1', 'Second');
 
-  expect(outbox.store.getState().messages).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
+  expect(outbox.store.getState()).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
 });

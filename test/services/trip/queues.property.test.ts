@@ -47,7 +47,7 @@ const ACTIONS = {
     if (isDriving) model.pointTimes.push(...fixes.map((fix) => fix.deviceTimeMs));
   },
   editJourney: (fixture, _model, { journeyId }) => fixture.server.updateJourney(journeyId, { notes: 'Edited' }),
-  flush: (fixture) => fixture.engine.flush(),
+  flush: (fixture) => fixture.engine.flushQueues(),
   restart: (fixture) => fixture.restartProcess(),
   deliverSnapshot: (fixture) => fixture.deliverSnapshot(),
   resume: (fixture) => fixture.engine.resumeStageQueue(),
@@ -62,7 +62,7 @@ async function runStep(fixture, model, { action, connection, faultIndex }, isFat
   fixture.storage.beforeOperation = () => {
     if (operationIndex++ !== faultIndex && !(hasFailed && isFatal)) return;
     hasFailed = true;
-    if (isFatal) fixture.engine.stop();
+    if (isFatal) fixture.abortController.abort();
     throw new StorageFault();
   };
 
@@ -80,7 +80,7 @@ async function runStep(fixture, model, { action, connection, faultIndex }, isFat
     fixture.restartProcess();
   } else if (hasFailed) {
     // A point whose write failed exists only in memory until the queue's next operation.
-    await fixture.engine.load();
+    await fixture.engine.loadQueues();
   }
 }
 
@@ -90,7 +90,7 @@ async function drainQueues(fixture) {
   for (let index = 0; index <= JOURNEY_IDS.length; index += 1) {
     await fixture.deliverSnapshot();
     await fixture.engine.resumeStageQueue();
-    await fixture.engine.flush();
+    await fixture.engine.flushQueues();
   }
 }
 

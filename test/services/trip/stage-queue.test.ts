@@ -73,7 +73,7 @@ test('a change that cannot be stored is neither shown nor sent', async () => {
   failOperation(fixture.storage, 'setItem');
 
   await expect(fixture.changeStage('first', 'en_route_pickup')).rejects.toThrow('setItem failed');
-  await fixture.engine.flush();
+  await fixture.engine.flushQueues();
 
   expect(fixture.getShownStatus('first')).toBe('assigned');
   expect(fixture.server.requests).toEqual([]);
@@ -170,7 +170,7 @@ describe('when dispatch changes a journey that has queued stages', () => {
   test('unrecorded stages survive a restart until they are dismissed', async () => {
     const fixture = await createConflict({ driver_id: 'driver-2' });
     fixture.restartProcess();
-    await fixture.engine.load();
+    await fixture.engine.loadQueues();
     expect(getUnrecordedStages(fixture)).toHaveLength(3);
 
     await fixture.engine.dismissUnrecordedChanges('first');

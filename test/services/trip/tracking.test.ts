@@ -12,7 +12,7 @@ afterEach(() => {
 
 async function recordFixes(fixture, fixFields) {
   await fixture.engine.recordFixes(fixFields.map(fixture.createFix));
-  await fixture.engine.flush();
+  await fixture.engine.flushQueues();
   return fixture.server.points;
 }
 
@@ -57,7 +57,7 @@ describe('sampling', () => {
 
   test('a headless launch corrects a fractional fix time by the stored clock offset', async () => {
     const fixture = await createStartedTripFixture();
-    await createServerClock(fixture.storage, () => 10 * MINUTE_MS).synchronize(async () => 0);
+    await createServerClock(fixture.storage, () => 10 * MINUTE_MS).synchronizeOffset(async () => 0);
     fixture.restartProcess();
     const serverTimeMs = fixture.timeMs;
 
@@ -162,7 +162,8 @@ describe('location updates', () => {
     fixture.server.connection = 'offline';
     await fixture.emitFixes(3);
 
-    await fixture.engine.close();
+    fixture.abortController.abort();
+    await fixture.engine.stopTracking();
     expect(fixture.location.getUpdateScope()).toBeNull();
 
     fixture.restartProcess();

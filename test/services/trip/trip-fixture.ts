@@ -10,10 +10,10 @@ import { createModelServer, DRIVER_ID } from './model-server';
 export const TRIP_STAGES = ['en_route_pickup', 'arrived_pickup', 'on_board', 'completed'];
 const DECLARATION = { rested: true, unimpaired: true, fit: true };
 
-const engines = [];
+const abortControllers = [];
 
 export function stopEngines() {
-  engines.splice(0).forEach((engine) => engine.stop());
+  abortControllers.splice(0).forEach((abortController) => abortController.abort());
 }
 
 /** The stand-ins use no timers, so all their work is done once the microtask queue is empty. */
@@ -65,11 +65,20 @@ export async function createTripFixture({ permission } = {}) {
 
     /** Replaces the engine with one that has read nothing yet, as a headless launch does. */
     restartProcess(userId = DRIVER_ID) {
-      fixture.engine?.stop();
+      fixture.abortController?.abort();
+      fixture.abortController = new AbortController();
+      const { signal } = fixture.abortController;
       const clock = createServerClock(storage, () => fixture.timeMs);
-      fixture.engine = createTripEngine({ userId, storage, clock, location, call: (...args) => server.call(...args) });
+      fixture.engine = createTripEngine({
+        userId,
+        storage,
+        clock,
+        location,
+        signal,
+        callFunction: (...args) => server.call(...args),
+      });
       location.defineTask(fixture.engine.recordFixes);
-      engines.push(fixture.engine);
+      abortControllers.push(fixture.abortController);
     },
     async deliverSnapshot() {
       const journeys = server.listScheduledJourneys();
@@ -97,7 +106,7 @@ export async function createTripFixture({ permission } = {}) {
     },
     async reconnect() {
       server.connection = 'online';
-      await fixture.engine.flush();
+      await fixture.engine.flushQueues();
     },
   };
   const snapshots = new Map();
@@ -105,7 +114,7 @@ export async function createTripFixture({ permission } = {}) {
   server.addJourney('first');
   server.addJourney('second');
   fixture.restartProcess();
-  await fixture.engine.load();
+  await fixture.engine.loadQueues();
   await fixture.deliverSnapshot();
   return fixture;
 }

@@ -2,29 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { getStageIndex, MINUTE_MS, STAGES } from '@landau/domain';
 
+import { buildJourneyFields } from '../documents';
 import { queryDocuments, readDocument, writeDocument } from './documents';
 
-/** By default the pickup is near enough for the trip to start, and too far away for a reminder. */
-export function buildJourneyFields(fieldOverrides) {
-  return {
-    pickup_time: Math.floor(Date.now() / MINUTE_MS + 85) * MINUTE_MS,
-    duration_minutes: 60,
-    pickup_address: 'The Savoy, Strand, London',
-    pickup_lat: 51.5104,
-    pickup_lng: -0.1208,
-    dest_address: 'Heathrow Terminal 5, Longford',
-    dest_lat: 51.4723,
-    dest_lng: -0.4887,
-    passenger_name: 'Amara Okafor',
-    passenger_phone: '+442079460018',
-    passengers: 2,
-    vehicle_class: 'Executive',
-    fare_minor: 12_500,
-    currency: 'GBP',
-    notes: '',
-    ...fieldOverrides,
-  };
-}
+export { buildJourneyFields };
 
 export function readJourney(journeyId) {
   return readDocument(`journeys/${journeyId}`);

@@ -1,0 +1,92 @@
+import type { JourneyStatus, JourneySummary } from '@landau/domain';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+import { useFormatter } from '@/context/formatter-context';
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
+import { useTimeColumnWidth } from '@/hooks/use-time-column-width';
+import { formatRowLabel, formatStatus } from '@/utils/text/journey';
+
+import { ListCard } from '../common/card';
+import { Hint, type HintProps } from '../common/hint';
+import { WrappingRow } from '../common/row';
+import { Text } from '../common/text';
+import { ShortRoute } from './short-route';
+
+export interface StatusLabel {
+  text: string;
+  color: ColorName;
+}
+
+const STATUS_COLORS: Partial<Record<JourneyStatus, ColorName>> = {
+  draft: 'secondaryText',
+  assigned: 'secondaryText',
+  completed: 'secondaryText',
+  cancelled: 'error',
+};
+
+export function getStatusLabel(status: JourneyStatus): StatusLabel {
+  return { text: formatStatus(status), color: STATUS_COLORS[status] ?? 'primary' };
+}
+
+interface JourneyCardProps {
+  summary: JourneySummary & { status?: JourneyStatus };
+  status: StatusLabel;
+  hints?: HintProps[];
+  /** Omits the day, for a row under a day heading. */
+  hasDayHeading?: boolean;
+  onPress(): void;
+}
+
+/** The compact list row of a journey. Its times are in a column, or on a line of their own in a narrow layout. */
+export function JourneyCard({ summary, status, hints = [], hasDayHeading = false, onPress }: JourneyCardProps) {
+  const formatter = useFormatter();
+  const isNarrow = useIsLayoutNarrow();
+  const timeColumnWidth = useTimeColumnWidth('heading');
+  const isCancelled = summary.status === 'cancelled';
+  const labelParts = [formatRowLabel(summary, formatter), status.text, ...hints.map((hint) => hint.text)];
+
+  return (
+    <ListCard accessibilityLabel={labelParts.join(', ')} onPress={onPress}>
+      {!hasDayHeading && (
+        <Text variant="small" weight="medium">
+          {formatter.formatDay(summary.pickup_time)}
+        </Text>
+      )}
+      <View style={[styles.body, !isNarrow && styles.columns]}>
+        <View style={isNarrow ? styles.timeLine : { width: timeColumnWidth }}>
+          <Text variant="heading">{formatter.formatTime(summary.pickup_time)}</Text>
+          <Text variant="small" color="secondaryText">
+            {`${isNarrow ? '–' : ''}${formatter.formatEndTime(summary)}`}
+          </Text>
+        </View>
+        <View style={[styles.details, !isNarrow && styles.detailColumn]}>
+          <ShortRoute summary={summary} />
+          <WrappingRow>
+            <Text variant="small" color="secondaryText">
+              {[summary.vehicle_class, summary.flight_number, ''].filter((part) => part !== null).join(' · ')}
+              <Text variant="small" weight="medium" color={status.color}>
+                {status.text}
+              </Text>
+            </Text>
+            <Text weight="semibold" color={isCancelled ? 'secondaryText' : 'text'} isStruckThrough={isCancelled}>
+              {formatter.formatMoney(summary.fare_minor, summary.currency)}
+            </Text>
+          </WrappingRow>
+        </View>
+      </View>
+      {hints.map((hint) => (
+        <Hint key={hint.text} {...hint} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.xs },
+  columns: { flexDirection: 'row' },
+  timeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  details: { gap: SPACING.xs },
+  detailColumn: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useIsMotionReduced } from '@/context/reduced-motion-context';
+import type { AssignedRow } from '@/utils/assigned-rows';
+
+/** Scrolls Assigned to a day or to the journey of `target`, and reports the day that it shows. */
+export function useAgendaScroll(rows: AssignedRow[] = [], target: { journeyId?: string } | undefined) {
+  const listRef = useRef<FlashListRef<AssignedRow>>(null);
+  const isMotionReduced = useIsMotionReduced();
+  const [topDate, setTopDate] = useState<string>();
+  // The last days cannot reach the top of the list, so a chosen day stays selected until the driver scrolls.
+  const [chosenDate, setChosenDate] = useState<string>();
+  const targetIndex = rows.findIndex((row) => row.type === 'journey' && row.journey.id === target?.journeyId);
+  const hasTargetRow = targetIndex !== -1;
+
+  const scrollToTarget = useEffectEvent(() => {
+    const { date } = rows[targetIndex] ?? {};
+    void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5 }).then(() => setChosenDate(date));
+  });
+  useEffect(() => {
+    if (hasTargetRow) scrollToTarget();
+  }, [target, hasTargetRow]);
+
+  return {
+    selectedDate: chosenDate ?? topDate ?? rows.find(({ date }) => date)?.date,
+    scrollToDate(date: string) {
+      setChosenDate(date);
+      void listRef.current?.scrollToIndex({
+        index: rows.findIndex((row) => row.date === date),
+        animated: !isMotionReduced,
+      });
+    },
+    listProps: {
+      ref: listRef,
+      onScrollBeginDrag: () => setChosenDate(undefined),
+      onViewableItemsChanged: ({ viewableItems }: { viewableItems: ViewToken<AssignedRow>[] }) =>
+        setTopDate(viewableItems.find(({ item }) => item?.date)?.item.date),
+    },
+  };
+}
