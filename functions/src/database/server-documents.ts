@@ -87,6 +87,7 @@ export const PushJobSchema = v.object({
     'message',
     'reassignment_requested',
     'needs_driver',
+    'passenger_message',
   ]),
   journey_summary: JourneySummarySchema,
   /** For an offer that replaces another. */

@@ -50,7 +50,7 @@ export function enqueueDriverPush(
 
 export function enqueueOwnerPush(
   context: TransactionContext,
-  pushType: 'reassignment_requested' | 'needs_driver',
+  pushType: 'reassignment_requested' | 'needs_driver' | 'passenger_message',
   journey: IdentifiedSummary,
 ): void {
   setDocument(context, collections.pushOutbox.doc(), {

@@ -16,6 +16,7 @@ const TITLES: Record<PushJob['push_type'], string> = {
   message: 'New message from your passenger',
   reassignment_requested: "A driver can't do a journey",
   needs_driver: 'Journey needs a driver',
+  passenger_message: 'New message from a passenger',
 };
 
 /** A push shows on a locked phone, so its text comes from the summary, which has no passenger name. */
