@@ -10,7 +10,10 @@ type GetDriverName = (driverId: string) => string;
 
 const ALERT_STYLES: Record<DispatchAlert, Omit<HintProps, 'text'>> = {
   reassignment_requested: { icon: 'hand-left', color: 'warning' },
-  late_to_start: { icon: 'alarm', color: 'error' },
+  driver_without_access: { icon: 'lock-closed', color: 'error' },
+  no_driver_near_pickup: { icon: 'alarm', color: 'error' },
+  not_started: { icon: 'alarm', color: 'error' },
+  late_to_pickup: { icon: 'alarm', color: 'error' },
   needs_driver: { icon: 'person-add', color: 'warning' },
   late_to_finish: { icon: 'alarm', color: 'error' },
   unacknowledged_change: { icon: 'eye-off', color: 'warning' },
