@@ -2,6 +2,7 @@ import { I18n } from 'i18n-js';
 
 import auth from './en/auth.json';
 import common from './en/common.json';
+import contact from './en/contact.json';
 import dispatch from './en/dispatch.json';
 import earnings from './en/earnings.json';
 import jobs from './en/jobs.json';
@@ -11,7 +12,7 @@ import schedule from './en/schedule.json';
 import settings from './en/settings.json';
 import trip from './en/trip.json';
 
-const en = { auth, common, dispatch, earnings, jobs, notices, offers, schedule, settings, trip };
+const en = { auth, common, contact, dispatch, earnings, jobs, notices, offers, schedule, settings, trip };
 
 /** The dotted path of each string. An object with plural forms counts as one string. */
 type KeyPaths<Node> = {

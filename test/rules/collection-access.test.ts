@@ -30,7 +30,8 @@ const ALLOWED_OPERATIONS = {
   changeNotices: DRIVER_AND_OWNER,
   fitnessDeclarations: DRIVER_AND_OWNER,
   earnings: DRIVER_AND_OWNER,
-  messages: DRIVER_AND_OWNER,
+  // A driver reads a message through its journey, which messages.test.ts covers.
+  messages: OWNER_ONLY,
   locationPoints: DRIVER_AND_OWNER,
   journeyContacts: OWNER_ONLY,
   livePositions: OWNER_ONLY,

@@ -158,10 +158,13 @@ export type Earning = v.InferOutput<typeof EarningSchema>;
 export const MessageSchema = v.object({
   id: v.string(),
   journey_id: v.string(),
+  /** The journey's driver when the message was stored. The journey's current driver reads the thread. */
   driver_id: NullableString,
   sender: v.picklist(['driver', 'passenger']),
   body: v.string(),
   sent_at: v.number(),
+  /** Whether the passenger channel has accepted a driver's message. Null for a passenger's, and when not recorded. */
+  delivery_status: v.fallback(v.nullable(v.picklist(['pending', 'delivered', 'dropped'])), null),
 });
 export type Message = v.InferOutput<typeof MessageSchema>;
 

@@ -2,13 +2,10 @@ import { MessageSchema } from '@landau/domain';
 
 import { createCollectionQuery } from '../live-query';
 
-/** The thread between `driverId` and the passenger of `journeyId`, oldest first. */
-export function createMessagesQuery(driverId: string, journeyId: string) {
+/** The thread between the passenger of `journeyId` and each driver that it has had, oldest first. */
+export function createMessagesQuery(journeyId: string) {
   return createCollectionQuery('messages', MessageSchema, {
-    filters: [
-      ['journey_id', '==', journeyId],
-      ['driver_id', '==', driverId],
-    ],
+    filters: [['journey_id', '==', journeyId]],
     order: ['sent_at', 'asc'],
   });
 }

@@ -14,8 +14,8 @@ export function useOutgoingMessages(journeyId: string): OutgoingMessage[] {
 
 /** The messages that the server has, which are undefined while loading, and the driver's that it does not have yet. */
 export function useMessageThread(journeyId: string) {
-  const { userId, messageOutbox } = useRuntime();
-  const { data: messages, error } = useLiveQuery(createMessagesQuery(userId, journeyId));
+  const { messageOutbox } = useRuntime();
+  const { data: messages, error } = useLiveQuery(createMessagesQuery(journeyId));
   const outgoingMessages = useOutgoingMessages(journeyId);
 
   useEffect(() => {
