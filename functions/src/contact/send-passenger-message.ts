@@ -17,6 +17,13 @@ export const sendPassengerMessage: Handler<'sendPassengerMessage'> = async (requ
   await assertContactWindowOpen(context, journey_id);
   if (!adapters.sendPassengerEvent) throw createRefusal('not_configured', 'PASSENGER_CHANNEL_URL is not set');
 
-  setDocument(context, reference, { journey_id, driver_id: callerId, sender: 'driver', body, sent_at: nowMs });
+  setDocument(context, reference, {
+    journey_id,
+    driver_id: callerId,
+    sender: 'driver',
+    body,
+    sent_at: nowMs,
+    delivery_status: 'pending',
+  });
   enqueuePassengerEvent(context, { journey_id, event: { type: 'message.sent', message_id, body }, occurred_at: nowMs });
 };

@@ -1,5 +1,4 @@
-import { isActionAllowed } from '@landau/domain';
-
+import { readContactDriverId } from '../contact/contact-window';
 import { collections } from '../database/collections';
 import { readDocument, type TransactionContext } from '../database/transactions';
 import { createErrorResponse, type EventResponse, type InboundEvent } from './inbound-events';
@@ -17,7 +16,7 @@ export async function resolveRelayPin(
     readDocument(context, collections.journeys.doc(pin.journey_id)),
     readDocument(context, collections.journeyContacts.doc(pin.journey_id)),
   ]);
-  const isWindowOpen = journey?.driver_id === pin.driver_id && isActionAllowed('contact_passenger', journey.status);
+  const isWindowOpen = journey !== undefined && (await readContactDriverId(context, journey)) === pin.driver_id;
   if (!isWindowOpen || !contact) return UNKNOWN_PIN_RESPONSE;
   return { status: 200, body: { passenger_phone: contact.passenger_phone } };
 }

@@ -1,8 +1,7 @@
-import { isActionAllowed } from '@landau/domain';
-
+import { readContactDriverId } from '../contact/contact-window';
 import { collections } from '../database/collections';
 import { readDocument, setDocument, type TransactionContext } from '../database/transactions';
-import { enqueueDriverPush } from '../notifications/push-outbox';
+import { enqueueDriverPush, enqueueOwnerPush } from '../notifications/push-outbox';
 import { createErrorResponse, SUCCESS_RESPONSE, type EventResponse, type InboundEvent } from './inbound-events';
 
 export async function storePassengerMessage(
@@ -18,6 +17,7 @@ export async function storePassengerMessage(
   if (message?.sender === 'passenger' && message.journey_id === journey.id) return SUCCESS_RESPONSE;
   if (message) return createErrorResponse(400, `data.message_id: Another message has the id ${data.message_id}`);
 
+  const contactDriverId = await readContactDriverId(context, journey);
   setDocument(context, reference, {
     journey_id: journey.id,
     driver_id: journey.driver_id,
@@ -25,9 +25,9 @@ export async function storePassengerMessage(
     body: data.body,
     // The event's own time keeps the thread in order when events arrive out of order.
     sent_at: Math.min(timestamp, context.nowMs),
+    delivery_status: null,
   });
-  if (journey.driver_id !== null && isActionAllowed('contact_passenger', journey.status)) {
-    enqueueDriverPush(context, 'message', journey, journey.driver_id);
-  }
+  if (contactDriverId === null) enqueueOwnerPush(context, 'passenger_message', journey);
+  else enqueueDriverPush(context, 'message', journey, contactDriverId);
   return SUCCESS_RESPONSE;
 }
