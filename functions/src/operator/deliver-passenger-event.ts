@@ -3,6 +3,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
 import type { Adapters } from '../adapters/adapters';
+import { deliverMessage } from '../contact/message-delivery';
 import { collections } from '../database/collections';
 import { PassengerEventJobSchema, type PassengerEventJob } from '../database/server-documents';
 import { readPassengerIdentity } from './passenger-identity';
@@ -21,13 +22,17 @@ export async function deliverPassengerEvent(
 ): Promise<void> {
   if (!snapshot || !sendPassengerEvent) return;
   const job = v.parse(PassengerEventJobSchema, decodeDocument(snapshot));
-  if (job.expires_at <= Date.now()) return;
 
-  const [identity, fields] = await Promise.all([readPassengerIdentity(job.journey_id), readEventFields(job)]);
-  await sendPassengerEvent({
-    id: snapshot.id,
-    type: job.event.type,
-    occurredAtMs: job.occurred_at,
-    data: { ...identity, ...fields },
-  });
+  const sendEvent = async () => {
+    const [identity, fields] = await Promise.all([readPassengerIdentity(job.journey_id), readEventFields(job)]);
+    await sendPassengerEvent({
+      id: snapshot.id,
+      type: job.event.type,
+      occurredAtMs: job.occurred_at,
+      data: { ...identity, ...fields },
+    });
+  };
+
+  if (job.event.type === 'message.sent') await deliverMessage(job.event.message_id, job.expires_at, sendEvent);
+  else if (Date.now() < job.expires_at) await sendEvent();
 }
