@@ -1,14 +1,19 @@
 import { EarningSchema, type PaymentStatus, type TimeRange } from '@landau/domain';
+import * as v from 'valibot';
 
 import type { ApiClient } from '../api-client';
 import { createCollectionQuery, createDocumentQuery, type QueryFilter } from '../live-query';
 
 export type PaymentStatusFilter = PaymentStatus | 'all';
 
-export interface EarningsTotal {
-  amountMinor: number;
-  journeyCount: number;
-}
+/** A total carries its range and currency, so that a stored one is never taken for another period's. */
+export const EarningsTotalSchema = v.object({
+  range: v.object({ startMs: v.number(), endMs: v.number() }),
+  currency: v.string(),
+  amountMinor: v.number(),
+  journeyCount: v.number(),
+});
+export type EarningsTotal = v.InferOutput<typeof EarningsTotalSchema>;
 
 /** The driver's earnings, most recently completed first. */
 export function createEarningsQuery(driverId: string, statusFilter: PaymentStatusFilter, maxCount: number) {
@@ -36,5 +41,5 @@ export async function fetchEarningsTotal(
     ['completed_at', '<', new Date(range.endMs)],
   ];
   const { sum, documentCount } = await api.fetchSum({ collection: 'earnings', filters }, 'amount_minor');
-  return { amountMinor: sum, journeyCount: documentCount };
+  return { range, currency, amountMinor: sum, journeyCount: documentCount };
 }
