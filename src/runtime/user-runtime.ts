@@ -29,6 +29,7 @@ export function createUserRuntime(
     offerAnswers.store,
     services.pendingWrites.store,
     services.messageOutbox.store,
+    services.readMessageIdsStore,
     services.jobSortStore,
   ];
 

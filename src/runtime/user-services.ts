@@ -52,6 +52,7 @@ export function createUserServices(services: CoreServices, { userId, signal, onA
     offlineCache: createOfflineCache(context, connection),
     offerAnswers: createOfferAnswers(context),
     messageOutbox: createMessageOutbox(context),
+    readMessageIdsStore: createPersistedStore(context, 'trip/read-message-ids', v.array(v.string()), []),
     pushRegistration: createPushRegistration(context),
     reminders: createReminderScheduler(context, pendingWrites, trip),
     jobSortStore: createPersistedStore(context, 'job-sort', v.picklist(JOB_SORT_FIELDS), 'pickup_time'),
