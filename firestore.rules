@@ -88,6 +88,10 @@ service cloud.firestore {
       allow read: if isOwner();
     }
 
+    match /savedAddresses/{addressId} {
+      allow read: if isOwner();
+    }
+
     match /livePositions/{journeyId} {
       allow read: if isOwner();
     }

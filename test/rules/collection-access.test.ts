@@ -34,6 +34,7 @@ const ALLOWED_OPERATIONS = {
   messages: OWNER_ONLY,
   locationPoints: DRIVER_AND_OWNER,
   journeyContacts: OWNER_ONLY,
+  savedAddresses: OWNER_ONLY,
   livePositions: OWNER_ONLY,
   statusEvents: OWNER_ONLY,
   loginCodes: SERVER_ONLY,

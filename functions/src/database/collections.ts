@@ -6,6 +6,7 @@ import {
   OfferSchema,
   OperatorSettingsSchema,
   ProfileSchema,
+  SavedAddressSchema,
 } from '@landau/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, type CollectionReference } from 'firebase-admin/firestore';
@@ -43,6 +44,7 @@ export const collections = {
   settings: defineCollection('settings', OperatorSettingsSchema),
   journeys: defineCollection('journeys', StoredJourneySchema),
   journeyContacts: defineCollection('journeyContacts', JourneyContactSchema),
+  savedAddresses: defineCollection('savedAddresses', SavedAddressSchema),
   offers: defineCollection('offers', OfferSchema),
   changeNotices: defineCollection('changeNotices', ChangeNoticeSchema),
   fitnessDeclarations: defineCollection('fitnessDeclarations', FitnessDeclarationSchema),

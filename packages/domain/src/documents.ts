@@ -95,6 +95,16 @@ export type Journey = v.InferOutput<typeof JourneySchema>;
 export const JourneyContactSchema = v.object({ id: v.string(), passenger_phone: v.string() });
 export type JourneyContact = v.InferOutput<typeof JourneyContactSchema>;
 
+/** An address that a journey has used, with the latest coordinates that any journey gave it. */
+export const SavedAddressSchema = v.object({
+  id: v.string(),
+  address: v.string(),
+  lat: NullableNumber,
+  lng: NullableNumber,
+  last_used_at: v.number(),
+});
+export type SavedAddress = v.InferOutput<typeof SavedAddressSchema>;
+
 const ChangedValueSchema = v.fallback(v.nullable(v.union([v.string(), v.number()])), null);
 
 /** A later release can name a field, and give it values, that this one does not know. */

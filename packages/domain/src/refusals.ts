@@ -31,6 +31,8 @@ export const RefusalSchema = v.object({
   ]),
   /** With `invalid_request`: the name of the invalid field. */
   field: v.optional(v.string()),
+  /** With `invalid_request` for `passenger_phone`: what is wrong with the number. */
+  phone_error: v.optional(v.picklist(['invalid', 'missing_prefix', 'has_extension'])),
   /** With `rate_limited`: when the next request is allowed. */
   retry_at: v.optional(v.number()),
   /** With `rate_limited`: the time until `retry_at`, for a signed-out app that has no clock offset yet. */
@@ -43,3 +45,4 @@ export const RefusalSchema = v.object({
 
 export type Refusal = v.InferOutput<typeof RefusalSchema>;
 export type RefusalReason = Refusal['reason'];
+export type PhoneError = NonNullable<Refusal['phone_error']>;
