@@ -12,6 +12,7 @@ export * from './journey-fields';
 export * from './journey-status';
 export * from './limits';
 export * from './location-points';
+export * from './map-links';
 export * from './money';
 export * from './notifications';
 export * from './offers';
