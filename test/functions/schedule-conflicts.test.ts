@@ -1,6 +1,7 @@
 import { DAY_MS, getEndTime, MINUTE_MS } from '@landau/domain';
 
 import { createAssignedJourney, createOfferedJourney, createTestJourney, createTestOwner } from '../support/backend';
+import { buildPickup, PLACES } from '../support/places';
 import { createTrip, dispatchJourney, expectRefusal } from './support/call-fixtures';
 
 let owner;
@@ -30,17 +31,17 @@ const CALL_FACTORIES = {
 };
 
 describe.each(Object.entries(CALL_FACTORIES))('%s', (_name, prepareCall) => {
-  test('needs confirmation of a journey that ends 29 minutes earlier', async () => {
+  test('needs confirmation of a journey that ends 64 minutes earlier, 50 minutes away', async () => {
     const { driver, journey } = await createTrip(owner, 'assigned');
-    const sendCall = await prepareCall(driver, getEndTime(journey) + 29 * MINUTE_MS);
+    const sendCall = await prepareCall(driver, getEndTime(journey) + 64 * MINUTE_MS);
 
     await expectRefusal(sendCall(), 'schedule_conflict', { journey_ids: [journey.id] });
     await expect(sendCall({ confirmed_conflict_ids: [journey.id] })).resolves.toBeDefined();
   });
 
-  test('needs no confirmation of a journey that ends 30 minutes earlier', async () => {
+  test('needs no confirmation of a journey that ends 65 minutes earlier, 50 minutes away', async () => {
     const { driver, journey } = await createTrip(owner, 'assigned');
-    const sendCall = await prepareCall(driver, getEndTime(journey) + 30 * MINUTE_MS);
+    const sendCall = await prepareCall(driver, getEndTime(journey) + 65 * MINUTE_MS);
 
     await expect(sendCall()).resolves.toBeDefined();
   });
@@ -71,4 +72,16 @@ test('an edit that keeps the times needs no confirmation of an existing conflict
   const response = dispatchJourney(owner, 'updateJourney', journey, { journey_fields: { notes: 'Child seat' } });
 
   await expect(response).resolves.toEqual({ version: journey.version + 1 });
+});
+
+test.each([
+  ['its address', buildPickup(PLACES.manchester)],
+  ['its coordinates alone', { pickup_lat: PLACES.manchester.lat, pickup_lng: PLACES.manchester.lng }],
+])('S10: moving a pickup to Manchester by %s needs confirmation', async (_name, journey_fields) => {
+  const { driver, journey } = await createTrip(owner, 'assigned');
+  const nextJourney = await createAssignedJourney(owner, driver, { pickup_time: getEndTime(journey) + 75 * MINUTE_MS });
+
+  const response = dispatchJourney(owner, 'updateJourney', nextJourney, { journey_fields });
+
+  await expectRefusal(response, 'schedule_conflict', { journey_ids: [journey.id] });
 });

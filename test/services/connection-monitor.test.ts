@@ -1,79 +1,87 @@
-import { createConnectionMonitor } from '@/services/connection-monitor';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@landau/domain';
 
-let dependencies, monitor;
+import { advanceTime, installFakeTimers, NOW_MS } from '../support/fake-timers';
+import { getRuntime, signInOnData } from '../support/phone';
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: 1_000 });
-  dependencies = {
-    pingFunctions: jest.fn(async () => {}),
-    pingFirestore: jest.fn(async () => {}),
-    restartListeners: jest.fn(),
-    isInForeground: jest.fn(() => true),
-    getTime: () => Date.now(),
-  };
-  monitor = createConnectionMonitor(dependencies);
+const TIMEOUT = new Error('timeout');
+
+let phone, api, getServerTime;
+
+installFakeTimers();
+beforeEach(async () => {
+  phone = await signInOnData();
+  ({ api } = phone.server);
+  ({ getServerTime } = phone.server.callables);
+  await advanceTime();
 });
 
-afterEach(() => jest.useRealTimers());
+const getState = () => getRuntime(phone).connection.store.getState();
 
-async function runCheck() {
-  monitor.checkConnection();
-  await jest.advanceTimersByTimeAsync(0);
-}
-
-test('a successful check sets the status and the last sync time', async () => {
-  await runCheck();
-
-  expect(monitor.store.getState()).toEqual({ status: 'online', lastSyncTimeMs: 1_000 });
+test('a successful check sets the status and the last sync time', () => {
+  expect(getState()).toEqual({ status: 'online', lastSyncTimeMs: NOW_MS });
 });
 
-test.each(['pingFunctions', 'pingFirestore'])(
+test.each(['getServerTime', 'pingFirestore'])(
   'a failed %s reports offline and keeps the last sync time',
-  async (pingName) => {
-    await runCheck();
-    dependencies[pingName].mockRejectedValue(new Error('timeout'));
+  async (name) => {
+    ({ getServerTime, ...api })[name].mockRejectedValue(TIMEOUT);
 
-    await jest.advanceTimersByTimeAsync(20_000);
+    await advanceTime(20 * SECOND_MS);
 
-    expect(monitor.store.getState()).toEqual({ status: 'offline', lastSyncTimeMs: 1_000 });
+    expect(getState()).toEqual({ status: 'offline', lastSyncTimeMs: NOW_MS });
   },
 );
 
-test('listeners restart once, when the server answers again', async () => {
-  dependencies.pingFunctions.mockRejectedValue(new Error('timeout'));
-  await runCheck();
-  await jest.advanceTimersByTimeAsync(60_000);
+test('a return to the foreground keeps a stream that answers', async () => {
+  phone.returnToForeground();
+  await advanceTime();
 
-  dependencies.pingFunctions.mockResolvedValue();
-  await jest.advanceTimersByTimeAsync(60_000);
+  expect(api.pingFirestore).toHaveBeenCalledTimes(2);
+  expect(api.resetFirestore).not.toHaveBeenCalled();
+});
 
-  expect(dependencies.restartListeners).toHaveBeenCalledTimes(1);
+test('a return to the foreground replaces a stalled stream, without reporting offline', async () => {
+  const statuses = [];
+  getRuntime(phone).connection.store.subscribe(({ status }) => statuses.push(status));
+  api.pingFirestore.mockRejectedValueOnce(TIMEOUT);
+
+  phone.returnToForeground();
+  await advanceTime();
+
+  expect(api.resetFirestore).toHaveBeenCalledTimes(1);
+  expect(statuses).toEqual(['online']);
+});
+
+test('the listeners do not restart while the functions are unreachable', async () => {
+  phone.server.setIsReachable(false);
+
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(api.resetFirestore).not.toHaveBeenCalled();
 });
 
 test('the late failure of a superseded check does not report offline', async () => {
-  dependencies.pingFunctions.mockReturnValueOnce(new Promise((_resolve, reject) => setTimeout(reject, 10_000)));
-  monitor.checkConnection();
-  await monitor.reconnect();
+  getServerTime.mockReturnValueOnce(new Promise((_resolve, reject) => setTimeout(reject, 10 * SECOND_MS)));
+  const { connection } = getRuntime(phone);
+  connection.checkConnection();
+  await connection.restartCheck();
 
-  await jest.advanceTimersByTimeAsync(10_000);
+  await advanceTime(10 * SECOND_MS);
 
-  expect(monitor.store.getState().status).toBe('online');
+  expect(getState().status).toBe('online');
 });
 
 test('no periodic check runs in the background', async () => {
-  await runCheck();
-  dependencies.isInForeground.mockReturnValue(false);
+  phone.lifecycle.setIsInForeground(false);
 
-  await jest.advanceTimersByTimeAsync(3_600_000);
+  await advanceTime(HOUR_MS);
 
-  expect(dependencies.pingFunctions).toHaveBeenCalledTimes(1);
+  expect(getServerTime).toHaveBeenCalledTimes(1);
 });
 
-test('a stopped monitor leaves no timer', async () => {
-  monitor.checkConnection();
-
-  monitor.stop();
-  await jest.advanceTimersByTimeAsync(0);
+test('stopped services leave no timer', async () => {
+  getRuntime(phone).stopServices();
+  await advanceTime();
 
   expect(jest.getTimerCount()).toBe(0);
 });

@@ -1,9 +1,11 @@
 import { createZonedCalendar, DAY_MS, HOUR_MS, MINUTE_MS } from '@landau/domain';
 
 import { formatConflict } from '@/utils/text/schedule';
-import { formatApproximateDuration, formatCountdown } from '@/utils/text/duration';
+import { formatApproximateDuration, formatCountdown, formatDuration } from '@/utils/text/duration';
 import { createFormatter } from '@/utils/text/formatter';
-import { formatDuration, formatRoute } from '@/utils/text/journey';
+import { formatRoute } from '@/utils/text/journey';
+
+import { buildJourney } from '../support/documents';
 
 const timeZone = 'Europe/London';
 const formatter = createFormatter({
@@ -33,7 +35,8 @@ test.each([
 test.each([
   [MINUTE_MS - 1, 'Under 1 min'],
   [5 * MINUTE_MS - 2_000, '5 min'],
-  [3.9 * HOUR_MS, '3 h'],
+  [119 * MINUTE_MS, '1 h 59 min'],
+  [10.9 * HOUR_MS, '11 h'],
   [7 * DAY_MS, '7 days'],
 ])('formatApproximateDuration formats %i ms as %j', (durationMs, expected) => {
   expect(formatApproximateDuration(durationMs)).toBe(expected);
@@ -48,14 +51,14 @@ test.each([
 });
 
 test.each([
-  ['2027-01-07T23:30Z', 'Overlaps your 23:30 pickup'],
-  ['2027-01-07T22:00Z', 'Back to back with your 22:00 pickup'],
-  ['2027-01-07T21:50Z', 'Only 10 min after you finish your 21:50 pickup'],
-  ['2027-01-08T00:20Z', 'Only 20 min before your 00:20 pickup (Tomorrow)'],
+  ['2027-01-07T23:30Z', 'Overlaps your 23:30 journey'],
+  ['2027-01-07T22:00Z', 'You could be late for this pickup'],
+  ['2027-01-08T00:20Z', 'You could be late for your 00:20 (Tomorrow) pickup'],
 ])('formatConflict describes a journey at %s, beside one at 23:00, as %j', (isoTime, expected) => {
-  const createInterval = (pickupIsoTime) => ({ pickup_time: Date.parse(pickupIsoTime), duration_minutes: 60 });
+  const buildEntry = (pickupIsoTime) => buildJourney({ pickup_time: Date.parse(pickupIsoTime) });
+  const parameters = { nowMs: 0, minutesPer10Km: 30 };
 
-  expect(formatConflict(createInterval('2027-01-07T23:00Z'), createInterval(isoTime), formatter)).toBe(expected);
+  expect(formatConflict(buildEntry('2027-01-07T23:00Z'), buildEntry(isoTime), parameters, formatter)).toBe(expected);
 });
 
 test('placeholder syntax in an address stays text', () => {

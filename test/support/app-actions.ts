@@ -9,8 +9,12 @@ export function isTapGuarded(element) {
   );
 }
 
+function waitForTapGuard(element) {
+  return waitFor(() => expect(isTapGuarded(element)).toBe(false));
+}
+
 async function pressElement(element) {
-  await waitFor(() => expect(isTapGuarded(element)).toBe(false));
+  await waitForTapGuard(element);
   fireEvent.press(element);
 }
 
@@ -49,8 +53,9 @@ export function getRowLabels() {
 }
 
 /** Scrolls the visible list of offers or journeys until the row at `rowIndex` is at the top. */
-export function scrollList(rowIndex) {
+export async function scrollList(rowIndex) {
   const [row] = screen.getAllByLabelText(ROW_LABEL);
+  await waitForTapGuard(row);
   const contentOffset = { x: 0, y: rowIndex * getCellLayout(row).height };
   fireEvent.scroll(row, { nativeEvent: { contentOffset } });
 }

@@ -7,16 +7,12 @@ const ROUNDING_MINUTES = 5;
 const ROAD_TO_STRAIGHT_LINE_RATIO = 1.3;
 
 const SEPARATORS = /[\s!-/:-@[-`{-~\u2000-\u206f]+/g;
-const SPACES_NOT_BETWEEN_DIGITS = /(\D) | (?!\d)/g;
+/** A space, unless it is between a whole number and a digit. The first group is then that number and the space. */
+const REMOVABLE_SPACES = /(\b\d+ (?=\d))| /g;
 
 /** Removes letter case, spacing and punctuation. Numbers stay apart, since `1-2 High St` is not `12 High St`. */
 export function normalizeAddress(address: string): string {
-  return address
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(SEPARATORS, ' ')
-    .trim()
-    .replace(SPACES_NOT_BETWEEN_DIGITS, '$1');
+  return address.normalize('NFC').toLowerCase().replace(SEPARATORS, ' ').replace(REMOVABLE_SPACES, '$1');
 }
 
 /** The straight line from the destination of `from` to the pickup of `to`, or null without both positions. */

@@ -28,13 +28,13 @@ describe('accepting', () => {
 
   test('eleven offers with no conflict take 22 taps', async () => {
     const offers = Array.from({ length: 11 }, (_, index) =>
-      buildOffer({ pickup_address: `Gate ${index}`, pickup_time: getOperatorTime(index + 1, '10:00') }),
+      buildOffer({ pickup_address: `Pier ${index}`, pickup_time: getOperatorTime(index + 1, '10:00') }),
     );
     const { server } = await launchOnData({ offers });
     serveAnswers(server);
 
     for (const index of offers.keys()) {
-      await openRow(new RegExp(`Gate ${index} to`));
+      await openRow(new RegExp(`Pier ${index} to`));
       await pressButton('Accept');
     }
 

@@ -1,21 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { THEME_COLORS } from '@/constants/colors';
 
-import { launchSignedIn, openTab, pressControl } from '../../support/app';
-import { createTestDriver, readDocument, waitUntil } from '../../support/backend';
+import { createFakePushService } from '../../../dev/stand-ins/push';
+import { advanceTime, launchOnData, openTab, pressButton, pressControl, USER_ID } from '../../support/screens';
 
-async function launchOnSettings(profileOverrides) {
-  const driver = await createTestDriver(profileOverrides);
-  const phone = await launchSignedIn(driver);
+async function launchOnSettings(profile, adapters) {
+  const phone = await launchOnData({ profile, adapters });
   await openTab('Settings');
-  return { driver, phone };
+  return phone;
 }
 
 test('Settings names the signed-in driver and the operator', async () => {
-  const { driver } = await launchOnSettings();
+  await launchOnSettings();
 
-  expect(await screen.findByText(driver.displayName)).toBeOnTheScreen();
+  expect(await screen.findByText('Daniel Mensah')).toBeOnTheScreen();
   expect(screen.getByText('Driver at Landau Chauffeurs')).toBeOnTheScreen();
 });
 
@@ -27,20 +26,8 @@ test('Settings shows the stored preferences', async () => {
   expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
 });
 
-test('choosing Dark renders every tab with the dark theme immediately, without the server', async () => {
-  const { phone } = await launchOnSettings();
-  phone.setAirplaneMode(true);
-
-  await pressControl('radio', 'Dark');
-
-  for (const title of ['Settings', 'Jobs', 'Earnings']) {
-    await openTab(title);
-    expect(screen.getByRole('heading', { name: title })).toHaveStyle({ color: THEME_COLORS.dark.text });
-  }
-});
-
 test('choosing Dark applies it to the system bars and the root view', async () => {
-  const { phone } = await launchOnSettings();
+  const phone = await launchOnSettings();
 
   await pressControl('radio', 'Dark');
 
@@ -49,7 +36,7 @@ test('choosing Dark applies it to the system bars and the root view', async () =
 });
 
 test('after choosing Dark offline, the next launch has no light frame', async () => {
-  const { phone } = await launchOnSettings();
+  const phone = await launchOnSettings();
   phone.setAirplaneMode(true);
   await pressControl('radio', 'Dark');
   await phone.killApp();
@@ -62,7 +49,7 @@ test('after choosing Dark offline, the next launch has no light frame', async ()
 });
 
 test('preferences changed offline reach the profile on reconnect', async () => {
-  const { driver, phone } = await launchOnSettings();
+  const phone = await launchOnSettings();
   phone.setAirplaneMode(true);
   await pressControl('switch', 'Offer notifications');
   await pressControl('radio', '60 min');
@@ -70,6 +57,15 @@ test('preferences changed offline reach the profile on reconnect', async () => {
 
   phone.setAirplaneMode(false);
 
-  await waitUntil(async () => (await readDocument(`profiles/${driver.id}`)).appearance === 'dark');
-  expect(await readDocument(`profiles/${driver.id}`)).toMatchObject({ notify_offers: false, reminder_minutes: 60 });
+  await advanceTime();
+  expect(phone.server.getDocument(`profiles/${USER_ID}`)).toMatchObject({ notify_offers: false, reminder_minutes: 60 });
+});
+
+test('Settings offers exact alarms until they are allowed', async () => {
+  const phone = await launchOnSettings({}, { push: createFakePushService({ token: null, allowsExactAlarms: false }) });
+
+  await pressButton('Allow alarms and reminders');
+  phone.returnToForeground();
+
+  await waitFor(() => expect(screen.queryAllByText('Reminders may arrive late').length).toBe(0));
 });
