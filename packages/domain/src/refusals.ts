@@ -37,8 +37,10 @@ export const RefusalSchema = v.object({
   retry_at: v.optional(v.number()),
   /** With `rate_limited`: the time until `retry_at`, for a signed-out app that has no clock offset yet. */
   retry_after_ms: v.optional(v.number()),
-  /** With `version_conflict`: the journey's current status. */
+  /** With `version_conflict`: the journey's current status, version and driver. */
   status: v.optional(v.picklist(JOURNEY_STATUSES)),
+  version: v.optional(v.number()),
+  driver_id: v.nullish(v.string()),
   /** With `schedule_conflict`: every journey that conflicts. */
   journey_ids: v.optional(v.array(v.string())),
 });

@@ -25,6 +25,9 @@ const OFFER_ANSWER_ENTRIES = {
   valid_until: v.nullish(EpochMsSchema, null),
 };
 
+/** The sender's time. It shows whether the clock that timed the request's tap or points is correct. */
+const SentAtSchema = v.nullish(EpochMsSchema, null);
+
 export const REQUEST_SCHEMAS = {
   requestCode: v.object({ email: EmailSchema }),
   verifyCode: v.object({
@@ -52,6 +55,7 @@ export const REQUEST_SCHEMAS = {
     version: VersionSchema,
     request_id: IdSchema,
     occurred_at: EpochMsSchema,
+    sent_at: SentAtSchema,
     declaration: v.nullish(v.object({ rested: v.boolean(), unimpaired: v.boolean(), fit: v.boolean() })),
   }),
   // The handler parses each point separately, so that one malformed point does not fail its batch.
@@ -59,6 +63,7 @@ export const REQUEST_SCHEMAS = {
     points: v.pipe(v.array(v.unknown()), v.maxLength(LIMITS.maxPointsPerBatch)),
     /** When this phone began to track the trip. Of a driver's phones, the one that began last gives the live position. */
     tracking_started_at: v.nullish(EpochMsSchema, null),
+    sent_at: SentAtSchema,
   }),
   getRelayNumber: v.object({ journey_id: IdSchema }),
   sendPassengerMessage: v.object({
