@@ -32,6 +32,9 @@ export function getStatusLabel(status: JourneyStatus): StatusLabel {
 
 interface JourneyCardProps {
   summary: JourneySummary & { status?: JourneyStatus };
+  /** Heads the row, after its day, with `titleHint` at the other edge. */
+  title?: string;
+  titleHint?: HintProps;
   status: StatusLabel;
   hints?: HintProps[];
   /** Omits the day, for a row under a day heading. */
@@ -40,19 +43,30 @@ interface JourneyCardProps {
 }
 
 /** The compact list row of a journey. Its times are in a column, or on a line of their own in a narrow layout. */
-export function JourneyCard({ summary, status, hints = [], hasDayHeading = false, onPress }: JourneyCardProps) {
+export function JourneyCard(props: JourneyCardProps) {
+  const { summary, title, titleHint, status, hints = [], hasDayHeading = false, onPress } = props;
   const formatter = useFormatter();
   const isNarrow = useIsLayoutNarrow();
   const timeColumnWidth = useTimeColumnWidth('heading');
   const isCancelled = summary.status === 'cancelled';
-  const labelParts = [formatRowLabel(summary, formatter), status.text, ...hints.map((hint) => hint.text)];
+  const labelParts = [
+    title,
+    formatRowLabel(summary, formatter),
+    status.text,
+    titleHint?.text,
+    ...hints.map((hint) => hint.text),
+  ];
+  const heading = [!hasDayHeading && formatter.formatDay(summary.pickup_time), title].filter(Boolean).join(' · ');
 
   return (
-    <ListCard accessibilityLabel={labelParts.join(', ')} onPress={onPress}>
-      {!hasDayHeading && (
-        <Text variant="small" weight="medium">
-          {formatter.formatDay(summary.pickup_time)}
-        </Text>
+    <ListCard accessibilityLabel={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
+      {heading !== '' && (
+        <WrappingRow>
+          <Text variant="small" weight={title ? 'semibold' : 'medium'}>
+            {heading}
+          </Text>
+          {titleHint && <Hint {...titleHint} />}
+        </WrappingRow>
       )}
       <View style={[styles.body, !isNarrow && styles.columns]}>
         <View style={isNarrow ? styles.timeLine : { width: timeColumnWidth }}>
