@@ -10,7 +10,8 @@ const SCREENSHOT_PATHS = [
   getScreenshotPath('offers', '390-dark'),
   getScreenshotPath('offer-conflict', '390-light'),
   getScreenshotPath('assigned', '390-light'),
-  getScreenshotPath('journey-on-board', '390-dark'),
+  getScreenshotPath('changes', '390-dark'),
+  getScreenshotPath('journey-arrived', '390-light'),
 ];
 
 // The grey border separates a phone from both a light and a dark page.

@@ -47,8 +47,8 @@ async function seedScheduleProblems(context: SeedContext): Promise<void> {
     pickup_time: getTimeFromNow(280),
     passenger_name: 'Tom Ellis',
   };
-  const earlierJourney = await createAssignment(context, earlierBooking);
-  await createAssignment(context, overlappingBooking, [earlierJourney.journey_id]);
+  await createAssignment(context, earlierBooking);
+  await createAssignment(context, overlappingBooking);
 
   const { journey_id } = await createAssignment(context, {
     ...ROUTES.heathrowToBrookStreet,

@@ -2,6 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { getStageIndex, MINUTE_MS, STAGES, type JourneyFields, type Stage } from '@landau/domain';
 
+import { isRefusal } from '@/api-client/errors';
+
 import { DEV_OPERATOR } from '../config';
 import type { PickupTimes } from './pickup-times';
 import type { Route } from './routes';
@@ -52,16 +54,15 @@ export async function createOffers(
   return offer_ids;
 }
 
-export async function createAssignment(
-  { owner, driver }: SeedContext,
-  booking: Booking,
-  conflictIds: string[] = [],
-): Promise<JourneyVersion> {
+/** Assigns a new journey, and confirms any schedule conflict. */
+export async function createAssignment({ owner, driver }: SeedContext, booking: Booking): Promise<JourneyVersion> {
   const draft = await createDraft(owner, booking);
-  const { version } = await owner.callFunction('assignJourney', {
-    ...draft,
-    driver_id: driver.userId,
-    confirmed_conflict_ids: conflictIds,
+  const assignJourney = (conflictIds?: string[]) =>
+    owner.callFunction('assignJourney', { ...draft, driver_id: driver.userId, confirmed_conflict_ids: conflictIds });
+
+  const { version } = await assignJourney().catch((error: unknown) => {
+    if (!isRefusal(error, 'schedule_conflict')) throw error;
+    return assignJourney(error.details.journey_ids);
   });
   return { ...draft, version };
 }

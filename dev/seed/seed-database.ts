@@ -8,14 +8,14 @@ import { TEST_LOGINS, type TestLogin } from './logins';
 import { seedLongestText } from './longest-text';
 import { createPickupTimes } from './pickup-times';
 import { ROUTES } from './routes';
-import { seedTypicalDay } from './typical-day';
+import { seedTypicalWeek } from './typical-week';
 import { withUserClient, type UserClient } from './user-client';
 
-// The typical day is last, because one of its offers expires within minutes.
+// The typical week is last, because one of its offers expires within minutes.
 const DRIVER_SCENARIOS = [
-  { login: TEST_LOGINS.driver3, seedDay: seedLongestText, declineReason: null },
-  { login: TEST_LOGINS.driver2, seedDay: seedDisruptedDay, declineReason: 'Too far away' },
-  { login: TEST_LOGINS.driver, seedDay: seedTypicalDay, declineReason: 'Not working then' },
+  { login: TEST_LOGINS.driver3, seedWork: seedLongestText, declineReason: null },
+  { login: TEST_LOGINS.driver2, seedWork: seedDisruptedDay, declineReason: 'Too far away' },
+  { login: TEST_LOGINS.driver, seedWork: seedTypicalWeek, declineReason: 'Not working then' },
 ];
 
 function createDriver(owner: UserClient, login: TestLogin): Promise<{ driver_id: string }> {
@@ -34,7 +34,7 @@ async function seedDeclinedOffer(
   for (const offerId of offer_ids) await driver.callFunction('declineOffer', { offer_id: offerId, reason });
 }
 
-/** Creates the test logins and a day of work around the present time, through the functions. */
+/** Creates the test logins and their work around the present time, through the functions. */
 export async function seedDatabase(adminApp: App, timeZone = DEV_OPERATOR.time_zone): Promise<void> {
   const pickupTimes = createPickupTimes(Date.now(), timeZone);
   await createOperator(adminApp, {
@@ -61,12 +61,12 @@ export async function seedDatabase(adminApp: App, timeZone = DEV_OPERATOR.time_z
       passenger_name: 'Diego Alvarez',
     });
 
-    for (const { login, seedDay, declineReason } of DRIVER_SCENARIOS) {
+    for (const { login, seedWork, declineReason } of DRIVER_SCENARIOS) {
       await createDriver(owner, login);
       await withUserClient(adminApp, login, async (driver) => {
         const context = { ...pickupTimes, owner, driver };
         await seedDeclinedOffer(context, declinedJourney.journey_id, declineReason);
-        await seedDay(context);
+        await seedWork(context);
       });
     }
   });

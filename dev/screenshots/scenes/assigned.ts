@@ -9,8 +9,12 @@ import type { SceneContext } from '../scene-capture';
 
 export async function captureAssigned({ page, captureScene }: SceneContext): Promise<void> {
   await openTab(page, 'Assigned');
-  await waitForText(page, 'Pickup time changed');
+  await waitForText(page, 'changes from dispatch');
   await captureScene('assigned');
+
+  await pressButton(page, /changes from dispatch/);
+  await captureScene('changes');
+  await pressButton(page, 'Back');
 
   await openRow(page, 'Canary Wharf to Gatwick North Terminal');
   await captureScene('journey-changed');
@@ -27,13 +31,11 @@ export async function captureAssigned({ page, captureScene }: SceneContext): Pro
 
 export async function captureDisruptedDay({ page, driver, captureScene }: SceneContext): Promise<void> {
   await openTab(page, 'Assigned');
-  await waitForText(page, 'Journey no longer yours');
+  await waitForText(page, 'no longer yours');
   await captureScene('assigned-removed-and-cancelled');
 
   await acknowledgeNotices(driver);
-  await getButton(page, /^Got it/)
-    .first()
-    .waitFor({ state: 'hidden' });
+  await getButton(page, /from dispatch/).waitFor({ state: 'hidden' });
   await captureScene('assigned-running-and-late');
   await captureScene('assigned-conflict-and-request', { scrollPosition: 'end' });
 
@@ -57,7 +59,7 @@ export async function captureNotices(context: SceneContext): Promise<void> {
     ...assignment,
     journey_fields: { dest_address: ROUTES.canaryWharfToGatwick.dest_address, fare_minor: 15_000, passengers: 3 },
   });
-  await waitForText(page, 'Fare: £95.00');
+  await waitForText(page, '£95.00');
   await captureScene('assigned-new-and-edited');
 
   const journey = { ...assignment, version };

@@ -5,10 +5,23 @@ import { openRow } from '../page-layout';
 import type { SceneContext } from '../scene-capture';
 
 const ACCEPT_URL_PATTERN = '**/acceptOffer';
+const OFFER_SCENES = {
+  'offer-hire': 'Hourly hire',
+  'offer-long-shift': '7 Church Row to Stansted Airport',
+  'offer-replacement': '£95.00',
+};
 
 export async function captureOffers({ page, captureScene }: SceneContext): Promise<void> {
-  await waitForText(page, 'Only 20 min before');
+  await waitForText(page, 'You could be late');
   await captureScene('offers');
+
+  await captureScene('offers-end', { scrollPosition: 'end' });
+
+  for (const [sceneName, labelPart] of Object.entries(OFFER_SCENES)) {
+    await openRow(page, labelPart);
+    await captureScene(sceneName);
+    await pressButton(page, 'Back');
+  }
 
   await pressButton(page, /^Sort by/);
   await captureScene('offers-sort-sheet');
@@ -31,6 +44,10 @@ export async function captureOffers({ page, captureScene }: SceneContext): Promi
   await pressButton(page, 'Back');
   await captureScene('offers-offline');
   await setOffline(page, false);
+
+  await openRow(page, 'Flight AA100');
+  await pressButton(page, 'Accept');
+  await captureScene('offers-accepted', { hasToast: true });
 }
 
 async function sendOffer({ owner, driver, getTimeTomorrow }: SceneContext): Promise<JourneyVersion> {
@@ -48,11 +65,11 @@ export async function captureOfferOutcomes(context: SceneContext): Promise<void>
   const { page, owner, captureScene } = context;
   await openTab(page, 'Offers');
   const takenJourney = await sendOffer(context);
-  await captureScene('offers-arrival', { hasToast: true });
+  await captureScene('offers-arrival');
 
   await openRow(page, 'Gatwick North Terminal to The Savoy');
   await owner.callFunction('assignJourney', { ...takenJourney, driver_id: owner.userId });
-  await waitForText(page, 'Another driver has this journey');
+  await waitForText(page, 'went to another driver');
   await captureScene('offer-taken');
   await pressButton(page, 'Back');
 
@@ -67,5 +84,11 @@ export async function captureOfferOutcomes(context: SceneContext): Promise<void>
   await pressButton(page, 'Accept');
   await waitForText(page, 'Checking with dispatch');
   await captureScene('offer-checking');
+
+  await pressButton(page, 'Back');
   await page.unroute(ACCEPT_URL_PATTERN);
+  await waitForText(page, 'Got it');
+  await pressButton(page, 'Recently closed');
+  await waitForText(page, 'went to another driver');
+  await captureScene('offers-result-and-recently-closed');
 }

@@ -23,7 +23,7 @@ import { Touchable } from './touchable';
 const VISIBILITY_MS = 5 * SECOND_MS;
 const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 
-function ToastCard(content: ToastContent) {
+function ToastCard({ content }: { content: ToastContent }) {
   const { colors } = useTheme();
   const { icon, iconColor } = BANNER_TONES[content.tone ?? 'info'];
   const label = getToastLabel(content);
@@ -62,7 +62,7 @@ function ToastCard(content: ToastContent) {
 }
 
 // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
-const TOAST_CONFIG: ToastConfig = { info: ({ isVisible, props }) => isVisible && <ToastCard {...props} /> };
+const TOAST_CONFIG: ToastConfig = { info: ({ isVisible, props }) => isVisible && <ToastCard content={props} /> };
 
 /** Shows toasts over `children`, just above the focused screen's tab bar or footer. */
 export function ToastHost({ children }: PropsWithChildren) {

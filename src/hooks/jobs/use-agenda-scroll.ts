@@ -16,7 +16,8 @@ export function useAgendaScroll(rows: AssignedRow[] = [], target: { journeyId?: 
 
   const scrollToTarget = useEffectEvent(() => {
     const { date } = rows[targetIndex] ?? {};
-    void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5 }).then(() => setChosenDate(date));
+    // The row above is the journey's day heading, or the drive to it.
+    void listRef.current?.scrollToIndex({ index: Math.max(0, targetIndex - 1) }).then(() => setChosenDate(date));
   });
   useEffect(() => {
     if (hasTargetRow) scrollToTarget();

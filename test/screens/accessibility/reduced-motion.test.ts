@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated, ScrollView } from 'react-native';
+import { AccessibilityInfo, Animated, Dimensions, ScrollView } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 
 import {
@@ -12,6 +12,9 @@ import {
   pressButton,
 } from '../../support/screens';
 import { launchOnOffer } from '../offers/offer-fixtures';
+
+// The preset's text scale is 2, at which the countdown is always text.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 function setSystemReducedMotion(isEnabled) {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isEnabled);

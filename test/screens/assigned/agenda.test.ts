@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@landau/domain';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildJourney,
@@ -81,6 +82,8 @@ describe('the strip of days', () => {
     const journeys = Array.from({ length: 9 }, (_, dayOffset) =>
       ['11:00', '15:00', '19:00'].map((time) => buildJourneyAt(dayOffset, time)),
     ).flat();
+    // An animated scroll needs the native scroll events that the test renderer lacks.
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
     await openAssigned(journeys);
 
     await pressButton('Saturday 16 January, 3 journeys');
