@@ -1,40 +1,52 @@
-import { isActiveStatus } from '@landau/domain';
+import { getFirstName, isActiveStatus, type Journey } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/context/services-context';
+import { useOpenTarget } from '@/hooks/alerts/use-open-target';
 import { useSchedule } from '@/hooks/jobs/use-assigned-journeys';
-import { useMessageThread } from '@/hooks/trip/use-message-thread';
+import { useOutboxReconciliation, useOutgoingMessages } from '@/hooks/trip/use-message-outbox';
+import { useUnreadMessages } from '@/hooks/trip/use-message-thread';
 import { useNewItems } from '@/hooks/use-new-items';
 import { translate } from '@/locales/translate';
 import { showToast } from '@/utils/toast';
 
-import { useOpenTarget } from '@/hooks/alerts/use-open-target';
-
-function ThreadListener({ journeyId }: { journeyId: string }) {
+function ReplyListener({ journey }: { journey: Journey }) {
   const { haptics } = useServices();
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
 
   useNewItems(
-    useMessageThread(journeyId).messages,
+    useUnreadMessages(journey),
     ({ id }) => id,
-    (newMessages) => {
-      const reply = newMessages.filter((message) => message.sender === 'passenger').at(-1);
-      const isThreadOpen = navigation.getState()?.routes.at(-1)?.name === 'Messages';
-      if (!reply || isThreadOpen) return;
+    (replies) => {
+      if (navigation.getState()?.routes.at(-1)?.name === 'Messages') return;
       haptics.playFeedback('success');
       showToast({
-        title: translate('trip.messages.arrived'),
-        body: reply.body,
-        onPress: () => openTarget({ type: 'message', journey_id: journeyId }),
+        title: translate('contact.messages.arrived', { name: getFirstName(journey.passenger_name) }),
+        body: replies.at(-1)?.body,
+        onPress: () => openTarget({ type: 'message', journey_id: journey.id }),
       });
     },
   );
   return null;
 }
 
-/** Gives a toast for each reply from the passenger of the running trip. It renders nothing. */
+function OutboxListener({ journeyId }: { journeyId: string }) {
+  useOutboxReconciliation(journeyId);
+  return null;
+}
+
+/** Listens to the running trip's thread, for a toast on each reply, and to each thread with outgoing messages. */
 export function MessageAlerts() {
   const activeJourney = useSchedule().find((journey) => isActiveStatus(journey.status));
-  return activeJourney ? <ThreadListener journeyId={activeJourney.id} /> : null;
+  const outboxJourneyIds = new Set(useOutgoingMessages().map((message) => message.journey_id));
+
+  return (
+    <>
+      {activeJourney && <ReplyListener journey={activeJourney} />}
+      {[...outboxJourneyIds].map((journeyId) => (
+        <OutboxListener key={journeyId} journeyId={journeyId} />
+      ))}
+    </>
+  );
 }

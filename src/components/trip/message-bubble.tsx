@@ -3,36 +3,44 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
-import { useRuntime } from '@/context/runtime-context';
 import { useTheme } from '@/context/theme-context';
+import { useFailedMessageActions } from '@/hooks/trip/use-message-outbox';
 import { translate } from '@/locales/translate';
 import type { OutgoingMessage } from '@/services/trip/message-outbox';
+import { formatMessageCaption } from '@/utils/text/message';
 
 import { Button } from '../common/button';
 import { ErrorHint } from '../common/hint';
-import { Row } from '../common/row';
+import { WrappingRow } from '../common/row';
 import { Text } from '../common/text';
 
-interface MessageBubbleProps extends Pick<Message, 'sender' | 'body'> {
+interface MessageBubbleProps {
+  message: Pick<Message, 'sender' | 'body' | 'sent_at' | 'delivery_status'>;
   senderName: string;
-  caption: string;
+  isNameVisible?: boolean;
 }
 
-export function MessageBubble({ sender, senderName, body, caption }: MessageBubbleProps) {
+export function MessageBubble({ message, senderName, isNameVisible = false }: MessageBubbleProps) {
   const { colors } = useTheme();
-  const isOwn = sender === 'driver';
+  const caption = formatMessageCaption(message, useFormatter());
+  const isFromDriver = message.sender === 'driver';
 
   return (
     <View
       accessible
-      aria-label={`${senderName}: ${body}, ${caption}`}
+      aria-label={`${senderName}: ${message.body}, ${caption}`}
       style={[
         styles.bubble,
-        isOwn && styles.trailing,
-        { backgroundColor: isOwn ? colors.primarySoft : colors.surface },
+        isFromDriver && styles.trailing,
+        { backgroundColor: isFromDriver ? colors.primarySoft : colors.surface },
       ]}
     >
-      <Text selectable>{body}</Text>
+      {isNameVisible && (
+        <Text variant="caption" weight="semibold" color="secondaryText">
+          {senderName}
+        </Text>
+      )}
+      <Text selectable>{message.body}</Text>
       <Text variant="caption" color="secondaryText" align="right">
         {caption}
       </Text>
@@ -40,30 +48,36 @@ export function MessageBubble({ sender, senderName, body, caption }: MessageBubb
   );
 }
 
-export function OutgoingBubble({ message }: { message: OutgoingMessage }) {
-  const { messageOutbox } = useRuntime();
-  const { formatTime } = useFormatter();
-  const caption = message.status === 'sending' ? translate('trip.messages.sending') : formatTime(message.sent_at);
+export function OutgoingBubble({ message, canRetry }: { message: OutgoingMessage; canRetry: boolean }) {
+  const { retryMessage, discardMessage } = useFailedMessageActions();
+  const { body, sent_at, status } = message;
 
   return (
     <View>
       <MessageBubble
-        sender="driver"
-        senderName={translate('trip.messages.you')}
-        body={message.body}
-        caption={caption}
+        message={{ sender: 'driver', body, sent_at, delivery_status: status === 'failed' ? null : 'pending' }}
+        senderName={translate('contact.messages.you')}
       />
-      {message.status === 'failed' && (
-        <Row style={styles.trailing}>
-          <ErrorHint text={translate('trip.messages.notSent')} />
+      {status === 'failed' && (
+        <WrappingRow style={styles.actions}>
+          <ErrorHint text={translate('contact.messages.notSent')} />
           <Button
-            label={translate('trip.messages.retry')}
-            accessibilityLabel={translate('trip.messages.retryLabel', { body: message.body })}
+            label={translate('contact.messages.discard')}
+            accessibilityLabel={translate('contact.messages.discardLabel', { body })}
             variant="link"
             size="compact"
-            onPress={() => messageOutbox.retryMessage(message)}
+            onPress={() => discardMessage(message)}
           />
-        </Row>
+          {canRetry && (
+            <Button
+              label={translate('contact.messages.retry')}
+              accessibilityLabel={translate('contact.messages.retryLabel', { body })}
+              variant="link"
+              size="compact"
+              onPress={() => retryMessage(message)}
+            />
+          )}
+        </WrappingRow>
       )}
     </View>
   );
@@ -79,4 +93,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.detailCard,
   },
   trailing: { alignSelf: 'flex-end' },
+  actions: { justifyContent: 'flex-end', columnGap: 0 },
 });

@@ -1,9 +1,7 @@
-import { LIMITS } from '@landau/domain';
+import { getFirstName, LIMITS, type Journey } from '@landau/domain';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '@/context/runtime-context';
-import { useStorageRequest } from '@/hooks/trip/use-storage-request';
+import { useMessageDraft } from '@/hooks/trip/use-message-outbox';
 import { translate } from '@/locales/translate';
 import { getLengthError } from '@/utils/text/error';
 
@@ -13,34 +11,31 @@ import { Row, RowContent } from '../common/row';
 import { ScreenFooter } from '../common/screen-frame';
 import { TextField } from '../common/text-field';
 
-export function MessageComposer({ journeyId, passengerName }: { journeyId: string; passengerName: string }) {
-  const { messageOutbox } = useRuntime();
-  const draft = useStore(messageOutbox.draftStore, (drafts) => drafts[journeyId] ?? '');
+export function MessageComposer({ journey }: { journey: Journey }) {
+  const { draft, setDraft, sendRequest } = useMessageDraft(journey);
   const lengthError = getLengthError(draft, LIMITS.maxMessageLength);
   const canSend = draft.trim() !== '' && lengthError === null;
 
-  const send = useStorageRequest(async () => {
-    if (!canSend) return;
-    await messageOutbox.addMessage(journeyId, draft.trim());
-    messageOutbox.draftStore.setState({ [journeyId]: '' });
-  });
+  function sendDraft(): void {
+    if (canSend) sendRequest.mutate(draft.trim());
+  }
 
   return (
     <ScreenFooter>
       <Row style={styles.composer}>
         <RowContent>
           <TextField
-            label={translate('trip.messages.inputLabel', { name: passengerName })}
+            label={translate('contact.messages.inputLabel', { name: getFirstName(journey.passenger_name) })}
             value={draft}
-            onChangeText={(text) => messageOutbox.draftStore.setState({ [journeyId]: text })}
-            onSubmitEditing={() => send.mutate()}
+            onChangeText={setDraft}
+            onSubmitEditing={sendDraft}
             returnKeyType="send"
             submitBehavior="submit"
           />
         </RowContent>
-        <Button label={translate('trip.messages.send')} isDisabled={!canSend} onPress={send.mutate} />
+        <Button label={translate('contact.messages.send')} isDisabled={!canSend} onPress={sendDraft} />
       </Row>
-      <ErrorHint text={lengthError ?? send.errorText} />
+      <ErrorHint text={lengthError ?? sendRequest.errorText} />
     </ScreenFooter>
   );
 }

@@ -1,9 +1,8 @@
 import { isActionAllowed, type Journey } from '@landau/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import { isRefusal } from '@/api-client/errors';
-import { useOutgoingMessages } from '@/hooks/trip/use-message-thread';
+import { useOutgoingMessages } from '@/hooks/trip/use-message-outbox';
 import { usePassengerCall } from '@/hooks/trip/use-passenger-call';
 import { useTripState } from '@/hooks/trip/use-trip-state';
 import { useIsOffline } from '@/hooks/use-connection';
@@ -12,8 +11,9 @@ import { isTripStartPending } from '@/services/trip/stage-state';
 import { getErrorText } from '@/utils/text/error';
 
 import { Button, ButtonRow } from '../common/button';
-import { DisabledReason, ErrorHint, Hint } from '../common/hint';
 import { CallDispatchButton } from '../common/call-dispatch-button';
+import { DisabledReason, ErrorHint, Hint } from '../common/hint';
+import { LiveMessageButton, MessageButton } from './message-button';
 
 function useContactStatus(journey: Journey): 'beforeStart' | 'offline' | 'startUnsent' | 'open' {
   const isOffline = useIsOffline();
@@ -26,10 +26,11 @@ function useContactStatus(journey: Journey): 'beforeStart' | 'offline' | 'startU
 
 /** Call and Message. `children` are further buttons for the same row. */
 export function PassengerContact({ journey, children }: PropsWithChildren<{ journey: Journey }>) {
-  const navigation = useNavigation();
   const contactStatus = useContactStatus(journey);
   const passengerCall = usePassengerCall(journey.id);
-  const failedCount = useOutgoingMessages(journey.id).filter(({ status }) => status === 'failed').length;
+  const failedCount = useOutgoingMessages().filter(
+    ({ journey_id, status }) => journey_id === journey.id && status === 'failed',
+  ).length;
 
   return (
     <>
@@ -38,7 +39,7 @@ export function PassengerContact({ journey, children }: PropsWithChildren<{ jour
           <CallDispatchButton variant="soft" flexGrow={1} />
         ) : (
           <Button
-            label={translate('trip.contact.call')}
+            label={translate('contact.call')}
             icon="call"
             variant="soft"
             size="compact"
@@ -48,25 +49,17 @@ export function PassengerContact({ journey, children }: PropsWithChildren<{ jour
             onPress={passengerCall.mutate}
           />
         )}
-        <Button
-          label={translate('trip.contact.message')}
-          icon="chatbubble"
-          variant="soft"
-          size="compact"
-          flexGrow={1}
-          isDisabled={contactStatus === 'beforeStart' || contactStatus === 'startUnsent'}
-          onPress={() => navigation.navigate('Messages', { journeyId: journey.id })}
-        />
+        {contactStatus === 'beforeStart' ? (
+          <MessageButton journey={journey} isDisabled />
+        ) : (
+          <LiveMessageButton journey={journey} isDisabled={contactStatus === 'startUnsent'} />
+        )}
         {children}
       </ButtonRow>
-      <DisabledReason text={contactStatus === 'open' ? null : translate(`trip.contact.${contactStatus}`)} />
-      <ErrorHint text={getErrorText(passengerCall.error)} />
+      <DisabledReason text={contactStatus === 'open' ? null : translate(`contact.${contactStatus}`)} />
+      <ErrorHint text={getErrorText(passengerCall.error) ?? passengerCall.data} />
       {failedCount > 0 && (
-        <Hint
-          icon="alert-circle"
-          color="error"
-          text={translate('trip.contact.unsentMessages', { count: failedCount })}
-        />
+        <Hint icon="alert-circle" color="error" text={translate('contact.unsent.count', { count: failedCount })} />
       )}
     </>
   );

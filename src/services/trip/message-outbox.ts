@@ -1,4 +1,4 @@
-import { RefusalSchema } from '@landau/domain';
+import { JourneySummarySchema, RefusalSchema, type Journey } from '@landau/domain';
 import { nanoid } from 'nanoid';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
@@ -11,6 +11,8 @@ import type { UserContext } from '../user-context';
 const OutgoingMessageSchema = v.object({
   id: v.string(),
   journey_id: v.string(),
+  /** Names the journey once it is no longer the driver's. */
+  route: v.optional(v.pick(JourneySummarySchema, ['pickup_address', 'dest_address'])),
   body: v.string(),
   sent_at: v.number(),
   /** `sent` lasts from the response until the thread's listener has the message. */
@@ -55,10 +57,11 @@ export function createMessageOutbox(context: UserContext) {
     /** Typed text by journey id, kept in memory so that it survives leaving the thread. */
     draftStore: createStore<Record<string, string>>(() => ({})),
     /** Resolves once the message is in the outbox. Sending continues afterwards. */
-    async addMessage(journeyId: string, body: string): Promise<void> {
+    async addMessage({ id, pickup_address, dest_address }: Journey, body: string): Promise<void> {
       const message: OutgoingMessage = {
         id: nanoid(),
-        journey_id: journeyId,
+        journey_id: id,
+        route: { pickup_address, dest_address },
         body,
         sent_at: clock.getTime(),
         status: 'sending',

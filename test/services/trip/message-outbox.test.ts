@@ -1,7 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { ConnectionError } from '@/api-client/errors';
 import { createMessageOutbox } from '@/services/trip/message-outbox';
 
-import { createFaultyStorage, drainMicrotasks, failOperation } from './trip-fixture';
+import { buildJourney } from '../../support/documents';
+import { createMemoryStorage } from '../../support/fake-platform';
 
 function createOutbox(storage, call) {
   return createMessageOutbox({
@@ -17,9 +20,9 @@ const sendHangingRequest = () => new Promise(() => {});
 
 test('a retry repeats the id of the failed request', async () => {
   const call = jest.fn().mockRejectedValueOnce(new ConnectionError('Response lost'));
-  const outbox = createOutbox(createFaultyStorage(), call);
-  await outbox.addMessage('journey-1', 'I am outside');
-  await drainMicrotasks();
+  const outbox = createOutbox(createMemoryStorage(), call);
+  await outbox.addMessage(buildJourney(), 'I am outside');
+  await setImmediate();
 
   await outbox.retryMessage(outbox.store.getState()[0]);
 
@@ -28,8 +31,8 @@ test('a retry repeats the id of the failed request', async () => {
 });
 
 test('a message that was in flight at a restart reads as failed, and is not sent again', async () => {
-  const storage = createFaultyStorage();
-  await createOutbox(storage, sendHangingRequest).addMessage('journey-1', 'I am outside');
+  const storage = createMemoryStorage();
+  await createOutbox(storage, sendHangingRequest).addMessage(buildJourney(), 'I am outside');
   const call = jest.fn();
   const outbox = createOutbox(storage, call);
 
@@ -40,14 +43,13 @@ test('a message that was in flight at a restart reads as failed, and is not sent
 });
 
 test('a failed read does not overwrite the stored messages', async () => {
-  const storage = createFaultyStorage();
-  await createOutbox(storage, sendHangingRequest).addMessage('journey-1', 'First');
+  const storage = createMemoryStorage();
+  await createOutbox(storage, sendHangingRequest).addMessage(buildJourney(), 'First');
   const outbox = createOutbox(storage, sendHangingRequest);
-  failOperation(storage, 'getItem');
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('getItem failed'));
   await expect(outbox.store.loadState()).rejects.toThrow('getItem failed');
-  failOperation(storage, null);
 
-  await outbox.addMessage('journey-1', 'Second');
+  await outbox.addMessage(buildJourney(), 'Second');
 
   expect(outbox.store.getState()).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
 });
