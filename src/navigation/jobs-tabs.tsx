@@ -4,6 +4,7 @@ import { ScreenHeader } from '@/components/common/screen';
 import { ScreenFrame } from '@/components/common/screen-frame';
 import { SegmentedControl } from '@/components/common/segmented-control';
 import { SortButton } from '@/components/jobs/sort-button';
+import { UnsentMessagesLine } from '@/components/trip/unsent-messages-line';
 import { useJobBadges } from '@/hooks/jobs/use-job-badges';
 import { useJobSort } from '@/hooks/jobs/use-job-sort';
 import { translate } from '@/locales/translate';
@@ -39,17 +40,20 @@ function JobsHeader({ state, navigation }: BottomTabBarProps) {
         />
       }
       headerControl={
-        <SegmentedControl
-          label={translate('jobs.listsLabel')}
-          segmentRole="tab"
-          segments={LIST_NAMES.map((value) => ({
-            value,
-            label: translate(`jobs.lists.${value}`),
-            badge: badges[value],
-          }))}
-          selectedValue={listName}
-          onSelect={(value) => navigation.navigate(value)}
-        />
+        <>
+          <SegmentedControl
+            label={translate('jobs.listsLabel')}
+            segmentRole="tab"
+            segments={LIST_NAMES.map((value) => ({
+              value,
+              label: translate(`jobs.lists.${value}`),
+              badge: badges[value],
+            }))}
+            selectedValue={listName}
+            onSelect={(value) => navigation.navigate(value)}
+          />
+          <UnsentMessagesLine />
+        </>
       }
     />
   );
