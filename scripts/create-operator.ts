@@ -13,14 +13,16 @@ import { normalizePhoneNumber } from '../functions/src/journeys/phone-number';
 import { runCommand } from './command-line';
 import { createOperator } from './operator-setup';
 
-const USAGE = `Writes the operator's settings and makes one person an owner. Run it again to change the settings or add an owner.
+const USAGE = `Writes the operator's settings and makes one person an owner. Run it again to change the settings,
+add an owner or reset an owner's sign-in limits.
 It uses Application Default Credentials (gcloud auth application-default login).
 
 npm run operator:create -- --project my-firebase-project --name "Example Chauffeurs" \\
   --time-zone Europe/London --currency GBP --country GB --dispatch-phone "020 7946 0000" \\
   --vehicle-classes "Executive, Luxury, MPV" --owner-email owner@example.com --owner-name "Alex Morgan"
 
---drive-minutes-per-10-km is the typical drive between two points 10 km apart (default ${DEFAULT_DRIVE_MINUTES_PER_10_KM}).`;
+--drive-minutes-per-10-km is the typical drive between two points 10 km apart.
+Without it the stored value stays, which is at first ${DEFAULT_DRIVE_MINUTES_PER_10_KM}.`;
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -57,15 +59,12 @@ runCommand({
       v.array(NameSchema),
       v.nonEmpty('Expected at least one class'),
     ),
-    'drive-minutes-per-10-km': v.optional(
-      v.pipe(v.string(), v.transform(Number), createIntegerSchema(5, 240)),
-      String(DEFAULT_DRIVE_MINUTES_PER_10_KM),
-    ),
+    'drive-minutes-per-10-km': v.optional(v.pipe(v.string(), v.transform(Number), createIntegerSchema(5, 240))),
     'owner-email': EmailSchema,
     'owner-name': NameSchema,
   },
   async run(flags) {
-    const { project, name, currency, country } = flags;
+    const { project, name, currency, country, 'drive-minutes-per-10-km': driveMinutes } = flags;
     const dispatchPhone = normalizePhoneNumber(flags['dispatch-phone'], country);
     if (dispatchPhone === null) {
       throw new Error(`--dispatch-phone: Expected an international number, or a national number of ${country}`);
@@ -80,7 +79,7 @@ runCommand({
         country,
         dispatch_phone: dispatchPhone,
         vehicle_classes: flags['vehicle-classes'],
-        drive_minutes_per_10_km: flags['drive-minutes-per-10-km'],
+        ...(driveMinutes !== undefined && { drive_minutes_per_10_km: driveMinutes }),
       },
       owner: { email: flags['owner-email'], display_name: flags['owner-name'] },
     });

@@ -1,10 +1,8 @@
 import { createHash, createHmac } from 'node:crypto';
 
-import { collections } from '../database/collections';
-
 /** An address can contain `/`, so the document id is its hash. */
-export function getLoginCodeReference(email: string) {
-  return collections.loginCodes.doc(createHash('sha256').update(email).digest('hex'));
+export function getLoginCodeId(email: string): string {
+  return createHash('sha256').update(email).digest('hex');
 }
 
 /** The hash is keyed because an unkeyed hash of six digits can be reversed by enumeration. */

@@ -7,7 +7,7 @@ import { createRefusal } from '../callable/refusal';
 import { collections } from '../database/collections';
 import { readDocument, runTransaction, updateDocument } from '../database/transactions';
 import { generateDigits } from '../generate-digits';
-import { getLoginCodeReference, hashCode } from './login-codes';
+import { getLoginCodeId, hashCode } from './login-codes';
 
 function composeMail(email: string, code: string): Mail {
   return {
@@ -25,7 +25,7 @@ function composeMail(email: string, code: string): Mail {
 function reserveRequest(email: string): Promise<number> {
   return runTransaction(async (context) => {
     const { transaction, nowMs } = context;
-    const reference = getLoginCodeReference(email);
+    const reference = collections.loginCodes.doc(getLoginCodeId(email));
     const requestTimesMs = (await readDocument(context, reference))?.requested_at ?? [];
 
     const retryAtMs = getCodeRetryTime(requestTimesMs, nowMs);
@@ -44,7 +44,7 @@ function reserveRequest(email: string): Promise<number> {
 
 function releaseRequest(email: string, requestedAtMs: number): Promise<void> {
   return runTransaction(async (context) => {
-    const reference = getLoginCodeReference(email);
+    const reference = collections.loginCodes.doc(getLoginCodeId(email));
     const loginCode = await readDocument(context, reference);
     const remainingTimesMs = loginCode?.requested_at.filter((timeMs) => timeMs !== requestedAtMs) ?? [];
 
@@ -68,7 +68,7 @@ export const requestCode: PublicHandler<'requestCode'> = async ({ email }, { mai
   }
 
   // The code is stored last: a failed mail keeps the previous code valid, and grants no further attempts.
-  await getLoginCodeReference(email).set(
+  await collections.loginCodes.doc(getLoginCodeId(email)).set(
     {
       code_hash: hashCode(loginCodeKey, email, code),
       user_id: profile?.id ?? null,

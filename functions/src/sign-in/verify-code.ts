@@ -5,11 +5,12 @@ import { getAuth } from 'firebase-admin/auth';
 
 import type { PublicHandler } from '../callable/handler';
 import { createRefusal } from '../callable/refusal';
+import { collections } from '../database/collections';
 import { readDocument, runTransaction, updateDocument } from '../database/transactions';
-import { getLoginCodeReference, hashCode } from './login-codes';
+import { getLoginCodeId, hashCode } from './login-codes';
 
 export const verifyCode: PublicHandler<'verifyCode'> = async ({ email, code }, { loginCodeKey }) => {
-  const reference = getLoginCodeReference(email);
+  const reference = collections.loginCodes.doc(getLoginCodeId(email));
   const receivedHash = Buffer.from(hashCode(loginCodeKey, email, code));
 
   // A wrong code returns null, because throwing would roll back the count of attempts.
