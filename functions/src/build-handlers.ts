@@ -26,6 +26,7 @@ import { createDriver } from './profiles/create-driver';
 import { setPushToken } from './profiles/set-push-token';
 import { updateDriver } from './profiles/update-driver';
 import { requestCode } from './sign-in/request-code';
+import { resetSignInLimits } from './sign-in/reset-sign-in-limits';
 import { verifyCode } from './sign-in/verify-code';
 import { changeStage } from './trips/change-stage';
 import { ingestPoints } from './trips/ingest-points';
@@ -63,6 +64,7 @@ export function buildHandlers(adapters: Adapters) {
     deleteJourney: defineOwnerCallable('deleteJourney', deleteJourney),
     createDriver: defineOwnerCallable('createDriver', createDriver),
     updateDriver: defineOwnerCallable('updateDriver', updateDriver),
+    resetSignInLimits: defineOwnerCallable('resetSignInLimits', resetSignInLimits),
 
     receiveOperatorEvent: onRequest(async (request, response) => {
       const { status, body } = await receiveOperatorEvent(request, adapters);

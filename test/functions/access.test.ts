@@ -24,6 +24,7 @@ const DISPATCH_CALLABLES = [
   'deleteJourney',
   'createDriver',
   'updateDriver',
+  'resetSignInLimits',
 ];
 const RESTRICTED_CALLABLES = Object.keys(REQUEST_SCHEMAS).filter((name) => !PUBLIC_CALLABLES.includes(name));
 
