@@ -22,6 +22,8 @@ export interface FaultProxy {
   /** The `ports` option of `createEmulatorConnection`. */
   ports: EmulatorPorts;
   setMode(mode: FaultMode): void;
+  /** Resets the next connection to Firestore as it opens. Resolves after the reset. */
+  resetNextFirestoreConnection(): Promise<void>;
   /** Lets the server complete the next call, then resets its connection. Resolves after the reset. */
   dropNextResponse(callableName: CallableName): Promise<void>;
   /** Counts the calls that reached the server, with or without a dropped response. */
@@ -80,6 +82,7 @@ async function startConnectionProxy(targetPort: number) {
   return {
     port: await listenOnEphemeralPort(server),
     setMode,
+    resetNextConnection: () => once(server, 'connection').then(([socket]) => resetSocket(socket)),
     async close() {
       setMode('refuse');
       await once(server.close(), 'close');
@@ -136,6 +139,7 @@ export async function startFaultProxy(targetPorts: EmulatorPorts = DEV_PORTS): P
   return {
     ports: { auth: authProxy.port, firestore: firestoreProxy.port, functions: functionsProxy.port },
     setMode: (mode) => connectionProxies.forEach((proxy) => proxy.setMode(mode)),
+    resetNextFirestoreConnection: firestoreProxy.resetNextConnection,
     dropNextResponse: callableProxy.dropNextResponse,
     getRequestCount: callableProxy.getRequestCount,
     async close() {

@@ -58,12 +58,13 @@ export const FitnessDeclarationSchema = v.object({
 });
 
 export const LoginCodeSchema = v.object({
-  /** Null until the first code for the address has been mailed. */
   code_hash: v.nullish(v.string(), null),
   /** Null for an address with no profile. */
   user_id: v.nullish(v.string(), null),
   expires_at: v.nullish(v.number(), 0),
   attempt_count: v.nullish(v.number(), 0),
+  /** The `request_id` of the `verifyCode` call that used the code. */
+  verified_request_id: v.nullish(v.string(), null),
   /** The requests that count towards the rate limits, oldest first. */
   requested_at: v.nullish(v.array(v.number()), []),
   delete_at: v.number(),

@@ -37,6 +37,8 @@ export const RefusalSchema = v.object({
   retry_at: v.optional(v.number()),
   /** With `rate_limited`: the time until `retry_at`, for a signed-out app that has no clock offset yet. */
   retry_after_ms: v.optional(v.number()),
+  /** With `code_invalid`: whether this attempt was the last that the code allows. */
+  was_last_attempt: v.optional(v.boolean()),
   /** With `version_conflict`: the journey's current status, version and driver. */
   status: v.optional(v.picklist(JOURNEY_STATUSES)),
   version: v.optional(v.number()),

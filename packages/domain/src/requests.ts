@@ -33,6 +33,7 @@ export const REQUEST_SCHEMAS = {
   verifyCode: v.object({
     email: EmailSchema,
     code: v.pipe(v.string(), v.transform(normalizeCode), v.length(CODE_LENGTH)),
+    request_id: v.nullish(IdSchema, null),
   }),
   getServerTime: v.object({}),
   setPushToken: v.pipe(
