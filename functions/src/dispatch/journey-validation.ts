@@ -1,12 +1,18 @@
 import { findInvalidJourneyField, type JourneyDetails, type OperatorSettings } from '@landau/domain';
 
-import { createFieldRefusal } from '../callable/refusal';
-import { normalizePhoneNumber } from '../journeys/phone-number';
+import { createFieldRefusal, createRefusal } from '../callable/refusal';
+import { parsePhoneNumber } from '../journeys/phone-number';
 
 export function parsePassengerPhone(text: string, { country }: OperatorSettings): string {
-  const phoneNumber = normalizePhoneNumber(text, country);
-  if (phoneNumber !== null) return phoneNumber;
-  throw createFieldRefusal('passenger_phone', `Expected an international number, or a national number of ${country}`);
+  const result = parsePhoneNumber(text, country);
+  if ('phoneNumber' in result) return result.phoneNumber;
+
+  const message =
+    result.error === 'has_extension'
+      ? 'The relay cannot dial an extension'
+      : `Expected + and a country code, or a national number of ${country} with its trunk prefix`;
+  const details = { field: 'passenger_phone', phone_error: result.error };
+  throw createRefusal('invalid_request', `passenger_phone: ${message}`, details);
 }
 
 export function assertDetailsValid(

@@ -11,6 +11,47 @@ const WHOLE_NUMBER = /^(?:\d+|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 /** A currency symbol, or three letters that could be a currency code. */
 const CURRENCY_LABEL = /[$£¥\u20a0-\u20bf]|^[a-z]{3}$/i;
 
+/** How people write their own currency, without points. `Intl` knows few of these, and fewer on iOS. */
+const LOCAL_LABELS: Record<string, string> = {
+  AED: 'dh dhs دإ',
+  BGN: 'лв',
+  CHF: 'fr sfr',
+  CNY: '元 rmb',
+  CZK: 'kč kc',
+  DKK: 'kr',
+  EUR: 'euro euros',
+  GBP: 'pound pounds',
+  HUF: 'ft',
+  IDR: 'rp',
+  INR: 'rs',
+  ISK: 'kr',
+  JPY: '円 yen',
+  KES: 'ksh',
+  KRW: '원',
+  KWD: 'kd دك',
+  MYR: 'rm',
+  NOK: 'kr',
+  PEN: 's/',
+  PKR: 'rs',
+  PLN: 'zł zl',
+  QAR: 'qr رق',
+  RON: 'lei',
+  RUB: '₽ р руб',
+  SAR: 'sr رس',
+  SEK: 'kr',
+  THB: '฿ baht บาท',
+  TRY: '₺ tl',
+  TWD: 'nt$',
+  UAH: '₴ грн',
+  USD: 'dollar dollars',
+  ZAR: 'r',
+};
+
+/** The point of `kr.` or `Rs.85` follows a letter, and is no decimal mark. */
+const ABBREVIATION_POINT = /([a-z/\u0100-\u06ff])\./gi;
+/** `85,-`, `85:-` and `85/-` are whole amounts. */
+const WHOLE_AMOUNT_MARK = /(\d)(?:([.,])|[:/])-+(?!\d)/;
+
 export type FareError =
   'empty' | 'negative' | 'not_a_number' | 'wrong_currency' | 'ambiguous' | 'too_precise' | 'too_large';
 export type FareResult = { fareMinor: number } | { error: FareError };
@@ -40,15 +81,16 @@ export function formatFareInput(fareMinor: number, currency: string): string {
 
 function isCurrencyLabel(label: string, currency: string): boolean {
   const numberFormat = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' });
-  const symbol = numberFormat
-    .format(0)
-    .replace(/[\d.\s]/g, '')
-    // Hermes on iOS ignores `narrowSymbol`, and returns `A$` for `$`.
-    .replace(/^[A-Z]+(?=[$¥])/, '')
-    .toUpperCase();
+  const intlSymbol = numberFormat.format(0).replace(/[\d.\s]/g, '');
+  // Hermes on iOS ignores `narrowSymbol`, and returns `A$` for `$`.
+  const symbols = [
+    intlSymbol,
+    intlSymbol.replace(/^[A-Z]+(?=[$¥])/, ''),
+    ...(LOCAL_LABELS[currency]?.split(' ') ?? []),
+  ];
   // A symbol may follow any prefix of its code: `$`, `A$`, `AU$` or `AUD $`.
-  const symbolLabels = [0, 1, 2, 3].map((prefixLength) => currency.slice(0, prefixLength) + symbol);
-  return [currency, ...symbolLabels].includes(label.replace(' ', '').toUpperCase());
+  const labels = symbols.flatMap((symbol) => [0, 1, 2, 3].map((length) => currency.slice(0, length) + symbol));
+  return [currency, ...labels].some((known) => known.toUpperCase() === label.replaceAll(' ', '').toUpperCase());
 }
 
 function parseAmount(amountText: string, decimalCount: number): FareResult {
@@ -79,8 +121,7 @@ function parseAmount(amountText: string, decimalCount: number): FareResult {
 
 /** Parses a fare as people type it: `85`, `85,50`, `£1,250.00` or `1.250,00`. */
 export function parseFare(text: string, currency: string): FareResult {
-  // A dash after the decimal mark, as in `85,-`, means a whole amount.
-  const normalizedText = normalizeTypedText(text).replace(/(\d[.,])-+(?!\d)/, '$1');
+  const normalizedText = normalizeTypedText(text).replace(ABBREVIATION_POINT, '$1').replace(WHOLE_AMOUNT_MARK, '$1$2');
   if (normalizedText === '') return { error: 'empty' };
   if (/^\D*[-−–]\D*\d/.test(normalizedText)) return { error: 'negative' };
 

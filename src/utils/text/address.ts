@@ -1,19 +1,24 @@
-const MAX_LOCALITY_LENGTH = 24;
+import { hasPostcode, isPostcode, isSmallerThanTown } from '@landau/domain';
 
-/** A British or Canadian postcode, or one of digits at either end of a part: `London W1S 1BB`, `1016 Budapest`. */
-const POSTCODE = /\b[a-z]{1,2}\d[a-z\d]?(?: ?\d[a-z][a-z\d])?$|\b\d{4,6}(?:-\d{3,4})?$|^\d{4,6}\b/i;
+const PREFERRED_LENGTH = 24;
+/** A county and a country can follow the town, and nothing in the text tells the three apart. */
+const MAX_TOWN_OFFSET = 3;
 
-/** Cuts what follows a short address for a list row. The town and the postcode stay, and a country after them goes. */
+/** The longest names that map apps append to an address. */
+const COUNTRY = /^(?:uk|united kingdom|england|scotland|wales|northern ireland|usa|united states(?: of america)?)$/i;
+
+/** Shortens the `remainder` of an address for a list row, by cutting only parts that are neither town nor postcode. */
 export function formatLocality(remainder: string): string {
-  const allParts = remainder.split(', ');
-  const postcodeIndex = allParts.map((part) => POSTCODE.test(part)).lastIndexOf(true);
-  const hasCountry =
-    postcodeIndex === allParts.length - 2 && remainder.length > MAX_LOCALITY_LENGTH && postcodeIndex > 0;
-  const parts = hasCountry ? allParts.slice(0, -1) : allParts;
+  const parts = remainder.split(', ').filter((part) => !COUNTRY.test(part));
+  const endIndex = parts.map(hasPostcode).lastIndexOf(true) + 1 || parts.length;
+  const namedParts = parts.slice(0, endIndex).filter((part) => !isPostcode(part));
+  const optionalParts = namedParts
+    .slice(0, -1)
+    .filter((part, index) => index < namedParts.length - MAX_TOWN_OFFSET || isSmallerThanTown(part))
+    .filter((part) => !hasPostcode(part));
 
-  const isPostcodeAlone = allParts[postcodeIndex]?.replace(POSTCODE, '').trim().length === 0;
-  const townIndex = postcodeIndex === -1 ? parts.length - 1 : postcodeIndex - Number(isPostcodeAlone);
-  let startIndex = 0;
-  while (startIndex < townIndex && parts.slice(startIndex).join(', ').length > MAX_LOCALITY_LENGTH) startIndex += 1;
-  return parts.slice(startIndex).join(', ');
+  for (const part of optionalParts) {
+    if (parts.join(', ').length > PREFERRED_LENGTH) parts.splice(parts.indexOf(part), 1);
+  }
+  return parts.join(', ');
 }
