@@ -1,5 +1,6 @@
-import { getJourneyDetails, INITIAL_JOURNEY_VERSION, listFieldChanges } from '@landau/domain';
+import { ENDPOINTS, getJourneyDetails, INITIAL_JOURNEY_VERSION, listFieldChanges } from '@landau/domain';
 
+import { saveAddresses } from '../addresses/save-addresses';
 import type { Handler } from '../callable/handler';
 import { createFieldRefusal } from '../callable/refusal';
 import { collections } from '../database/collections';
@@ -29,6 +30,7 @@ export const createJourney: Handler<'createJourney'> = async ({ journey_id, jour
   }
   if (existingJourney) return { version: existingJourney.version };
 
+  saveAddresses(context, details, ENDPOINTS);
   setDocument(context, contactReference, { passenger_phone: passengerPhone });
   setDocument(context, journeyReference, {
     ...details,

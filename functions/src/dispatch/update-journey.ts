@@ -1,5 +1,6 @@
-import { applyJourneyEdit, listFieldChanges } from '@landau/domain';
+import { applyJourneyEdit, listChangedEndpoints, listFieldChanges } from '@landau/domain';
 
+import { saveAddresses } from '../addresses/save-addresses';
 import type { Handler } from '../callable/handler';
 import { collections } from '../database/collections';
 import { readOperatorSettings } from '../database/operator-settings';
@@ -39,6 +40,7 @@ export const updateJourney: Handler<'updateJourney'> = async (request, context) 
   const version = journey.version + 1;
   if (journey.status === 'offered') await updateOpenOffers(context, journey, editedJourney);
   if (changes.length > 0) notifyDriver(context, 'edited', editedJourney, { changes });
+  saveAddresses(context, details, listChangedEndpoints(journey, details));
   if (isPhoneChanged) setDocument(context, contactReference, { passenger_phone: phone });
   updateDocument(context, collections.journeys.doc(journeyId), { ...details, version, updated_at: context.nowMs });
   return { version };

@@ -62,6 +62,15 @@ export type JourneyEdit = v.InferOutput<typeof JourneyEditSchema>;
 export const ENDPOINTS = ['pickup', 'dest'] as const;
 export type Endpoint = (typeof ENDPOINTS)[number];
 
+export function listEndpointFields(endpoint: Endpoint) {
+  return [`${endpoint}_address`, `${endpoint}_lat`, `${endpoint}_lng`] as const;
+}
+
+/** Lists the endpoints whose address or coordinates differ. */
+export function listChangedEndpoints(previous: JourneyEdit, next: JourneyEdit): Endpoint[] {
+  return ENDPOINTS.filter((endpoint) => listEndpointFields(endpoint).some((field) => previous[field] !== next[field]));
+}
+
 export function getJourneySummary(journey: JourneySummary): JourneySummary {
   return v.parse(JourneySummarySchema, journey);
 }
