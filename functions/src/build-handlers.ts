@@ -3,6 +3,7 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import type { Adapters } from './adapters/adapters';
+import { deleteSavedAddress } from './addresses/delete-saved-address';
 import { createCallableFactory } from './callable/callable-factory';
 import { getRelayNumber } from './contact/get-relay-number';
 import { sendPassengerMessage } from './contact/send-passenger-message';
@@ -62,6 +63,7 @@ export function buildHandlers(adapters: Adapters) {
     reassignJourney: defineOwnerCallable('reassignJourney', reassignJourney),
     cancelJourney: defineOwnerCallable('cancelJourney', cancelJourney),
     deleteJourney: defineOwnerCallable('deleteJourney', deleteJourney),
+    deleteSavedAddress: defineOwnerCallable('deleteSavedAddress', deleteSavedAddress),
     createDriver: defineOwnerCallable('createDriver', createDriver),
     updateDriver: defineOwnerCallable('updateDriver', updateDriver),
     resetSignInLimits: defineOwnerCallable('resetSignInLimits', resetSignInLimits),

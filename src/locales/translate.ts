@@ -6,13 +6,14 @@ import contact from './en/contact.json';
 import dispatch from './en/dispatch.json';
 import earnings from './en/earnings.json';
 import jobs from './en/jobs.json';
+import journeyForm from './en/journey-form.json';
 import notices from './en/notices.json';
 import offers from './en/offers.json';
 import schedule from './en/schedule.json';
 import settings from './en/settings.json';
 import trip from './en/trip.json';
 
-const en = { auth, common, contact, dispatch, earnings, jobs, notices, offers, schedule, settings, trip };
+const en = { auth, common, contact, dispatch, earnings, jobs, journeyForm, notices, offers, schedule, settings, trip };
 
 /** The dotted path of each string. An object with plural forms counts as one string. */
 type KeyPaths<Node> = {

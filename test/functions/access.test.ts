@@ -22,6 +22,7 @@ const DISPATCH_CALLABLES = [
   'reassignJourney',
   'cancelJourney',
   'deleteJourney',
+  'deleteSavedAddress',
   'createDriver',
   'updateDriver',
   'resetSignInLimits',

@@ -102,6 +102,7 @@ export const REQUEST_SCHEMAS = {
   cancelJourney: v.object({ journey_id: IdSchema, version: VersionSchema }),
   deleteJourney: v.object({ journey_id: IdSchema }),
   resetSignInLimits: v.object({ driver_id: IdSchema }),
+  deleteSavedAddress: v.object({ address_id: IdSchema }),
   createDriver: v.object({ email: EmailSchema, display_name: NameSchema }),
   updateDriver: v.object({
     driver_id: IdSchema,
