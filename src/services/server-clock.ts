@@ -5,53 +5,60 @@ import type { Unsubscribe } from './platform';
 import { createStoredValue, getDeviceKey, type KeyValueStorage } from './storage';
 
 /** The device clock, corrected by its stored offset from the server's. All times are epoch milliseconds. */
-export interface ServerClock {
-  /** Reads the stored offset. Only the first call does any work. */
-  loadOffset(): Promise<void>;
-  getTime(): number;
-  getOffset(): number;
-  toServerTime(deviceTimeMs: number): number;
-  /** Measures the offset with `fetchServerTime`, and rejects when that rejects. */
-  synchronizeOffset(fetchServerTime: () => Promise<number>): Promise<void>;
-  /** Calls `listener` every second, when the offset changes, and on `notifySubscribers`. */
-  subscribe(listener: () => void): Unsubscribe;
-  notifySubscribers(): void;
-}
+export type ServerClock = ReturnType<typeof createServerClock>;
 
-export function createServerClock(storage: KeyValueStorage, getDeviceTime: () => number): ServerClock {
+export function createServerClock(storage: KeyValueStorage, getDeviceTime: () => number) {
   const storedOffset = createStoredValue(storage, getDeviceKey('clock-offset'), v.number());
   const listeners = new Set<() => void>();
+  const correctionListeners = new Set<(correctionMs: number) => void>();
   let offsetMs = 0;
+  let lastDeviceTimeMs = 0;
   let loadPromise: Promise<void> | undefined;
   let tickInterval: ReturnType<typeof setInterval> | undefined;
 
   const notifySubscribers = () => listeners.forEach((listener) => listener());
-  const toServerTime = (deviceTimeMs: number) => Math.floor(deviceTimeMs + offsetMs);
+
+  function adjustOffset(adjustmentMs: number): void {
+    offsetMs += adjustmentMs;
+    storedOffset.write(offsetMs).catch(console.error);
+  }
+
+  /** A device clock that has run backwards was set, so the offset absorbs the step. That needs no connection. */
+  function readDeviceTime(): number {
+    const deviceTimeMs = getDeviceTime();
+    if (deviceTimeMs < lastDeviceTimeMs) adjustOffset(lastDeviceTimeMs - deviceTimeMs);
+    return (lastDeviceTimeMs = deviceTimeMs);
+  }
 
   return {
-    loadOffset() {
-      loadPromise ??= storedOffset.read().then((storedOffsetMs = 0) => {
-        offsetMs = storedOffsetMs;
-      }, console.error);
-      return loadPromise;
+    /** Reads the stored offset. Only the first call does any work. */
+    loadOffset: () => (loadPromise ??= storedOffset.read().then((value = 0) => void (offsetMs = value), console.error)),
+    getTime: () => Math.floor(readDeviceTime() + offsetMs),
+    getOffset(): number {
+      readDeviceTime();
+      return offsetMs;
     },
-    getTime: () => toServerTime(getDeviceTime()),
-    getOffset: () => offsetMs,
-    toServerTime,
-    async synchronizeOffset(fetchServerTime) {
-      const requestTimeMs = getDeviceTime();
+    /** Measures the offset with `fetchServerTime`, and rejects when that rejects. */
+    async synchronizeOffset(fetchServerTime: () => Promise<number>): Promise<void> {
+      const requestTimeMs = readDeviceTime();
       const serverTimeMs = await fetchServerTime();
-      const minOffsetMs = serverTimeMs - getDeviceTime();
+      const minOffsetMs = serverTimeMs - readDeviceTime();
       const maxOffsetMs = serverTimeMs - requestTimeMs;
       // The true offset is inside these bounds, so clamping never increases the error, however slow the response was.
-      const clampedOffsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
-      if (clampedOffsetMs === offsetMs) return;
+      const correctionMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs) - offsetMs;
+      if (correctionMs === 0) return;
 
-      offsetMs = clampedOffsetMs;
+      adjustOffset(correctionMs);
+      correctionListeners.forEach((listener) => listener(correctionMs));
       notifySubscribers();
-      await storedOffset.write(offsetMs).catch(console.error);
     },
-    subscribe(listener) {
+    /** Calls `listener` when `synchronizeOffset` moves the time by `correctionMs`. */
+    onCorrection(listener: (correctionMs: number) => void): Unsubscribe {
+      correctionListeners.add(listener);
+      return () => correctionListeners.delete(listener);
+    },
+    /** Calls `listener` every second, after a correction, and on `notifySubscribers`. */
+    subscribe(listener: () => void): Unsubscribe {
       if (listeners.size === 0) tickInterval = setInterval(notifySubscribers, SECOND_MS);
       listeners.add(listener);
       return () => {
@@ -61,4 +68,16 @@ export function createServerClock(storage: KeyValueStorage, getDeviceTime: () =>
     },
     notifySubscribers,
   };
+}
+
+/**
+ * Returns a function that adds a negative `correctionMs` to those of `timesMs` that were read from the wrong clock.
+ * They are the latest ones: each is after `nowMs`, or after its corrected successor.
+ */
+export function createTimeCorrection(timesMs: number[], nowMs: number, correctionMs: number) {
+  let maxCorrectTimeMs = nowMs;
+  for (const timeMs of [...timesMs].sort((first, second) => second - first)) {
+    if (timeMs > maxCorrectTimeMs) maxCorrectTimeMs = Math.min(maxCorrectTimeMs, timeMs + correctionMs);
+  }
+  return (timeMs: number) => (timeMs > maxCorrectTimeMs ? timeMs + correctionMs : timeMs);
 }

@@ -1,4 +1,4 @@
-import { EarningSchema, HOUR_MS } from '@landau/domain';
+import { EarningSchema, HOUR_MS, MINUTE_MS } from '@landau/domain';
 import * as v from 'valibot';
 
 import {
@@ -49,7 +49,7 @@ test('a status event stores the time of the tap and the time of receipt as Times
   expect(event.received_at.toMillis()).toBeGreaterThan(tapTimeMs);
 });
 
-test("occurred_at is clamped between the previous event and the server's clock", async () => {
+test("occurred_at is clamped between the start of the trip and the server's clock", async () => {
   const { driver, journey } = await createTrip(owner);
 
   const { version } = await changeStage(driver, journey, 'arrived_pickup', { occurred_at: 0 });
@@ -116,6 +116,49 @@ test('a start over 90 minutes before the pickup is refused, whatever time the ph
   await expectRefusal(response, 'start_window_not_open');
 });
 
+describe('when dispatch postpones a pickup that was 70 minutes away', () => {
+  /** Resolves to a function that starts the trip with a tap from before, or from after, the postponements. */
+  async function postponePickup(...delaysMs) {
+    const { driver, journey } = await createTrip(owner, 'assigned', { pickup_time: Date.now() + 70 * MINUTE_MS });
+    let { version } = journey;
+    for (const delayMs of delaysMs) {
+      const journey_fields = { pickup_time: journey.pickup_time + delayMs };
+      ({ version } = await dispatchJourney(owner, 'updateJourney', journey, { version, journey_fields }));
+    }
+    return (tapOrder) =>
+      changeStage(driver, journey, 'en_route_pickup', {
+        version,
+        occurred_at: tapOrder === 'before' ? journey.updated_at + 1 : Date.now(),
+      });
+  }
+
+  test('an earlier tap is judged by the pickup time of its moment, up to a total of 12 hours', async () => {
+    const startTrip = await postponePickup(30 * MINUTE_MS, 12 * HOUR_MS);
+
+    await expect(startTrip('before')).resolves.toEqual({ version: 5 });
+  });
+
+  test('an earlier tap is refused once the pickup is over 12 hours later', async () => {
+    const startTrip = await postponePickup(12 * HOUR_MS + MINUTE_MS);
+
+    await expectRefusal(startTrip('before'), 'start_window_not_open');
+  });
+
+  test('a later tap is judged by the new pickup time', async () => {
+    const startTrip = await postponePickup(30 * MINUTE_MS);
+
+    await expectRefusal(startTrip('after'), 'start_window_not_open');
+  });
+});
+
+test.each([-MINUTE_MS, MINUTE_MS])('a change whose sent_at is %i ms from the true time is refused', async (errorMs) => {
+  const { driver, journey } = await createTrip(owner);
+
+  const response = changeStage(driver, journey, 'arrived_pickup', { sent_at: Date.now() + errorMs });
+
+  await expectRefusal(response, 'invalid_request', { field: 'sent_at' });
+});
+
 test.each([
   ['en_route_pickup', 'on_board'],
   ['en_route_pickup', 'assigned'],
@@ -131,7 +174,11 @@ test('a change on the version before an edit is a version conflict', async () =>
   const { driver, journey } = await createTrip(owner);
   await dispatchJourney(owner, 'updateJourney', journey, { journey_fields: { notes: 'Side entrance' } });
 
-  await expectRefusal(changeStage(driver, journey, 'arrived_pickup'), 'version_conflict');
+  await expectRefusal(changeStage(driver, journey, 'arrived_pickup'), 'version_conflict', {
+    status: 'en_route_pickup',
+    version: journey.version + 1,
+    driver_id: driver.id,
+  });
 });
 
 test('another driver cannot change the stage', async () => {

@@ -53,3 +53,11 @@ test('a new offset notifies subscribers at once', async () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('setting the device clock back does not move the time back', () => {
+  const timeMs = clock.getTime();
+
+  deviceTimeMs -= 180_000;
+
+  expect(clock.getTime()).toBe(timeMs);
+});

@@ -94,10 +94,9 @@ export async function captureOfflineTrip(context: SceneContext): Promise<void> {
   const startedJourney = { ...journey, version: journey.version + 1 };
   await owner.callFunction('updateJourney', { ...startedJourney, journey_fields: { passengers: 2 } });
   await setOffline(page, false);
-  await waitForText(page, 'Send my stages');
+  await waitForText(page, 'Journey was changed by dispatch');
   await captureScene('journey-dispatch-conflict');
 
-  await pressButton(page, 'Send my stages');
   await pressButton(page, /^Got it/);
   await pressButton(page, 'Complete');
   await waitForText(page, 'The fare is under Earnings');

@@ -1,13 +1,22 @@
-import { isActionAllowed, type Journey, type JourneyAction, type Profile } from '@landau/domain';
+import { isActionAllowed, SECOND_MS, type Journey, type JourneyAction, type Profile } from '@landau/domain';
 
-import { createRefusal } from '../callable/refusal';
+import { createFieldRefusal, createRefusal } from '../callable/refusal';
+
+/** Longer than a request can take to arrive before the app gives up on it. */
+const MAX_CLOCK_ERROR_MS = 30 * SECOND_MS;
+
+/** Refuses the times of a sender whose clock is wrong, so that it can correct them before any is stored. */
+export function assertClockAccurate(sentAtMs: number | null, nowMs: number): void {
+  if (sentAtMs === null || Math.abs(sentAtMs - nowMs) <= MAX_CLOCK_ERROR_MS) return;
+  throw createFieldRefusal('sent_at', `Expected within ${MAX_CLOCK_ERROR_MS} ms of ${nowMs}, received ${sentAtMs}`);
+}
 
 export function assertVersion(journey: Journey, version: number): void {
   if (journey.version === version) return;
   throw createRefusal(
     'version_conflict',
     `Expected version ${journey.version} for journey ${journey.id}, received ${version}`,
-    { status: journey.status },
+    { status: journey.status, version: journey.version, driver_id: journey.driver_id },
   );
 }
 

@@ -11,15 +11,10 @@ interface Transition {
   status: JourneyStatus;
   /** Defaults to the current driver. */
   driverId?: string | null;
-  /** A result of `clampEventTime`. Defaults to the server's clock. */
+  /** Defaults to the server's clock. A queued tap can precede the previous event, so `version` orders the events. */
   atMs?: number;
   /** The id of the StatusEvent. Defaults to a random id. */
   eventId?: string;
-}
-
-/** Clamps `timeMs` between the previous event of `journey` and the server's clock. */
-export function clampEventTime(journey: StoredJourney, timeMs: number, nowMs: number): number {
-  return Math.max(journey.status_changed_at, Math.min(timeMs, nowMs));
 }
 
 /** Changes the status or the driver of `journey`, with every write that follows from it. Returns the new version. */
@@ -28,7 +23,7 @@ export function transitionJourney(context: CallContext, journey: StoredJourney, 
   const {
     status,
     driverId = journey.driver_id,
-    atMs = clampEventTime(journey, nowMs, nowMs),
+    atMs = nowMs,
     eventId = collections.statusEvents.doc().id,
   } = transition;
   const version = journey.version + 1;

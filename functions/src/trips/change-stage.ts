@@ -1,18 +1,43 @@
-import { getJourneySummary, getStageIndex, getStageRefusalReason, isActiveStatus, type Journey } from '@landau/domain';
+import {
+  getEarliestStartTime,
+  getJourneySummary,
+  getPickupTimeAtStart,
+  getStageIndex,
+  getStageRefusalReason,
+  isActiveStatus,
+  type Journey,
+} from '@landau/domain';
 
 import type { CallContext, Handler } from '../callable/handler';
 import { createRefusal } from '../callable/refusal';
 import { collections } from '../database/collections';
-import { readDocument, setDocument, type TransactionContext } from '../database/transactions';
-import { assertAssignee, assertVersion } from '../journeys/journey-checks';
+import type { StoredJourney } from '../database/server-documents';
+import { queryDocuments, readDocument, setDocument, type TransactionContext } from '../database/transactions';
+import { assertAssignee, assertClockAccurate, assertVersion } from '../journeys/journey-checks';
 import { readJourney, readSchedule } from '../journeys/journey-reads';
-import { clampEventTime, transitionJourney } from '../journeys/transition-journey';
+import { transitionJourney } from '../journeys/transition-journey';
+import { getTripIntervals } from '../journeys/trip-intervals';
 
 /** An owner may continue any trip, but only its driver can declare fitness and so start it. */
 function assertCallerMayChangeStage({ callerId, callerProfile }: CallContext, journey: Journey): void {
   const isOwner = callerProfile.role === 'owner';
   const hasStarted = getStageIndex(journey.status) > getStageIndex('assigned');
   if (!(isOwner && hasStarted)) assertAssignee(journey, callerId);
+}
+
+/** Clamps `timeMs` between the start of the running trip, if there is one, and the server's clock. */
+function clampTapTime(journey: StoredJourney, timeMs: number, nowMs: number): number {
+  const runningInterval = getTripIntervals(journey).find(({ ended_at }) => ended_at === null);
+  return Math.max(runningInterval?.started_at ?? 0, Math.min(timeMs, nowMs));
+}
+
+/** The driver's change notices are the record of earlier pickup times. Only an early start needs them. */
+async function readPickupTimeAtStart(context: CallContext, journey: Journey, startTimeMs: number): Promise<number> {
+  if (startTimeMs >= getEarliestStartTime(journey)) return journey.pickup_time;
+  const query = collections.changeNotices
+    .where('journey_id', '==', journey.id)
+    .where('driver_id', '==', context.callerId);
+  return getPickupTimeAtStart(journey, await queryDocuments(context, query), startTimeMs);
 }
 
 function createEarning(context: TransactionContext, journey: Journey, completedAtMs: number): void {
@@ -40,14 +65,19 @@ export const changeStage: Handler<'changeStage'> = async (request, context) => {
   const recordedEvent = await readDocument(context, collections.statusEvents.doc(eventId));
   if (recordedEvent) return { version: recordedEvent.version };
 
+  assertClockAccurate(request.sent_at, nowMs);
   const journey = await readJourney(context, request.journey_id);
   assertCallerMayChangeStage(context, journey);
   assertVersion(journey, request.version);
 
   const isStart = journey.status === 'assigned';
   const hasActiveTrip = isStart && (await readSchedule(context, callerId)).some(({ status }) => isActiveStatus(status));
-  const occurredAtMs = clampEventTime(journey, request.occurred_at, nowMs);
-  const reason = getStageRefusalReason(journey, { toStatus, declaration, occurredAtMs, hasActiveTrip });
+  const occurredAtMs = clampTapTime(journey, request.occurred_at, nowMs);
+  const pickup_time = isStart ? await readPickupTimeAtStart(context, journey, occurredAtMs) : journey.pickup_time;
+  const reason = getStageRefusalReason(
+    { ...journey, pickup_time },
+    { toStatus, declaration, occurredAtMs, hasActiveTrip },
+  );
   if (reason) throw createRefusal(reason, `Journey ${journey.id} cannot change from ${journey.status} to ${toStatus}`);
 
   if (isStart && declaration) {

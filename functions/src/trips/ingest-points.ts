@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import type { Handler } from '../callable/handler';
 import { collections } from '../database/collections';
 import { readDocuments, setDocument } from '../database/transactions';
+import { assertClockAccurate } from '../journeys/journey-checks';
 import { getTripIntervals } from '../journeys/trip-intervals';
 
 function parseWellFormedPoints(candidates: unknown[]): LocationPoint[] {
@@ -25,6 +26,7 @@ function isDriving(driverId: string, journey: Journey | undefined): boolean {
 
 export const ingestPoints: Handler<'ingestPoints'> = async (request, context) => {
   const { callerId, nowMs } = context;
+  assertClockAccurate(request.sent_at, nowMs);
   const points = parseWellFormedPoints(request.points);
   const pointIds = points.map((point) => point.id);
   const journeyIds = [...new Set(points.map((point) => point.journey_id))];
@@ -35,7 +37,7 @@ export const ingestPoints: Handler<'ingestPoints'> = async (request, context) =>
   ]);
 
   const { tracking_started_at } = request;
-  const isTrackedByNewerPhone = (journeyId: string) =>
+  const hasNewerTrackingSession = (journeyId: string) =>
     tracking_started_at !== null && tracking_started_at < (livePositions.get(journeyId)?.tracking_started_at ?? 0);
 
   const storedIds = new Set<string>();
@@ -59,7 +61,7 @@ export const ingestPoints: Handler<'ingestPoints'> = async (request, context) =>
   }
 
   for (const [journeyId, point] of newestPoints) {
-    if (isTrackedByNewerPhone(journeyId)) continue;
+    if (hasNewerTrackingSession(journeyId)) continue;
     setDocument(context, collections.livePositions.doc(journeyId), {
       ...point,
       driver_id: callerId,
@@ -71,7 +73,7 @@ export const ingestPoints: Handler<'ingestPoints'> = async (request, context) =>
     duplicate_count: duplicateCount,
     rejected_count: request.points.length - storedIds.size - duplicateCount,
     ended_journey_ids: journeyIds.filter(
-      (journeyId) => !isDriving(callerId, journeys.get(journeyId)) || isTrackedByNewerPhone(journeyId),
+      (journeyId) => !isDriving(callerId, journeys.get(journeyId)) || hasNewerTrackingSession(journeyId),
     ),
   };
 };

@@ -1,8 +1,9 @@
-import type { Journey } from './documents';
-import { MINUTE_MS } from './durations';
+import type { ChangeNotice, Journey } from './documents';
+import { HOUR_MS, MINUTE_MS } from './durations';
 import { STAGES, type JourneyStatus, type Stage } from './journey-status';
 
 const START_WINDOW_MS = 90 * MINUTE_MS;
+const MAX_POSTPONEMENT_MS = 12 * HOUR_MS;
 
 export const DECLARATION_STATEMENTS = ['rested', 'unimpaired', 'fit'] as const;
 export type Declaration = Record<(typeof DECLARATION_STATEMENTS)[number], boolean>;
@@ -34,6 +35,25 @@ export function isDeclarationComplete(declaration: Declaration | null | undefine
 
 export function getEarliestStartTime(journey: Pick<Journey, 'pickup_time'>): number {
   return journey.pickup_time - START_WINDOW_MS;
+}
+
+/**
+ * Returns the pickup time by which a start at `startTimeMs` is judged: the one that was in force then, according to
+ * the driver's `notices`, or the current one if that is over 12 hours later.
+ */
+export function getPickupTimeAtStart(
+  journey: Pick<Journey, 'pickup_time'>,
+  notices: readonly ChangeNotice[],
+  startTimeMs: number,
+): number {
+  const [nextNotice] = notices
+    .filter((notice) => notice.created_at >= startTimeMs)
+    .sort((first, second) => first.created_at - second.created_at);
+  if (!nextNotice) return journey.pickup_time;
+
+  const oldValue = nextNotice.changes.find(({ field }) => field === 'pickup_time')?.old_value;
+  const pickupTimeMs = typeof oldValue === 'number' ? oldValue : nextNotice.journey_summary.pickup_time;
+  return journey.pickup_time - pickupTimeMs > MAX_POSTPONEMENT_MS ? journey.pickup_time : pickupTimeMs;
 }
 
 /** Returns why the driver of `journey` cannot start it at `nowMs`, or null if they can. */

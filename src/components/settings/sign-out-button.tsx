@@ -1,22 +1,27 @@
 import { useState } from 'react';
 
 import { useServices } from '@/context/services-context';
+import { useTripState } from '@/hooks/trip/use-trip-state';
 import { useUnsentWork } from '@/hooks/trip/use-unsent-work';
 import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
+import { listRunningJourneyIds } from '@/services/trip/stage-state';
 
 import { Button } from '../common/button';
 import { Hint } from '../common/hint';
 import { Sheet } from '../common/sheet';
 
-/** Asks for confirmation while trip updates are unsent. The sheet closes by itself once they have been sent. */
+/** Asks for confirmation while a trip is running or its updates are unsent. The question stays until it is answered. */
 export function SignOutButton() {
   const signOut = useExclusiveMutation(useServices().session.signOut);
+  const hasRunningTrip = useTripState(
+    ({ stages }) => stages.activeTrip !== null || listRunningJourneyIds(stages).length > 0,
+  );
   const { stageCount, pointCount, messageCount } = useUnsentWork();
-  const hasUnsentWork = stageCount + pointCount + messageCount > 0;
+  const queueStatus = stageCount + pointCount + messageCount > 0 ? 'unsent' : 'sent';
+  const workStatus = hasRunningTrip ? 'running' : queueStatus;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  if (isSheetOpen && !hasUnsentWork) closeSheet();
 
   return (
     <>
@@ -24,12 +29,12 @@ export function SignOutButton() {
         label={translate('settings.signOut')}
         variant="outline"
         isPending={signOut.isPending}
-        onPress={hasUnsentWork ? () => setIsSheetOpen(true) : signOut.mutate}
+        onPress={workStatus === 'sent' ? signOut.mutate : () => setIsSheetOpen(true)}
       />
       <Sheet
         isOpen={isSheetOpen}
-        title={translate('settings.unsent.title')}
-        description={translate('settings.unsent.help')}
+        title={translate(`settings.signOutWarning.${workStatus}.title`)}
+        description={translate(`settings.signOutWarning.${workStatus}.help`)}
         onClose={closeSheet}
       >
         {stageCount > 0 && (
@@ -42,16 +47,16 @@ export function SignOutButton() {
           <Hint
             icon="chatbubble"
             color="warning"
-            text={translate('trip.contact.unsentMessages', { count: messageCount })}
+            text={translate('settings.unsent.messages', { count: messageCount })}
           />
         )}
         <Button
-          label={translate('settings.unsent.confirm')}
+          label={translate(`settings.signOutWarning.${workStatus}.confirm`)}
           variant="destructive"
           isPending={signOut.isPending}
           onPress={signOut.mutate}
         />
-        <Button label={translate('settings.unsent.cancel')} isDisabled={signOut.isPending} onPress={closeSheet} />
+        <Button label={translate('settings.staySignedIn')} isDisabled={signOut.isPending} onPress={closeSheet} />
       </Sheet>
     </>
   );

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { useRuntime } from '@/context/runtime-context';
 import { useServices } from '@/context/services-context';
 import { useLocationPermission } from '@/hooks/trip/use-location-permission';
+import { useTrackingActions } from '@/hooks/trip/use-tracking-actions';
 import { useTripState } from '@/hooks/trip/use-trip-state';
 import { translate } from '@/locales/translate';
 import { getLocationProblem, type LocationProblem } from '@/services/trip/location-problem';
@@ -20,7 +20,7 @@ function WarningAction({ label, action }: { label: string; action(): Promise<voi
 
 /** Shown for as long as something limits the tracking of a running trip. */
 export function LocationWarning({ journeyId }: { journeyId: string }) {
-  const { trip } = useRuntime();
+  const { trackJourney, refreshTracking, requestPermission } = useTrackingActions();
   const { linking } = useServices();
   const permission = useLocationPermission();
   const hasTrackingFailed = useTripState((state) => state.trackingStatus === 'failed');
@@ -34,14 +34,14 @@ export function LocationWarning({ journeyId }: { journeyId: string }) {
         title={translate('trip.sharing.otherPhone')}
         body={translate('trip.sharing.otherPhoneHelp')}
       >
-        <WarningAction label={translate('trip.sharing.useThisPhone')} action={() => trip.trackJourney(journeyId)} />
+        <WarningAction label={translate('trip.sharing.useThisPhone')} action={() => trackJourney(journeyId)} />
       </Banner>
     );
   }
   if (hasTrackingFailed && (problem === null || problem === 'foreground_only')) {
     return (
       <Banner tone="warning" title={translate('trip.permission.problems.failed')}>
-        <WarningAction label={translate('common.tryAgain')} action={trip.refreshTracking} />
+        <WarningAction label={translate('common.tryAgain')} action={refreshTracking} />
       </Banner>
     );
   }
@@ -51,7 +51,7 @@ export function LocationWarning({ journeyId }: { journeyId: string }) {
   return (
     <Banner tone="warning" title={translate(`trip.permission.problems.${problem}`)} body={formatLocationSteps(problem)}>
       {missingScope && permission[missingScope] === 'requestable' ? (
-        <WarningAction label={translate('trip.permission.allow')} action={() => trip.requestPermission(missingScope)} />
+        <WarningAction label={translate('trip.permission.allow')} action={() => requestPermission(missingScope)} />
       ) : (
         <WarningAction label={translate('trip.permission.openSettings')} action={linking.openSystemSettings} />
       )}

@@ -1,5 +1,5 @@
-import { useRuntime } from '@/context/runtime-context';
 import { useServices } from '@/context/services-context';
+import { useTrackingActions } from '@/hooks/trip/use-tracking-actions';
 import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { LocationScope } from '@/services/location-service';
@@ -18,8 +18,8 @@ interface PermissionRequestSheetProps {
 
 /** Explains why `scope` is needed before it shows the system prompt. */
 export function PermissionRequestSheet({ scope, onAnswered, onClose }: PermissionRequestSheetProps) {
-  const { trip } = useRuntime();
-  const request = useExclusiveMutation(() => trip.requestPermission(scope).catch(console.error).then(onAnswered));
+  const { requestPermission } = useTrackingActions();
+  const request = useExclusiveMutation(() => requestPermission(scope).catch(console.error).then(onAnswered));
 
   return (
     <Sheet isOpen title={translate(`trip.permission.${scope}.title`)} onClose={onClose}>

@@ -2,10 +2,10 @@ import type { Journey } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useRuntime } from '@/context/runtime-context';
 import { useLocationPermission } from '@/hooks/trip/use-location-permission';
 import { useStartRefusalText } from '@/hooks/trip/use-start-refusal-text';
 import { useStorageRequest } from '@/hooks/trip/use-storage-request';
+import { useTrackingActions } from '@/hooks/trip/use-tracking-actions';
 import { translate } from '@/locales/translate';
 import { isTripStartPermitted } from '@/services/trip/location-problem';
 
@@ -16,14 +16,14 @@ import { PermissionRequestSheet, StartBlockedSheet } from './permission-sheets';
 /** Opens the fitness declaration once foreground location is available. */
 export function StartTripButton({ journey }: { journey: Journey }) {
   const navigation = useNavigation();
-  const { trip } = useRuntime();
+  const { refreshTracking, getPermission } = useTrackingActions();
   const permission = useLocationPermission();
   const refusalText = useStartRefusalText(journey);
   const [activeSheet, setActiveSheet] = useState<'request' | 'blocked' | null>(null);
   const closeSheet = () => setActiveSheet(null);
 
   function continueStart({ canPrompt }: { canPrompt: boolean }): void {
-    const currentPermission = trip.store.getState().permission;
+    const currentPermission = getPermission();
     if (isTripStartPermitted(currentPermission)) {
       closeSheet();
       navigation.navigate('Declaration', { journeyId: journey.id });
@@ -32,20 +32,20 @@ export function StartTripButton({ journey }: { journey: Journey }) {
     }
   }
 
-  const start = useStorageRequest(async () => {
+  const startRequest = useStorageRequest(async () => {
     // Android's quick settings switch location on and off without taking the app out of the foreground.
-    await trip.refreshTracking();
+    await refreshTracking();
     continueStart({ canPrompt: true });
   });
 
   return (
     <>
       <DisabledReason text={refusalText} />
-      <ErrorHint text={start.errorText} />
+      <ErrorHint text={startRequest.errorText} />
       <Button
         label={translate('trip.stage.actions.en_route_pickup')}
         isDisabled={refusalText !== null}
-        onPress={start.mutate}
+        onPress={startRequest.mutate}
       />
       {activeSheet === 'request' && (
         <PermissionRequestSheet

@@ -1,23 +1,33 @@
-import { getConflictingChange, getJourneyChanges, type StageChange } from '@/services/trip/stage-state';
+import { isScheduledStatus } from '@landau/domain';
 
+import { useRuntime } from '@/context/runtime-context';
+import { getJourneyChanges, type StageChange } from '@/services/trip/stage-state';
+
+import { useStorageRequest } from './use-storage-request';
 import { useTripState } from './use-trip-state';
 
 export interface UnrecordedTrip {
   journeyId: string;
   route: StageChange['route'];
   changes: StageChange[];
+  /** The journey is still the driver's, so they can complete it. */
+  isAssigned: boolean;
 }
 
-/** What the stage queue needs the driver to act on. */
+/** The trips with stages that the server refused, which the driver has to act on. */
 export function useStageAlerts() {
-  const conflictingChange = useTripState((state) => getConflictingChange(state.stages));
-  const changes = useTripState((state) => state.stages.unrecordedChanges);
+  const { unrecordedChanges, serverRevisions } = useTripState((state) => state.stages);
 
-  const routesByJourneyId = new Map(changes.map((change) => [change.journey_id, change.route]));
+  const routesByJourneyId = new Map(unrecordedChanges.map((change) => [change.journey_id, change.route]));
   const unrecordedTrips = [...routesByJourneyId].map(([journeyId, route]): UnrecordedTrip => ({
     journeyId,
     route,
-    changes: getJourneyChanges(changes, journeyId),
+    changes: getJourneyChanges(unrecordedChanges, journeyId),
+    isAssigned: serverRevisions.some(({ id, status }) => id === journeyId && isScheduledStatus(status)),
   }));
-  return { conflictingChange, unrecordedTrips, alertCount: unrecordedTrips.length + (conflictingChange ? 1 : 0) };
+  return { unrecordedTrips, alertCount: unrecordedTrips.length };
+}
+
+export function useStageAlertDismissal() {
+  return useStorageRequest(useRuntime().trip.dismissUnrecordedChanges);
 }

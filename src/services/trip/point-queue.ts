@@ -17,16 +17,10 @@ interface Chunk {
   isDirty: boolean;
 }
 
-export interface PointQueue {
-  /** Drops the oldest points beyond `MAX_QUEUED_POINTS`. */
-  appendPoints(points: LocationPoint[]): Promise<void>;
-  /** Resolves to the oldest points, as many as one request holds. */
-  readBatch(): Promise<LocationPoint[]>;
-  removePoints(points: LocationPoint[]): Promise<void>;
-}
+export type PointQueue = ReturnType<typeof createPointQueue>;
 
 /** Stores points in numbered chunks, one key each, so that appending a point writes only the last chunk. */
-export function createPointQueue({ userId, storage, store, signal }: TripContext): PointQueue {
+export function createPointQueue({ userId, storage, store, signal }: TripContext) {
   const keyPrefix = getUserKey(userId, 'trip/points/');
   const mutex = new Mutex();
   let chunks: Chunk[] = [];
@@ -79,7 +73,7 @@ export function createPointQueue({ userId, storage, store, signal }: TripContext
       }
       const result = operation();
       await writeDirtyChunks().catch(console.error);
-      store.setState({ unsentPointCount: countPoints() });
+      store.setState({ unsentPointCount: countPoints(), oldestPointTimeMs: chunks[0]?.points[0]?.recorded_at });
       return result;
     });
   }
@@ -95,19 +89,20 @@ export function createPointQueue({ userId, storage, store, signal }: TripContext
   }
 
   return {
-    appendPoints: (points) =>
+    /** Drops the oldest points beyond `MAX_QUEUED_POINTS`. */
+    appendPoints: (points: LocationPoint[]) =>
       runExclusive(() => {
         points.forEach(appendPoint);
         dropExcessPoints();
       }),
-    readBatch: () => runExclusive(() => chunks.flatMap((chunk) => chunk.points).slice(0, LIMITS.maxPointsPerBatch)),
-    removePoints: (points) =>
+    readPoints: () => runExclusive(() => chunks.flatMap((chunk) => chunk.points)),
+    /** Removes each point for which `updatePoint` returns null. */
+    updatePoints: (updatePoint: (point: LocationPoint) => LocationPoint | null) =>
       runExclusive(() => {
-        const removedIds = new Set(points.map((point) => point.id));
         for (const chunk of chunks) {
-          const remainingPoints = chunk.points.filter((point) => !removedIds.has(point.id));
-          chunk.isDirty ||= remainingPoints.length < chunk.points.length;
-          chunk.points = remainingPoints;
+          const points = chunk.points.flatMap((point) => updatePoint(point) ?? []);
+          chunk.isDirty ||= chunk.points.some((point, index) => point !== points[index]);
+          chunk.points = points;
         }
       }),
   };

@@ -1,7 +1,7 @@
 import {
   isAccuracyAcceptable,
   LocationPointSchema,
-  MINUTE_MS,
+  SECOND_MS,
   shouldRecordPoint,
   type LocationPoint,
 } from '@landau/domain';
@@ -20,10 +20,10 @@ export function createPointRecorder({ userId, storage, clock }: TripContext, poi
   const storedLastPoint = createStoredValue(storage, getUserKey(userId, 'trip/last-point'), LocationPointSchema);
 
   /** A time taken before the clock was corrected backwards would block every fix until the clock reached it again. */
-  const isAheadOfClock = (timeMs: number) => timeMs > clock.getTime() + MINUTE_MS;
+  const isAheadOfClock = (timeMs: number) => timeMs > clock.getTime() + SECOND_MS;
 
   function convertFix(fix: LocationFix, trip: ActiveTrip): LocationPoint | null {
-    const recordedAtMs = clock.toServerTime(fix.deviceTimeMs);
+    const recordedAtMs = Math.floor(fix.deviceTimeMs + clock.getOffset());
     // The first fix can be a cached one from before the trip.
     const isBeforeTrip = recordedAtMs < trip.startedAtMs && !isAheadOfClock(trip.startedAtMs);
     if (isBeforeTrip || !isAccuracyAcceptable(fix.accuracyMeters)) return null;

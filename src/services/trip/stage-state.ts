@@ -21,40 +21,31 @@ export type JourneyRevision = v.InferOutput<typeof JourneyRevisionSchema>;
 /** Stored as one value, so that a stage change and the start or end of tracking are a single write. */
 export const StageStateSchema = v.object({
   /** Oldest first. */
-  pendingChanges: v.array(StageChangeSchema),
-  /** The server refused the first pending change with `version_conflict`. */
-  isPaused: v.boolean(),
+  pendingChanges: v.optional(v.array(StageChangeSchema), []),
+  /** The changes of the latest trip that the server has applied. */
+  confirmedChanges: v.optional(v.array(StageChangeSchema), []),
   /** Changes that the server will never apply, kept until the driver dismisses them. */
-  unrecordedChanges: v.array(StageChangeSchema),
+  unrecordedChanges: v.optional(v.array(StageChangeSchema), []),
   /** The newest revision of each of the driver's journeys, from either a snapshot or a response. */
-  serverRevisions: v.array(v.object({ ...JourneyRevisionSchema.entries, hasTripEnded: v.optional(v.boolean()) })),
+  serverRevisions: v.optional(v.array(JourneyRevisionSchema), []),
   /** The trip that this phone tracks. Only an action on this phone sets it, since the user can have other devices. */
-  activeTrip: v.nullable(v.object({ journeyId: v.string(), startedAtMs: v.number() })),
+  activeTrip: v.nullish(v.object({ journeyId: v.string(), startedAtMs: v.number() }), null),
 });
 export type StageState = v.InferOutput<typeof StageStateSchema>;
 export type ActiveTrip = NonNullable<StageState['activeTrip']>;
 
-export const EMPTY_STAGE_STATE: StageState = {
-  pendingChanges: [],
-  isPaused: false,
-  unrecordedChanges: [],
-  serverRevisions: [],
-  activeTrip: null,
-};
+export const EMPTY_STAGE_STATE = v.parse(StageStateSchema, {});
 
 export function getJourneyChanges(changes: StageChange[], journeyId: string): StageChange[] {
   return changes.filter((change) => change.journey_id === journeyId);
 }
 
-export function findServerRevision(state: Pick<StageState, 'serverRevisions'>, journeyId: string) {
+export function findServerRevision(state: StageState, journeyId: string): JourneyRevision | undefined {
   return state.serverRevisions.find((revision) => revision.id === journeyId);
 }
 
 /** Returns `journey` with the status and version that it has once every queued change is applied. */
-export function applyStageChanges<Revision extends JourneyRevision>(
-  state: Pick<StageState, 'pendingChanges' | 'serverRevisions'>,
-  journey: Revision,
-): Revision {
+export function applyStageChanges<Revision extends JourneyRevision>(state: StageState, journey: Revision): Revision {
   if (!isScheduledStatus(journey.status)) return journey;
 
   const lastChange = getJourneyChanges(state.pendingChanges, journey.id).at(-1);
@@ -65,28 +56,18 @@ export function applyStageChanges<Revision extends JourneyRevision>(
 
   // A response can arrive before the snapshot that contains its change.
   const revision = findServerRevision(state, journey.id);
-  const isStale = revision !== undefined && revision.version > journey.version;
-  return isStale ? { ...journey, status: revision.status, version: revision.version } : journey;
+  return revision && revision.version > journey.version ? { ...journey, ...revision } : journey;
 }
 
-export function isTripRunning(state: StageState, journeyId: string): boolean {
-  const revision = findServerRevision(state, journeyId);
-  return revision !== undefined && !revision.hasTripEnded && isActiveStatus(applyStageChanges(state, revision).status);
+export function listRunningJourneyIds(state: StageState): string[] {
+  const revisions = state.serverRevisions.map((revision) => applyStageChanges(state, revision));
+  return revisions.filter(({ status }) => isActiveStatus(status)).map(({ id }) => id);
 }
 
 export function hasOtherRunningTrip(state: StageState, journeyId: string): boolean {
-  return state.serverRevisions.some(({ id }) => id !== journeyId && isTripRunning(state, id));
+  return listRunningJourneyIds(state).some((id) => id !== journeyId);
 }
 
-/** Returns the change that paused the queue, once the version to resume on is known. Otherwise returns null. */
-export function getConflictingChange(state: StageState): StageChange | null {
-  const [change] = state.pendingChanges;
-  if (!state.isPaused || !change) return null;
-  const revision = findServerRevision(state, change.journey_id);
-  return revision && revision.version > change.version ? change : null;
-}
-
-/** The server rejects a journey's points until it has the start of the trip. */
 export function isTripStartPending(state: StageState, journeyId: string): boolean {
   return getJourneyChanges(state.pendingChanges, journeyId).some((change) => change.from_status === 'assigned');
 }

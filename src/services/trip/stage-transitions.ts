@@ -1,10 +1,9 @@
-import { getStageIndex, isScheduledStatus, type JourneyStatus, type Refusal } from '@landau/domain';
+import { getStageIndex } from '@landau/domain';
 
 import {
   findServerRevision,
-  getConflictingChange,
   getJourneyChanges,
-  isTripRunning,
+  listRunningJourneyIds,
   type JourneyRevision,
   type StageChange,
   type StageState,
@@ -14,109 +13,78 @@ function omitJourneyChanges(changes: StageChange[], journeyId: string): StageCha
   return changes.filter((change) => change.journey_id !== journeyId);
 }
 
-function getNewerRevision(state: StageState, { id, status, version }: JourneyRevision): JourneyRevision {
-  const knownRevision = findServerRevision(state, id);
-  return knownRevision && knownRevision.version >= version ? knownRevision : { id, status, version };
+/** Keeps a known revision that is newer than the one in `journeys`, and stops tracking a trip that has ended. */
+export function replaceServerRevisions(state: StageState, journeys: readonly JourneyRevision[]): StageState {
+  const serverRevisions = journeys.map(({ id, status, version }) => {
+    const knownRevision = findServerRevision(state, id);
+    return knownRevision && knownRevision.version >= version ? knownRevision : { id, status, version };
+  });
+  const nextState = { ...state, serverRevisions };
+  const isTripRunning = listRunningJourneyIds(nextState).some((id) => id === state.activeTrip?.journeyId);
+  return isTripRunning ? nextState : { ...nextState, activeTrip: null };
 }
 
-export function appendChange(state: StageState, journey: JourneyRevision, change: StageChange): StageState {
-  const { id, status, version } = journey;
-  const pendingChanges = [...state.pendingChanges, change];
-  const serverRevisions = findServerRevision(state, id)
-    ? state.serverRevisions
-    : [...state.serverRevisions, { id, status, version }];
-  return startTracking({ ...state, pendingChanges, serverRevisions }, id, change.occurred_at);
+/** Without `revision`, the server has ended the journey's trip on this phone. */
+export function setServerRevision(state: StageState, journeyId: string, revision?: JourneyRevision): StageState {
+  const otherRevisions = state.serverRevisions.filter(({ id }) => id !== journeyId);
+  if (revision) return replaceServerRevisions(state, [...otherRevisions, revision]);
+  const confirmedChanges = omitJourneyChanges(state.confirmedChanges, journeyId);
+  return replaceServerRevisions({ ...state, confirmedChanges }, otherRevisions);
 }
 
-export function confirmChange(state: StageState, change: StageChange): StageState {
-  const revision = { id: change.journey_id, status: change.to_status, version: change.version + 1 };
-  return {
-    ...state,
-    pendingChanges: state.pendingChanges.filter(({ request_id }) => request_id !== change.request_id),
-    serverRevisions: state.serverRevisions.map((knownRevision) =>
-      knownRevision.id === revision.id ? getNewerRevision(state, revision) : knownRevision,
-    ),
-  };
-}
-
-/** Moves the pending changes of `journeyId` to `unrecordedChanges`, so that later trips are sent. */
-function rejectChanges(state: StageState, journeyId: string): StageState {
-  return {
-    ...state,
-    isPaused: false,
-    pendingChanges: omitJourneyChanges(state.pendingChanges, journeyId),
-    unrecordedChanges: [...state.unrecordedChanges, ...getJourneyChanges(state.pendingChanges, journeyId)],
-  };
+export function startTracking(state: StageState, journeyId: string, startedAtMs: number): StageState {
+  return state.activeTrip?.journeyId === journeyId ? state : { ...state, activeTrip: { journeyId, startedAtMs } };
 }
 
 export function dismissUnrecordedChanges(state: StageState, journeyId: string): StageState {
   return { ...state, unrecordedChanges: omitJourneyChanges(state.unrecordedChanges, journeyId) };
 }
 
-/** A paused queue cannot resume on a journey that is no longer the driver's, or whose start dispatch has undone. */
-function rejectOrphanedConflict(state: StageState): StageState {
-  const [change] = state.pendingChanges;
-  if (!state.isPaused || !change) return state;
-  const revision = findServerRevision(state, change.journey_id);
-  const isStartUndone = revision?.status === 'assigned' && change.from_status !== 'assigned';
-  return !revision || isStartUndone ? rejectChanges(state, change.journey_id) : state;
+export function appendChange(state: StageState, journey: JourneyRevision, change: StageChange): StageState {
+  const nextState = startTracking(dismissUnrecordedChanges(state, journey.id), journey.id, change.occurred_at);
+  return setServerRevision({ ...nextState, pendingChanges: [...state.pendingChanges, change] }, journey.id, journey);
 }
 
-/** No listener runs in the background, so the refusal alone has to show whether the trip has ended. */
-export function applyRefusal(state: StageState, journeyId: string, { reason, status }: Refusal): StageState {
-  const hasEnded = reason === 'not_assignee' || (status !== undefined && !isScheduledStatus(status));
-  if (hasEnded) return markTripEnded(rejectChanges(state, journeyId), journeyId);
-  if (reason === 'version_conflict') return rejectOrphanedConflict({ ...state, isPaused: true });
-  return rejectChanges(state, journeyId);
+/** Makes `changes` the pending changes of the journey, on the version of `revision`. */
+function rebaseChanges(state: StageState, revision: JourneyRevision, changes: StageChange[]): StageState {
+  const pendingChanges = [
+    ...changes.map((change, index) => ({ ...change, version: revision.version + index })),
+    ...omitJourneyChanges(state.pendingChanges, revision.id),
+  ];
+  const revisions = state.serverRevisions.map((other) => (other.id === revision.id ? revision : other));
+  return replaceServerRevisions({ ...state, pendingChanges }, revisions);
 }
 
-export function replaceServerRevisions(state: StageState, journeys: readonly JourneyRevision[]): StageState {
-  const serverRevisions = journeys.map((journey) => getNewerRevision(state, journey));
-  return rejectOrphanedConflict({ ...state, serverRevisions });
+/** Returns the confirmed changes that took the journey of `change` to its `from_status`. */
+function listPrecedingChanges(state: StageState, change: StageChange): StageChange[] {
+  return getJourneyChanges(state.confirmedChanges, change.journey_id).filter(
+    ({ from_status }) => getStageIndex(from_status) < getStageIndex(change.from_status),
+  );
 }
 
-function skipAppliedChanges(changes: StageChange[], serverStatus: JourneyStatus): StageChange[] {
-  const resumeIndex = changes.findIndex((change) => change.from_status === serverStatus);
-  if (resumeIndex !== -1) return changes.slice(resumeIndex);
-  return changes.filter((change) => getStageIndex(change.to_status) > getStageIndex(serverStatus));
+/** Removes the oldest pending `change`, which gave its journey `version`. */
+export function confirmChange(state: StageState, change: StageChange, version: number): StageState {
+  const { journey_id: id, to_status: status } = change;
+  const nextState = { ...state, confirmedChanges: [...listPrecedingChanges(state, change), change] };
+  return rebaseChanges(nextState, { id, status, version }, getJourneyChanges(state.pendingChanges, id).slice(1));
 }
 
-/** Resumes a paused queue on the server's version of the journey, without the stages that the server has. */
-export function rebaseChanges(state: StageState): StageState {
-  const conflictingChange = getConflictingChange(state);
-  const revision = conflictingChange && findServerRevision(state, conflictingChange.journey_id);
-  if (!revision) return state;
-
-  const remainingChanges = skipAppliedChanges(getJourneyChanges(state.pendingChanges, revision.id), revision.status);
-  return {
-    ...state,
-    isPaused: false,
-    pendingChanges: [
-      ...remainingChanges.map((change, index) => ({ ...change, version: revision.version + index })),
-      ...omitJourneyChanges(state.pendingChanges, revision.id),
-    ],
-  };
+/** Continues from the server's `revision` after a version conflict of `change`, without the stages that it has. */
+export function resolveConflict(state: StageState, change: StageChange, revision: JourneyRevision): StageState {
+  const changes = getJourneyChanges(state.pendingChanges, revision.id);
+  // Dispatch may not undo a trip once its passenger is on board, so the undone stages are sent again.
+  if (changes.some(({ to_status }) => to_status === 'on_board')) {
+    const createRepeat = (other: StageChange) => ({ ...other, request_id: `${other.request_id}-${revision.version}` });
+    changes.unshift(...listPrecedingChanges(state, change).map(createRepeat));
+  }
+  const resumeIndex = changes.findIndex(({ from_status }) => from_status === revision.status);
+  const laterChanges = changes.filter(({ to_status }) => getStageIndex(to_status) > getStageIndex(revision.status));
+  return rebaseChanges(state, revision, resumeIndex === -1 ? laterChanges : changes.slice(resumeIndex));
 }
 
-function setHasTripEnded(state: StageState, journeyId: string, hasTripEnded: boolean): StageState {
-  return {
-    ...state,
-    serverRevisions: state.serverRevisions.map((revision) =>
-      revision.id === journeyId ? { ...revision, hasTripEnded } : revision,
-    ),
-  };
-}
-
-/** Records that the server ended the trip. The mark lasts until a newer revision, or until `startTracking`. */
-export function markTripEnded(state: StageState, journeyId: string): StageState {
-  return setHasTripEnded(state, journeyId, true);
-}
-
-export function startTracking(state: StageState, journeyId: string, nowMs: number): StageState {
-  if (state.activeTrip?.journeyId === journeyId) return state;
-  return { ...setHasTripEnded(state, journeyId, false), activeTrip: { journeyId, startedAtMs: nowMs } };
-}
-
-export function clearEndedTrip(state: StageState): StageState {
-  return state.activeTrip && !isTripRunning(state, state.activeTrip.journeyId) ? { ...state, activeTrip: null } : state;
+/** Moves the pending changes of `journeyId` to `unrecordedChanges`, so that later trips are sent. */
+export function rejectChanges(state: StageState, journeyId: string, revision?: JourneyRevision): StageState {
+  const pendingChanges = omitJourneyChanges(state.pendingChanges, journeyId);
+  const unrecordedChanges = [...state.unrecordedChanges, ...getJourneyChanges(state.pendingChanges, journeyId)];
+  return setServerRevision({ ...state, pendingChanges, unrecordedChanges }, journeyId, revision);
 }

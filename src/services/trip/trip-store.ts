@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocationPermission, LocationScope } from '../location-service';
 import type { UserContext } from '../user-context';
-import { EMPTY_STAGE_STATE, type StageState } from './stage-state';
+import { EMPTY_STAGE_STATE, type StageChange, type StageState } from './stage-state';
 
 export type TrackingStatus = LocationScope | 'off' | 'failed';
 
@@ -10,21 +10,17 @@ export interface TripState {
   /** False until `stages` has been read from storage. */
   isLoaded: boolean;
   stages: StageState;
+  /** The last change that met a version conflict, until the driver's next tap. */
+  conflictingChange?: StageChange;
   unsentPointCount: number;
+  oldestPointTimeMs?: number;
   trackingStatus: TrackingStatus;
   /** Null until it has been read. */
   permission: LocationPermission | null;
 }
 
-export type TripDependencies = Pick<
-  UserContext,
-  'userId' | 'storage' | 'clock' | 'location' | 'callFunction' | 'signal'
->;
-
 /** What the parts of one trip engine share. */
-export interface TripContext extends TripDependencies {
-  store: StoreApi<TripState>;
-}
+export type TripContext = UserContext & { store: StoreApi<TripState> };
 
 export function createTripStore(): StoreApi<TripState> {
   return createStore<TripState>(() => ({

@@ -1,84 +1,92 @@
-import { SECOND_MS } from '@landau/domain';
+import { LIMITS, SECOND_MS, type Refusal } from '@landau/domain';
 
+import { isRefusal, RefusalError } from '@/api-client/errors';
 import { createRetryingTask } from '@/api-client/retry';
 
 import type { PointQueue } from './point-queue';
 import type { StageQueue } from './stage-queue';
-import { isTripStartPending } from './stage-state';
-import { markTripEnded } from './stage-transitions';
+import { findServerRevision, type StageChange, type StageState } from './stage-state';
+import { confirmChange, rejectChanges, resolveConflict, setServerRevision } from './stage-transitions';
 import type { TripContext } from './trip-store';
 
-/** At motorway speed every fix is a point. This interval batches them and keeps the live position under 10 s old. */
-const UPLOAD_INTERVAL_MS = 4 * SECOND_MS;
+/** The age of the live position at which newer points are uploaded. With the request's latency it stays under 15 s. */
+const UPLOAD_INTERVAL_MS = 12 * SECOND_MS;
 
-export interface TripUploader {
-  /** Sends both queues now. Resolves when each is empty, blocked or waiting for a retry. */
-  flushQueues(): Promise<void>;
-  /** Flushes at most once per `UPLOAD_INTERVAL_MS`. A call inside the interval schedules a flush for its end. */
-  flushThrottled(): Promise<void>;
-}
+const isClockRefusal = (error: unknown) => isRefusal(error, 'invalid_request') && error.details.field === 'sent_at';
 
-export function createTripUploader(
-  { callFunction, clock, signal }: TripContext,
-  stageQueue: StageQueue,
-  pointQueue: PointQueue,
-): TripUploader {
-  let lastFlushTimeMs = 0;
+/** The one sender of both queues. It acts on responses alone, because no listener runs in a headless launch. */
+export function createTripUploader(context: TripContext, stageQueue: StageQueue, pointQueue: PointQueue) {
+  const { userId, callFunction, clock, store, signal } = context;
+  let intervalStartMs = 0;
   let throttleTimeout: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(throttleTimeout));
 
-  async function sendNextBatch(): Promise<boolean> {
-    // The batch is read first, so that the state includes the start of every point in it.
-    const batch = await pointQueue.readBatch();
-    const state = await stageQueue.readState();
-    const points = batch.filter((point) => !isTripStartPending(state, point.journey_id));
-    if (points.length === 0) return false;
+  function applyRefusal(state: StageState, change: StageChange, refusal: Refusal): StageState {
+    const { reason, status, version, driver_id: driverId = userId } = refusal;
+    const id = change.journey_id;
+    // An owner gets `version_conflict`, not `not_assignee`, for a trip that another driver has started.
+    if (reason === 'not_assignee' || driverId !== userId || status === 'cancelled') return rejectChanges(state, id);
+    if (status === undefined || version === undefined) return rejectChanges(state, id, findServerRevision(state, id));
+    return resolveConflict(state, change, { id, status, version });
+  }
 
-    const trip = state.activeTrip;
-    const { ended_journey_ids } = await callFunction('ingestPoints', {
-      points,
-      tracking_started_at: trip?.startedAtMs,
-    });
-    // No listener runs in the background, so this response is what stops tracking there.
-    if (trip && ended_journey_ids.includes(trip.journeyId)) {
-      await stageQueue.updateState((currentState) =>
-        currentState.activeTrip === trip ? markTripEnded(currentState, trip.journeyId) : currentState,
-      );
+  async function sendChange(change: StageChange): Promise<void> {
+    const { route, from_status, ...request } = change;
+    try {
+      const { version } = await callFunction('changeStage', { ...request, sent_at: clock.getTime() });
+      await stageQueue.updateState((state) => confirmChange(state, change, version));
+    } catch (error) {
+      // Authorisation can be restored, and the change is then still valid.
+      if (!(error instanceof RefusalError) || error.reason === 'not_authorised' || isClockRefusal(error)) throw error;
+      await stageQueue.updateState((state) => applyRefusal(state, change, error.details));
+      if (error.reason === 'version_conflict') store.setState({ conflictingChange: change });
     }
-    await pointQueue.removePoints(points);
+  }
+
+  /** Resolves to whether there is more to send. Stages go first: they decide which points the server accepts. */
+  async function sendNextRequest(): Promise<boolean> {
+    const [change] = (await stageQueue.readState()).pendingChanges;
+    if (change) return sendChange(change).then(() => true);
+
+    const points = (await pointQueue.readPoints()).slice(0, LIMITS.maxPointsPerBatch);
+    const newestPoint = points.at(-1);
+    const { pendingChanges, activeTrip: trip } = store.getState().stages;
+    if (pendingChanges.length > 0) return true;
+    if (!newestPoint) return false;
+
+    const request = { points, tracking_started_at: trip?.startedAtMs, sent_at: clock.getTime() };
+    const { ended_journey_ids: endedIds } = await callFunction('ingestPoints', request);
+    if (trip && endedIds.includes(trip.journeyId)) {
+      // A stage that was tapped during the request can restore the trip, and with it the rejected points.
+      if (store.getState().stages.pendingChanges.length > 0) return true;
+      await stageQueue.updateState((state) => setServerRevision(state, trip.journeyId));
+    }
+    intervalStartMs = newestPoint.recorded_at;
+    await pointQueue.updatePoints((point) => (points.some(({ id }) => id === point.id) ? null : point));
+    return points.length === LIMITS.maxPointsPerBatch;
+  }
+
+  async function recoverFromClockRefusal(error: unknown): Promise<boolean> {
+    if (!isClockRefusal(error)) throw error;
+    await clock.synchronizeOffset(async () => (await callFunction('getServerTime', {})).server_time);
     return true;
   }
 
-  async function sendNextChange(): Promise<boolean> {
-    const wasSent = await stageQueue.sendNextChange();
-    // A start releases the points that waited for it.
-    if (wasSent) void flushPoints();
-    return wasSent;
-  }
+  const flushQueues = createRetryingTask(async () => {
+    while (!signal.aborted && (await sendNextRequest().catch(recoverFromClockRefusal)));
+  }, signal);
 
-  async function drainQueue(sendNext: () => Promise<boolean>): Promise<void> {
-    while (!signal.aborted && (await sendNext()));
-  }
-
-  const flushPoints = createRetryingTask(() => drainQueue(sendNextBatch), signal);
-  const flushStages = createRetryingTask(() => drainQueue(sendNextChange), signal);
-
-  async function flushQueues(): Promise<void> {
-    await flushStages();
-    await flushPoints();
-  }
-
+  /** A call inside `UPLOAD_INTERVAL_MS` schedules a flush for its end. */
   async function flushThrottled(): Promise<void> {
     clearTimeout(throttleTimeout);
-    if (signal.aborted) return;
     // The absolute value keeps a backwards clock correction from extending the interval.
-    const remainingMs = UPLOAD_INTERVAL_MS - Math.abs(clock.getTime() - lastFlushTimeMs);
-    if (remainingMs > 0) {
+    const remainingMs = UPLOAD_INTERVAL_MS - Math.abs(clock.getTime() - intervalStartMs);
+    if (remainingMs <= 0) {
+      intervalStartMs = clock.getTime();
+      await flushQueues();
+    } else if (!signal.aborted) {
       throttleTimeout = setTimeout(flushThrottled, remainingMs);
-      return;
     }
-    lastFlushTimeMs = clock.getTime();
-    await flushQueues();
   }
 
   return { flushQueues, flushThrottled };

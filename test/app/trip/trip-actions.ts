@@ -70,7 +70,7 @@ export async function emitFixes(phone, fixCount) {
     const lat = 51 + LATITUDE_STEP * emittedFixCount++;
     const deviceTimeMs = phone.device.getTime();
     await phone.location.emitFixes([{ lat, lng: -0.15, accuracyMeters: 5, speedMps: 12, deviceTimeMs }]);
-    await waitUntil(() => phone.device.getTime() > deviceTimeMs);
+    while (phone.device.getTime() === deviceTimeMs) await new Promise((resolve) => setTimeout(resolve));
     latitudes.push(lat);
   }
   return latitudes;

@@ -20,7 +20,7 @@ export function createModelServer(getTime) {
     points: [],
     addJourney,
     updateJourney,
-    call,
+    callFunction,
     getJourney: (id) => journeys.get(id),
     listScheduledJourneys: () =>
       [...journeys.values()].filter(({ driver_id, status }) => driver_id === DRIVER_ID && isScheduledStatus(status)),
@@ -46,9 +46,11 @@ export function createModelServer(getTime) {
 
   function changeStage(request) {
     const journey = journeys.get(request.journey_id);
-    if (server.events.some((event) => event.request_id === request.request_id)) return { version: request.version + 1 };
+    const event = server.events.find(({ request_id }) => request_id === request.request_id);
+    if (event) return { version: event.version + 1 };
     if (journey.driver_id !== DRIVER_ID) throw createRefusal('not_assignee');
-    if (journey.version !== request.version) throw createRefusal('version_conflict', { status: journey.status });
+    const { status, version, driver_id } = journey;
+    if (version !== request.version) throw createRefusal('version_conflict', { status, version, driver_id });
     const reason = getStageRefusalReason(journey, {
       toStatus: request.to_status,
       declaration: request.declaration,
@@ -70,9 +72,11 @@ export function createModelServer(getTime) {
     return { ended_journey_ids: [...new Set(points.map((point) => point.journey_id))].filter((id) => !isDriving(id)) };
   }
 
-  async function call(name, request) {
+  async function callFunction(name, request) {
     if (server.connection === 'offline') throw new ConnectionError(`${name}: connection refused`);
     if (server.connection === 'not_authorised') throw createRefusal('not_authorised');
+    if (name === 'getServerTime') return { server_time: getTime() };
+    if (Math.abs(request.sent_at - getTime()) > 30_000) throw createRefusal('invalid_request', { field: 'sent_at' });
     server.requests.push({ name, ...request });
     const response = { changeStage, ingestPoints }[name](request);
     if (server.connection === 'losing_responses') throw new ConnectionError(`${name}: response lost`);

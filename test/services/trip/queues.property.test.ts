@@ -9,7 +9,7 @@ const actionArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.record({ type: fc.constant('changeStage'), prefersStepBack: fc.boolean() }) },
   { weight: 4, arbitrary: fc.record({ type: fc.constant('recordFixes'), fixCount: fc.integer({ min: 1, max: 70 }) }) },
   fc.record({ type: fc.constant('editJourney'), journeyId: fc.constantFrom(...JOURNEY_IDS) }),
-  { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('flush', 'restart', 'deliverSnapshot', 'resume') }) },
+  { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('flush', 'restart', 'deliverSnapshot') }) },
 );
 
 function createStepsArbitrary(faultArbitrary) {
@@ -50,7 +50,6 @@ const ACTIONS = {
   flush: (fixture) => fixture.engine.flushQueues(),
   restart: (fixture) => fixture.restartProcess(),
   deliverSnapshot: (fixture) => fixture.deliverSnapshot(),
-  resume: (fixture) => fixture.engine.resumeStageQueue(),
 };
 
 /** With `isFatal`, the fault is the end of the process: no later operation of the step has any effect. */
@@ -84,16 +83,6 @@ async function runStep(fixture, model, { action, connection, faultIndex }, isFat
   }
 }
 
-async function drainQueues(fixture) {
-  await fixture.reconnect();
-  // Each journey can pause the queue once more.
-  for (let index = 0; index <= JOURNEY_IDS.length; index += 1) {
-    await fixture.deliverSnapshot();
-    await fixture.engine.resumeStageQueue();
-    await fixture.engine.flushQueues();
-  }
-}
-
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 afterEach(() => jest.restoreAllMocks());
 
@@ -107,7 +96,7 @@ test.each([
     const model = createModel();
 
     for (const step of steps) await runStep(fixture, model, step, isFatal);
-    await drainQueues(fixture);
+    await fixture.reconnect();
 
     const isRequired = (timeMs) => !model.optionalTimes.has(timeMs);
     const storedTimes = fixture.server.points.map((point) => point.recorded_at);

@@ -1,7 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@landau/domain';
 
-import { getConflictingChange } from '@/services/trip/stage-state';
-
 import {
   createStartedTripFixture,
   createTripFixture,
@@ -18,11 +16,6 @@ afterEach(() => {
 
 function getUnrecordedStages(fixture) {
   return fixture.getState().stages.unrecordedChanges.map((change) => change.to_status);
-}
-
-async function resumeStageQueue(fixture) {
-  await fixture.engine.resumeStageQueue();
-  await drainMicrotasks();
 }
 
 test('a trip driven offline across a restart arrives in order with the times of the taps', async () => {
@@ -115,34 +108,43 @@ test('the engine of another user sends none of the queued work', async () => {
 });
 
 describe('when dispatch changes a journey that has queued stages', () => {
+  /** No snapshot is delivered, as in a headless launch. */
   async function createConflict(dispatchFields) {
     const fixture = await createStartedTripFixture();
     fixture.server.connection = 'offline';
     await fixture.changeStages('first', TRIP_STAGES.slice(1));
     await fixture.changeStages('second', ['en_route_pickup']);
     fixture.server.updateJourney('first', dispatchFields);
-    fixture.server.events.length = 0;
+    fixture.restartProcess();
     await fixture.reconnect();
     return fixture;
   }
 
-  test('the conflict is reported only once the new version is known', async () => {
+  const getStagesAfterStart = (fixture) => fixture.getServerStages().slice(1);
+
+  test('an edit is reported, and holds back neither that trip nor the next', async () => {
     const fixture = await createConflict({ notes: 'Gate B' });
-    expect(getConflictingChange(fixture.getState().stages)).toBeNull();
 
-    await fixture.deliverSnapshot();
-
-    expect(getConflictingChange(fixture.getState().stages)).toMatchObject({ journey_id: 'first' });
-    expect(fixture.getServerStages()).toEqual([]);
+    expect(fixture.getState().conflictingChange).toMatchObject({ journey_id: 'first' });
+    expect(getStagesAfterStart(fixture)).toEqual([
+      'first:arrived_pickup',
+      'first:on_board',
+      'first:completed',
+      'second:en_route_pickup',
+    ]);
   });
 
-  test('resuming skips the stages that the server has', async () => {
+  test('the stages that dispatch has marked are skipped', async () => {
     const fixture = await createConflict({ status: 'arrived_pickup' });
-    await fixture.deliverSnapshot();
 
-    await resumeStageQueue(fixture);
+    expect(getStagesAfterStart(fixture)).toEqual(['first:on_board', 'first:completed', 'second:en_route_pickup']);
+  });
 
-    expect(fixture.getServerStages()).toEqual(['first:on_board', 'first:completed', 'second:en_route_pickup']);
+  test('a completion leaves nothing unrecorded', async () => {
+    const fixture = await createConflict({ status: 'completed' });
+
+    expect(getUnrecordedStages(fixture)).toEqual([]);
+    expect(fixture.getShownStatus('first')).toBe('completed');
   });
 
   test.each([
@@ -151,20 +153,16 @@ describe('when dispatch changes a journey that has queued stages', () => {
   ])('a %s leaves its stages unrecorded and lets the next trip through', async (_name, dispatchFields) => {
     const fixture = await createConflict(dispatchFields);
 
-    await fixture.deliverSnapshot();
-
     expect(getUnrecordedStages(fixture)).toEqual(TRIP_STAGES.slice(1));
-    expect(fixture.getServerStages()).toEqual(['second:en_route_pickup']);
+    expect(getStagesAfterStart(fixture)).toEqual(['second:en_route_pickup']);
   });
 
-  test('resuming a trip that dispatch reset to assigned leaves its stages unrecorded', async () => {
+  test('an undone start is sent again with its time when the passenger has boarded', async () => {
     const fixture = await createConflict({ status: 'assigned' });
-    await fixture.deliverSnapshot();
 
-    await resumeStageQueue(fixture);
-
-    expect(getUnrecordedStages(fixture)).toEqual(TRIP_STAGES.slice(1));
-    expect(fixture.getShownStatus('first')).toBe('assigned');
+    const [firstStart, secondStart] = fixture.server.events;
+    expect(secondStart).toMatchObject({ to_status: 'en_route_pickup', occurred_at: firstStart.occurred_at });
+    expect(fixture.server.getJourney('first').status).toBe('completed');
   });
 
   test('unrecorded stages survive a restart until they are dismissed', async () => {
@@ -177,4 +175,55 @@ describe('when dispatch changes a journey that has queued stages', () => {
 
     expect(getUnrecordedStages(fixture)).toEqual([]);
   });
+});
+
+describe('when dispatch undoes a start before the passenger boards', () => {
+  async function createUndoneTrip() {
+    const fixture = await createStartedTripFixture();
+    fixture.server.updateJourney('first', { status: 'assigned' });
+    await fixture.changeStages('first', ['arrived_pickup']);
+    return fixture;
+  }
+
+  test('the queued stage is unrecorded and tracking stops', async () => {
+    const fixture = await createUndoneTrip();
+
+    expect(getUnrecordedStages(fixture)).toEqual(['arrived_pickup']);
+    expect(fixture.getShownStatus('first')).toBe('assigned');
+    expect(fixture.location.getUpdateScope()).toBeNull();
+  });
+
+  test('starting the trip again clears the unrecorded stage', async () => {
+    const fixture = await createUndoneTrip();
+
+    await fixture.changeStages('first', ['en_route_pickup']);
+
+    expect(getUnrecordedStages(fixture)).toEqual([]);
+  });
+});
+
+test('the next change is sent on the version in the response', async () => {
+  const fixture = await createTripFixture();
+  fixture.server.connection = 'offline';
+  await fixture.changeStages('first', TRIP_STAGES.slice(0, 2));
+  const callFunction = jest.spyOn(fixture.server, 'callFunction').mockResolvedValue({ version: 17 });
+
+  await fixture.reconnect();
+
+  expect(callFunction.mock.calls.map(([, request]) => request.version)).toEqual([2, 17]);
+});
+
+test('a queue that was stored with isPaused is sent', async () => {
+  const fixture = await createStartedTripFixture();
+  fixture.server.connection = 'offline';
+  await fixture.changeStages('first', TRIP_STAGES.slice(1));
+  fixture.server.updateJourney('first', { notes: 'Gate B' });
+  const { confirmedChanges, ...stages } = fixture.getState().stages;
+  const json = JSON.stringify({ format_version: 1, value: { ...stages, isPaused: true } });
+  fixture.storage.values.set('landau/users/driver-1/trip/stages', json);
+
+  fixture.restartProcess();
+  await fixture.reconnect();
+
+  expect(fixture.server.getJourney('first').status).toBe('completed');
 });

@@ -1,7 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@landau/domain';
 
-import { createServerClock } from '@/services/server-clock';
-
 import { createStartedTripFixture, createTripFixture, stopEngines, drainMicrotasks, TRIP_STAGES } from './trip-fixture';
 
 afterEach(() => {
@@ -56,8 +54,7 @@ describe('sampling', () => {
   });
 
   test('a headless launch corrects a fractional fix time by the stored clock offset', async () => {
-    const fixture = await createStartedTripFixture();
-    await createServerClock(fixture.storage, () => 10 * MINUTE_MS).synchronizeOffset(async () => 0);
+    const fixture = await createStartedTripFixture({ clockErrorMs: 10 * MINUTE_MS });
     fixture.restartProcess();
     const serverTimeMs = fixture.timeMs;
 
@@ -66,11 +63,16 @@ describe('sampling', () => {
     expect(points).toMatchObject([{ recorded_at: serverTimeMs }]);
   });
 
-  test('recording continues after the clock is corrected backwards', async () => {
+  test('a fix with a future time holds back neither later fixes nor its batch', async () => {
     const fixture = await createStartedTripFixture();
-    await recordFixes(fixture, [{ elapsedMs: HOUR_MS }]);
+    fixture.server.connection = 'offline';
+    await recordFixes(fixture, [{ deviceTimeMs: fixture.timeMs + HOUR_MS }]);
+    const fixTimes = await fixture.emitFixes(3);
 
-    expect(await recordFixes(fixture, [{ elapsedMs: -50 * MINUTE_MS }])).toHaveLength(2);
+    await fixture.reconnect();
+
+    expect(fixture.getPointTimes()).toEqual(fixTimes);
+    expect(fixture.getState().unsentPointCount).toBe(0);
   });
 });
 
@@ -175,7 +177,7 @@ describe('location updates', () => {
 test('recordFixes resolves with its point stored when the upload hangs', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const fixture = await createStartedTripFixture();
-  fixture.server.call = () => new Promise(() => {});
+  fixture.server.callFunction = () => new Promise(() => {});
 
   await Promise.all([fixture.emitFixes(1), jest.advanceTimersByTimeAsync(14_000)]);
 

@@ -50,17 +50,21 @@ export function failOperation(storage, failingName) {
 }
 
 /** Creates a loaded engine for a driver who holds the assigned journeys `first` and `second`. */
-export async function createTripFixture({ permission } = {}) {
+export async function createTripFixture({ permission, clockErrorMs = 0 } = {}) {
   const storage = createFaultyStorage();
   const location = createFakeLocationService(permission);
   const server = createModelServer(() => fixture.timeMs);
+  const getDeviceTime = () => fixture.timeMs + fixture.clockErrorMs;
   const fixture = {
     timeMs: Date.UTC(2027, 0, 7, 9),
+    /** How far the device clock is ahead of `timeMs`. */
+    clockErrorMs,
     storage,
     location,
     server,
     getState: () => fixture.engine.store.getState(),
     getShownStatus: (id) => applyStageChanges(fixture.getState().stages, snapshots.get(id)).status,
+    getPointTimes: () => server.points.map((point) => point.recorded_at),
     getServerStages: () => server.events.map((event) => `${event.journey_id}:${event.to_status}`),
 
     /** Replaces the engine with one that has read nothing yet, as a headless launch does. */
@@ -68,14 +72,14 @@ export async function createTripFixture({ permission } = {}) {
       fixture.abortController?.abort();
       fixture.abortController = new AbortController();
       const { signal } = fixture.abortController;
-      const clock = createServerClock(storage, () => fixture.timeMs);
+      const clock = createServerClock(storage, getDeviceTime);
       fixture.engine = createTripEngine({
         userId,
         storage,
         clock,
         location,
         signal,
-        callFunction: (...args) => server.call(...args),
+        callFunction: (...args) => server.callFunction(...args),
       });
       location.defineTask(fixture.engine.recordFixes);
       abortControllers.push(fixture.abortController);
@@ -96,13 +100,13 @@ export async function createTripFixture({ permission } = {}) {
     },
     createFix({ elapsedMs = 10 * SECOND_MS, ...fields } = {}) {
       fixture.timeMs += elapsedMs;
-      return { lat: 51.5, lng: -0.15, accuracyMeters: 5, speedMps: 10, deviceTimeMs: fixture.timeMs, ...fields };
+      return { lat: 51.5, lng: -0.15, accuracyMeters: 5, speedMps: 10, deviceTimeMs: getDeviceTime(), ...fields };
     },
-    /** Emits fixes that each pass the sampling rule, and resolves to their times. */
+    /** Emits fixes that each pass the sampling rule, and resolves to their true times. */
     async emitFixes(fixCount) {
       const fixes = Array.from({ length: fixCount }, () => fixture.createFix());
       await location.emitFixes(fixes);
-      return fixes.map((fix) => fix.deviceTimeMs);
+      return fixes.map((fix) => fix.deviceTimeMs - fixture.clockErrorMs);
     },
     async reconnect() {
       server.connection = 'online';
@@ -113,6 +117,7 @@ export async function createTripFixture({ permission } = {}) {
 
   server.addJourney('first');
   server.addJourney('second');
+  await createServerClock(storage, getDeviceTime).synchronizeOffset(async () => fixture.timeMs);
   fixture.restartProcess();
   await fixture.engine.loadQueues();
   await fixture.deliverSnapshot();

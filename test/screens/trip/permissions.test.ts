@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/app';
+import { pressButton } from '../../support/screens';
 import {
   emitFixes,
+  getSentLatitudes,
   launchOnJourney,
   startTrip,
-  waitForPointLatitudes,
   waitForTextRemoval,
   waitForUpdateScope,
-} from './trip-actions';
+} from './stage-fixtures';
 
 const FOREGROUND_ONLY_WARNING = 'Location is shared only while Landau is open';
 
@@ -49,7 +49,7 @@ test('location switched off while the app is open blocks the start', async () =>
 test('background permission is explained and requested after the declaration', async () => {
   const { phone } = await launchOnJourney({ permission: { background: 'requestable' } });
 
-  await startTrip(phone);
+  await startTrip();
   await screen.findByText('Keep sharing while you navigate');
   expect(phone.location.getRequestedScopes()).toEqual([]);
   await pressButton('Continue');
@@ -58,12 +58,13 @@ test('background permission is explained and requested after the declaration', a
 });
 
 test('with background permission denied, the trip runs on foreground updates under a warning', async () => {
-  const { phone, journey } = await launchOnJourney({ permission: { background: 'blocked' } });
+  const { phone } = await launchOnJourney({ permission: { background: 'blocked' } });
 
-  await startTrip(phone);
+  await startTrip();
 
   await waitForUpdateScope(phone, 'foreground');
-  await waitForPointLatitudes(journey.id, await emitFixes(phone, 1));
+  const latitudes = await emitFixes(phone, 1);
+  expect(getSentLatitudes(phone)).toEqual(latitudes);
   expect(await screen.findByText(FOREGROUND_ONLY_WARNING)).toBeOnTheScreen();
 });
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeLocationService } from '../../../dev/stand-ins/location';
-import { launchSignedIn, openTab, pressButton } from '../../support/app';
-import { createTestDriver } from '../../support/backend';
+import { launchOnData, openTab, pressButton } from '../../support/screens';
 
 async function launchOnSettings(permission) {
-  const phone = await launchSignedIn(await createTestDriver(), { location: createFakeLocationService(permission) });
+  const phone = await launchOnData({ adapters: { location: createFakeLocationService(permission) } });
   await openTab('Settings');
   return phone;
 }
