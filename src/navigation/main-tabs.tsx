@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 
 import { Icon, type IconName } from '@/components/common/icon';
 import { useJobBadges } from '@/hooks/jobs/use-job-badges';
+import { useConflictAlert } from '@/hooks/trip/use-conflict-alert';
 import { useProfile } from '@/hooks/use-account';
 import { translate, type TranslationKey } from '@/locales/translate';
 import { DispatchScreen } from '@/screens/dispatch/dispatch-screen';
@@ -34,6 +35,7 @@ export function MainTabs() {
   useOfferAlerts();
   useNoticeAlerts();
   useAnswerAlerts();
+  useConflictAlert();
   useNotificationPresses();
 
   return (
