@@ -124,6 +124,49 @@ describe('reassignJourney', () => {
     expect(await readNoticeTypes(journey, driver)).toEqual(['assigned']);
   });
 
+  test.each([undefined, 'REASSIGN'])(
+    'dismisses a request on a running trip, which keeps running, with confirmation %s',
+    async (confirmation) => {
+      const { driver, journey } = await createTrip(owner);
+      await driver.call('ingestPoints', { points: [buildPoint(journey)] });
+      await requestReassignment(driver, journey);
+
+      await expect(reassignJourney(journey, driver, confirmation)).resolves.toEqual({ version: journey.version });
+
+      expect(await readJourney(journey.id)).toMatchObject({ status: 'en_route_pickup', reassignment_request: null });
+      expect(await readDocument(`livePositions/${journey.id}`)).not.toBeNull();
+      expect(await queryByJourney('changeNotices', journey, { cause: 'request_declined' })).toHaveLength(1);
+    },
+  );
+
+  test('dismisses a request without a new confirmation of the conflicts that the driver already has', async () => {
+    const { driver, journey } = await createTrip(owner, 'assigned');
+    await createAcceptedJourney(owner, driver);
+    await requestReassignment(driver, journey);
+
+    await expect(reassignJourney(journey, driver)).resolves.toEqual({ version: journey.version });
+  });
+
+  test('does not stop a running trip when a dismissal is repeated', async () => {
+    const { driver, journey } = await createTrip(owner);
+    await requestReassignment(driver, journey);
+    await reassignJourney(journey, driver);
+
+    await expectRefusal(reassignJourney(journey, driver), 'confirmation_required');
+  });
+
+  test('to the calling owner leaves only the former driver a notice to acknowledge', async () => {
+    const drivingOwner = await createTestOwner();
+    const driver = await createTestDriver();
+    const journey = await createAcceptedJourney(owner, driver);
+
+    await dispatchJourney(drivingOwner, 'reassignJourney', journey, { driver_id: drivingOwner.id });
+
+    expect(await readNoticeTypes(journey, drivingOwner)).toEqual(['assigned']);
+    const notices = await queryByJourney('changeNotices', journey);
+    expect(notices.filter((notice) => notice.acknowledged_at === null)).toMatchObject([{ driver_id: driver.id }]);
+  });
+
   test('refuses a repeat as a version conflict', async () => {
     const { journey } = await createTrip(owner, 'assigned');
     await reassignJourney(journey, null);

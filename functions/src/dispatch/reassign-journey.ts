@@ -1,9 +1,9 @@
 import { isReassignmentConfirmed, REASSIGN_CONFIRMATION, type Journey } from '@landau/domain';
 
-import type { Handler } from '../callable/handler';
+import type { CallContext, Handler } from '../callable/handler';
 import { createRefusal } from '../callable/refusal';
 import { collections } from '../database/collections';
-import { updateDocument, type TransactionContext } from '../database/transactions';
+import { updateDocument } from '../database/transactions';
 import { assertActionAllowed, assertVersion } from '../journeys/journey-checks';
 import { readJourney } from '../journeys/journey-reads';
 import { transitionJourney } from '../journeys/transition-journey';
@@ -11,7 +11,7 @@ import { notifyDriver } from './change-notices';
 import { assertDriverAvailable } from './driver-availability';
 
 /** Answers a reassignment request by keeping the driver. The status and the driver stay, and so does the version. */
-function dismissReassignmentRequest(context: TransactionContext, journey: Journey): void {
+function dismissReassignmentRequest(context: CallContext, journey: Journey): void {
   updateDocument(context, collections.journeys.doc(journey.id), {
     reassignment_request: null,
     updated_at: context.nowMs,
@@ -24,18 +24,19 @@ export const reassignJourney: Handler<'reassignJourney'> = async (request, conte
   const journey = await readJourney(context, request.journey_id);
   assertVersion(journey, request.version);
   assertActionAllowed(journey, 'reassign');
+
+  const isSameDriver = driverId === journey.driver_id;
+  if (isSameDriver && (journey.reassignment_request || journey.status === 'assigned')) {
+    if (journey.reassignment_request) dismissReassignmentRequest(context, journey);
+    return { version: journey.version };
+  }
+
   if (driverId !== null) await assertDriverAvailable(context, journey, driverId, request.confirmed_conflict_ids);
   if (!isReassignmentConfirmed(journey.status, request.confirmation)) {
     throw createRefusal(
       'confirmation_required',
       `Status ${journey.status} requires confirmation ${REASSIGN_CONFIRMATION}`,
     );
-  }
-
-  const isSameDriver = driverId === journey.driver_id;
-  if (isSameDriver && journey.status === 'assigned') {
-    if (journey.reassignment_request) dismissReassignmentRequest(context, journey);
-    return { version: journey.version };
   }
 
   if (!isSameDriver) notifyDriver(context, 'removed', journey);
