@@ -2,6 +2,7 @@ import {
   ACTIVE_STATUSES,
   ChangeNoticeSchema,
   CLOSED_STATUSES,
+  DAY_MS,
   JourneyContactSchema,
   JourneySchema,
   LivePositionSchema,
@@ -41,12 +42,15 @@ export function createHistoryQuery(maxCount: number) {
   });
 }
 
-/** Every driver's unacknowledged notices. Some are never acknowledged, so `minPickupTimeMs` bounds the download. */
+/**
+ * Every driver's unacknowledged notices. Some are never acknowledged, so `minPickupTimeMs` bounds the download. It is
+ * rounded down to a day, so that the tab's badge and the list share one listener.
+ */
 export function createRecentNoticesQuery(minPickupTimeMs: number) {
   return createCollectionQuery('changeNotices', ChangeNoticeSchema, {
     filters: [
       ['acknowledged_at', '==', null],
-      ['journey_summary.pickup_time', '>=', new Date(minPickupTimeMs)],
+      ['journey_summary.pickup_time', '>=', new Date(minPickupTimeMs - (minPickupTimeMs % DAY_MS))],
     ],
   });
 }

@@ -1,65 +1,59 @@
 import { memo } from 'react';
 
+import { useFormatter } from '@/context/formatter-context';
 import { translate } from '@/locales/translate';
-import type { DispatchRow, JourneyRow } from '@/utils/dispatch/dispatch-rows';
+import type { DispatchEntry } from '@/utils/dispatch/dispatch-entries';
+import type { DispatchRow } from '@/utils/dispatch/dispatch-rows';
+import { formatDispatchStatus } from '@/utils/text/dispatch';
 
 import type { HintProps } from '../common/hint';
 import { SectionHeading } from '../common/section-heading';
-import { getStatusLabel, JourneyCard } from '../jobs/journey-card';
-import { getNoticeHint, listAlertHints } from './alert-hints';
+import { getStatusLabel, JourneyCard, type StatusLabel } from '../jobs/journey-card';
+import { listAlertHints } from './alert-hints';
 
-interface DispatchListRowProps {
-  row: DispatchRow;
+export function DispatchHeading({ row }: { row: Extract<DispatchRow, { type: 'heading' }> }) {
+  const { formatDay } = useFormatter();
+
+  return (
+    <SectionHeading
+      title={translate(`dispatch.list.sections.${row.section}`, { day: formatDay(row.pickupTimeMs) })}
+      // History is paged, so its last day can be incomplete.
+      detail={row.section === 'history' ? undefined : translate('dispatch.list.journeyCount', { count: row.rowCount })}
+    />
+  );
+}
+
+interface DispatchJourneyRowProps {
+  entry: DispatchEntry;
+  hasDayHeading: boolean;
   getDriverName(driverId: string): string;
   onOpenJourney(journeyId: string): void;
 }
 
-function listJourneyHints(row: JourneyRow, getDriverName: DispatchListRowProps['getDriverName']): HintProps[] {
-  const hints = listAlertHints(row.alerts, row.notices, getDriverName);
-  if (row.journey.driver_id !== null) {
-    hints.unshift({ icon: 'person', color: 'text', text: getDriverName(row.journey.driver_id) });
-  } else if (row.openOfferCount > 0) {
-    hints.unshift({
-      icon: 'hourglass-outline',
-      text: translate('dispatch.list.pendingOffers', { count: row.openOfferCount }),
-    });
-  }
-  return hints;
+function getEntryStatus({ journey, openOfferCount }: DispatchEntry): StatusLabel {
+  if (!journey) return { text: translate('dispatch.list.notAcknowledged'), color: 'warning' };
+  return { ...getStatusLabel(journey.status), text: formatDispatchStatus(journey.status, openOfferCount) };
 }
 
-export const DispatchListRow = memo(function DispatchListRow({
-  row,
-  getDriverName,
-  onOpenJourney,
-}: DispatchListRowProps) {
-  switch (row.type) {
-    case 'heading':
-      return (
-        <SectionHeading
-          title={translate(`dispatch.list.sections.${row.section}`)}
-          // History is paged, so its total is unknown.
-          detail={
-            row.section === 'history' ? undefined : translate('dispatch.list.journeyCount', { count: row.rowCount })
-          }
-        />
-      );
-    case 'notice':
-      return (
-        <JourneyCard
-          summary={row.notice.journey_summary}
-          status={{ text: translate('dispatch.list.notAcknowledged'), color: 'warning' }}
-          hints={[getNoticeHint(row.notice, getDriverName)]}
-          onPress={() => onOpenJourney(row.notice.journey_id)}
-        />
-      );
-    case 'journey':
-      return (
-        <JourneyCard
-          summary={row.journey}
-          status={getStatusLabel(row.journey.status)}
-          hints={listJourneyHints(row, getDriverName)}
-          onPress={() => onOpenJourney(row.journey.id)}
-        />
-      );
-  }
+function getDriverHint({ entry, getDriverName }: DispatchJourneyRowProps): HintProps | undefined {
+  const { journey, openOfferCount } = entry;
+  if (journey?.driver_id) return { icon: 'car-sport-outline', text: getDriverName(journey.driver_id) };
+  if (openOfferCount === 0) return undefined;
+  return { icon: 'hourglass-outline', text: translate('dispatch.list.pendingOffers', { count: openOfferCount }) };
+}
+
+export const DispatchJourneyRow = memo(function DispatchJourneyRow(props: DispatchJourneyRowProps) {
+  const { entry, hasDayHeading, getDriverName, onOpenJourney } = props;
+
+  return (
+    <JourneyCard
+      summary={entry.summary}
+      title={entry.journey?.passenger_name}
+      titleHint={getDriverHint(props)}
+      status={getEntryStatus(entry)}
+      hints={listAlertHints(entry, getDriverName)}
+      hasDayHeading={hasDayHeading}
+      onPress={() => onOpenJourney(entry.journeyId)}
+    />
+  );
 });

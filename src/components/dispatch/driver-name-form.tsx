@@ -2,9 +2,8 @@ import type { Profile } from '@landau/domain';
 import { useState } from 'react';
 import * as v from 'valibot';
 
-import { useRuntime } from '@/context/runtime-context';
+import { useCallable } from '@/hooks/use-callable';
 import { useIsOffline } from '@/hooks/use-connection';
-import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import { DriverFormSchema } from '@/utils/dispatch/driver-form';
 import { getErrorText } from '@/utils/text/error';
@@ -15,17 +14,17 @@ import { TextField } from '../common/text-field';
 import { DiscardGuard } from './discard-guard';
 
 export function DriverNameForm({ driver }: { driver: Profile }) {
-  const { callFunction } = useRuntime();
+  const submission = useCallable('updateDriver');
   const isOffline = useIsOffline();
   const [typedName, setTypedName] = useState<string | null>(null);
   const name = typedName ?? driver.display_name;
   const nameError = v.safeParse(DriverFormSchema.entries.display_name, name).issues?.[0].message;
   const isDirty = name.trim() !== driver.display_name;
 
-  const submission = useExclusiveMutation(async () => {
-    await callFunction('updateDriver', { driver_id: driver.id, display_name: name });
-    showToast({ title: translate('dispatch.drivers.renamed') });
-  });
+  function saveName(): void {
+    const onSuccess = () => showToast({ title: translate('dispatch.drivers.renamed'), tone: 'success' });
+    submission.mutate({ driver_id: driver.id, display_name: name }, { onSuccess });
+  }
 
   return (
     <>
@@ -43,7 +42,7 @@ export function DriverNameForm({ driver }: { driver: Profile }) {
           label={translate('dispatch.drivers.rename')}
           isDisabled={isOffline || nameError !== undefined}
           isPending={submission.isPending}
-          onPress={submission.mutate}
+          onPress={saveName}
         />
       )}
       <DiscardGuard isDirty={isDirty} />

@@ -10,6 +10,7 @@ import { ScreenFooter } from '../common/screen-frame';
 
 interface JourneyFooterProps {
   status: JourneyStatus;
+  wasOffered: boolean;
   hasOpenOffer: boolean;
   failureText: string | undefined;
   isDisabled: boolean;
@@ -19,9 +20,9 @@ interface JourneyFooterProps {
   onAdvance(stage: Stage): void;
 }
 
-function UnassignedActions({ status, hasOpenOffer, isDisabled, onOffer, onAssign }: JourneyFooterProps) {
+function UnassignedActions({ wasOffered, hasOpenOffer, isDisabled, onOffer, onAssign }: JourneyFooterProps) {
   const repeatKey = hasOpenOffer ? 'dispatch.offer.more' : 'dispatch.offer.again';
-  const offerLabel = translate(status === 'draft' ? 'dispatch.offer.action' : repeatKey);
+  const offerLabel = translate(wasOffered ? repeatKey : 'dispatch.offer.action');
 
   return (
     <ButtonRow>

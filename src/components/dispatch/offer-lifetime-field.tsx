@@ -5,12 +5,12 @@ import { useClockValue } from '@/hooks/use-clock-value';
 import { translate } from '@/locales/translate';
 import { formatDuration } from '@/utils/text/duration';
 
-import { Hint } from '../common/hint';
-import { SegmentedControl } from '../common/segmented-control';
-import { LabelledControl } from '../common/labelled-control';
+import { OptionPicker } from '../common/option-picker';
+import { Row, RowContent } from '../common/row';
+import { Text } from '../common/text';
 
 /** Includes both results of `getDefaultOfferLifetime`. */
-const PRESET_MINUTES = [10, 30, 120, 720];
+const PRESET_MINUTES = ['10', '30', '120', '720'];
 
 interface OfferLifetimeFieldProps {
   pickupTimeMs: number;
@@ -22,17 +22,25 @@ export function OfferLifetimeField({ pickupTimeMs, lifetimeMs, onChange }: Offer
   const { formatTimePhrase } = useFormatter();
   const timePhrase = useClockValue((nowMs) => formatTimePhrase(getOfferExpiry(pickupTimeMs, nowMs, lifetimeMs)));
   const label = translate('dispatch.offer.lifetime');
+  const lifetimeMinutes = lifetimeMs / MINUTE_MS;
 
   return (
-    <LabelledControl label={label}>
-      <SegmentedControl
+    <Row>
+      <RowContent accessible>
+        <Text variant="small">{label}</Text>
+        <Text variant="caption" color="secondaryText">
+          {translate('dispatch.offer.expiry', { timePhrase })}
+        </Text>
+      </RowContent>
+      <OptionPicker
         label={label}
-        segmentRole="radio"
-        segments={PRESET_MINUTES.map((minutes) => ({ value: minutes * MINUTE_MS, label: formatDuration(minutes) }))}
-        selectedValue={lifetimeMs}
-        onSelect={onChange}
+        accessibilityLabel={`${label}: ${formatDuration(lifetimeMinutes)}`}
+        icon="chevron-down"
+        options={PRESET_MINUTES}
+        selectedOption={String(lifetimeMinutes)}
+        getOptionLabel={(minutes) => formatDuration(Number(minutes))}
+        onSelect={(minutes) => onChange(Number(minutes) * MINUTE_MS)}
       />
-      <Hint icon="time-outline" text={translate('dispatch.offer.expiry', { timePhrase })} />
-    </LabelledControl>
+    </Row>
   );
 }

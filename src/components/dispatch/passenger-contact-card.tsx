@@ -1,7 +1,6 @@
 import type { Journey } from '@landau/domain';
 
-import { createJourneyContactQuery } from '@/api-client/queries/dispatch';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useJourneyContact } from '@/hooks/dispatch/use-dispatch-journey';
 import { translate } from '@/locales/translate';
 
 import { Card } from '../common/card';
@@ -11,7 +10,7 @@ import { Row, RowContent } from '../common/row';
 import { Text } from '../common/text';
 
 export function PassengerContactCard({ journey }: { journey: Journey }) {
-  const { data: contact } = useLiveQuery(createJourneyContactQuery(journey.id));
+  const { data: contact } = useJourneyContact(journey.id);
 
   return (
     <Card>
@@ -26,6 +25,9 @@ export function PassengerContactCard({ journey }: { journey: Journey }) {
           )}
         </RowContent>
       </Row>
+      {journey.sign_name !== null && (
+        <LabelledValue label={translate('common.fields.sign_name')} value={journey.sign_name} />
+      )}
     </Card>
   );
 }

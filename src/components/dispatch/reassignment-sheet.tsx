@@ -1,7 +1,8 @@
 import { isActiveStatus, isReassignmentConfirmed, REASSIGN_CONFIRMATION, type Journey } from '@landau/domain';
 
-import { useDriverNames } from '@/hooks/dispatch/use-drivers';
+import { useDriverNames, useNoticeDeliveryTexts } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
+import type { ReassignmentType } from '@/utils/dispatch/reassignment-type';
 
 import { Banner } from '../common/banner';
 import { TextField } from '../common/text-field';
@@ -9,6 +10,7 @@ import { RequestSheet } from './request-sheet';
 
 interface ReassignmentSheetProps {
   journey: Journey;
+  type: ReassignmentType;
   newDriverId: string | null;
   confirmation: string;
   onChangeConfirmation(text: string): void;
@@ -16,30 +18,27 @@ interface ReassignmentSheetProps {
   onClose(): void;
 }
 
-function getRecipientType(journey: Journey, newDriverId: string | null) {
-  if (newDriverId === null) return 'nobody';
-  return newDriverId === journey.driver_id ? 'sameDriver' : 'otherDriver';
-}
-
-export function ReassignmentSheet({ journey, newDriverId, confirmation, ...handlers }: ReassignmentSheetProps) {
+export function ReassignmentSheet({ journey, type, newDriverId, confirmation, ...handlers }: ReassignmentSheetProps) {
   const getDriverName = useDriverNames();
-  const recipientType = getRecipientType(journey, newDriverId);
+  const deliveryTexts = useNoticeDeliveryTexts([journey.driver_id, newDriverId]);
   const names = { name: getDriverName(journey.driver_id), newName: getDriverName(newDriverId) };
+  const stopsTrip = isActiveStatus(journey.status) && type !== 'declineRequest';
 
   return (
     <RequestSheet
-      title={translate(`dispatch.reassign.${recipientType}.title`, names)}
-      description={translate(`dispatch.reassign.${recipientType}.help`, names)}
+      title={translate(`dispatch.reassign.${type}.title`, names)}
+      description={[translate(`dispatch.reassign.${type}.help`, names), ...deliveryTexts].join(' ')}
       confirmLabel={translate('dispatch.reassign.confirm')}
-      isDisabled={!isReassignmentConfirmed(journey.status, confirmation)}
+      isWarning={stopsTrip}
+      isDisabled={stopsTrip && !isReassignmentConfirmed(journey.status, confirmation)}
       onConfirm={handlers.onConfirm}
       onClose={handlers.onClose}
     >
-      {isActiveStatus(journey.status) && (
+      {stopsTrip && (
         <>
           <Banner
             tone="warning"
-            title={translate('dispatch.reassign.started')}
+            title={translate('dispatch.journey.started')}
             body={translate('dispatch.reassign.startedHelp', names)}
           />
           <TextField

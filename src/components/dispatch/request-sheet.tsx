@@ -12,6 +12,8 @@ interface RequestSheetProps {
   description: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /** Makes "Go back" the main button, as `isDestructive` does. */
+  isWarning?: boolean;
   /** The children must say why. */
   isDisabled?: boolean;
   onConfirm(): void;
@@ -21,6 +23,8 @@ interface RequestSheetProps {
 /** Asks before a request is sent. It is open while mounted. */
 export function RequestSheet(props: PropsWithChildren<RequestSheetProps>) {
   const offlineReason = useOfflineReason();
+  const ordinaryVariant = props.isWarning ? 'outline' : 'primary';
+  const confirmVariant = props.isDestructive ? 'destructive' : ordinaryVariant;
 
   return (
     <Sheet isOpen title={props.title} description={props.description} onClose={props.onClose}>
@@ -28,12 +32,16 @@ export function RequestSheet(props: PropsWithChildren<RequestSheetProps>) {
       <DisabledReason text={offlineReason} />
       <Button
         label={props.confirmLabel}
-        variant={props.isDestructive ? 'destructive' : 'primary'}
+        variant={confirmVariant}
         isDisabled={props.isDisabled || offlineReason !== null}
         onPress={props.onConfirm}
       />
       {/* Last, so that it receives the second half of a double tap on the button that opened the sheet. */}
-      <Button label={translate('dispatch.goBack')} variant="outline" onPress={props.onClose} />
+      <Button
+        label={translate('dispatch.goBack')}
+        variant={confirmVariant === 'primary' ? 'outline' : 'primary'}
+        onPress={props.onClose}
+      />
     </Sheet>
   );
 }

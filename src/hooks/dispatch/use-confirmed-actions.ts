@@ -1,4 +1,4 @@
-import type { Journey, Stage } from '@landau/domain';
+import type { Journey, Offer, Stage } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid';
 import { useState } from 'react';
@@ -11,21 +11,19 @@ import { useJourneyAction } from './use-journey-action';
 
 /** `journey` is the state that the owner saw when choosing the action, so the server refuses it after any change. */
 export type ConfirmedAction = { journey: Journey } & (
-  { type: 'cancel' | 'delete' } | { type: 'advance'; stage: Stage }
+  { type: 'cancel' | 'delete' } | { type: 'advance'; stage: Stage } | { type: 'withdraw'; offer: Offer }
 );
 
 /** The actions of the journey screen that need only a confirmation. */
-export function useConfirmedActions(journeyId: string) {
+export function useConfirmedActions(journey: Journey) {
   const navigation = useNavigation();
   const { callFunction } = useRuntime();
   const { clock } = useServices();
   const [selectedAction, setSelectedAction] = useState<ConfirmedAction | null>(null);
-  const [sentActionType, setSentActionType] = useState<ConfirmedAction['type'] | null>(null);
 
-  const request = useJourneyAction(journeyId, async (action: ConfirmedAction) => {
+  const request = useJourneyAction(journey, async (action: ConfirmedAction) => {
     setSelectedAction(null);
-    setSentActionType(action.type);
-    const target = { journey_id: journeyId, version: action.journey.version };
+    const target = { journey_id: journey.id, version: action.journey.version };
     switch (action.type) {
       case 'advance':
         await callFunction('changeStage', {
@@ -35,11 +33,14 @@ export function useConfirmedActions(journeyId: string) {
           occurred_at: clock.getTime(),
         });
         break;
+      case 'withdraw':
+        await callFunction('withdrawOffer', { offer_id: action.offer.id });
+        break;
       case 'cancel':
         await callFunction('cancelJourney', target);
         break;
       case 'delete':
-        await callFunction('deleteJourney', { journey_id: journeyId });
+        await callFunction('deleteJourney', { journey_id: journey.id });
         if (navigation.isFocused()) navigation.goBack();
     }
     return translate(`dispatch.${action.type}.done`);
@@ -47,7 +48,7 @@ export function useConfirmedActions(journeyId: string) {
 
   return {
     selectedAction,
-    pendingActionType: request.isPending ? sentActionType : null,
+    pendingAction: request.isPending ? request.variables : null,
     selectAction: setSelectedAction,
     confirmAction: request.mutate,
   };

@@ -1,39 +1,34 @@
-import { DAY_MS } from '@landau/domain';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import {
-  allPendingOffersQuery,
-  createHistoryQuery,
-  createRecentNoticesQuery,
-  openJourneysQuery,
-} from '@/api-client/queries/dispatch';
-import { useServices } from '@/context/services-context';
-import { buildDispatchRows, type DispatchRow } from '@/utils/dispatch/dispatch-rows';
+import { createHistoryQuery } from '@/api-client/queries/dispatch';
+import { useFormatter } from '@/context/formatter-context';
+import { buildDispatchSections, listDispatchRows, type DispatchRow } from '@/utils/dispatch/dispatch-rows';
 
-import { useLiveQuery } from '../use-live-query';
 import { usePagedLiveQuery, type PagedResult } from '../use-paged-live-query';
-import { useDispatchTime } from './use-dispatch-time';
+import { useDispatchEntries } from './use-dispatch-entries';
+import { useProfilesById } from './use-drivers';
 
-export function useDispatchRows(): PagedResult<DispatchRow> {
-  const { clock } = useServices();
-  const nowMs = useDispatchTime();
-  const [noticesQuery] = useState(() => createRecentNoticesQuery(clock.getTime() - DAY_MS));
-  const journeys = useLiveQuery(openJourneysQuery);
-  const offers = useLiveQuery(allPendingOffersQuery);
-  const notices = useLiveQuery(noticesQuery);
+/** The rows that match `searchText`. `journeyCount` is the number of loaded journeys, which is all that it covers. */
+export function useDispatchRows(searchText: string): PagedResult<DispatchRow> & { journeyCount: number } {
+  const { calendar } = useFormatter();
+  const profilesById = useProfilesById();
+  const entries = useDispatchEntries();
   const history = usePagedLiveQuery(createHistoryQuery);
 
-  const rows = useMemo(() => {
-    // Until its offers have loaded, an offered journey would appear to need a driver.
-    if (!journeys.data || !offers.data || !notices.data || !history.data) return undefined;
-    const documents = {
-      openJourneys: journeys.data,
-      closedJourneys: history.data,
-      pendingOffers: offers.data,
-      unacknowledgedNotices: notices.data,
-    };
-    return buildDispatchRows(documents, nowMs);
-  }, [journeys.data, offers.data, notices.data, history.data, nowMs]);
+  const sections = useMemo(() => {
+    // Only an empty list waits for the history, without which it cannot say that there are no journeys.
+    if (!entries.data || (entries.data.length === 0 && !history.data)) return undefined;
+    return buildDispatchSections(entries.data, history.data ?? [], calendar);
+  }, [entries.data, history.data, calendar]);
+  const rows = useMemo(
+    () => sections && listDispatchRows(sections, searchText, profilesById),
+    [sections, searchText, profilesById],
+  );
 
-  return { ...history, data: rows, error: journeys.error ?? offers.error ?? notices.error ?? history.error };
+  return {
+    ...history,
+    data: rows,
+    error: entries.error ?? history.error,
+    journeyCount: sections?.reduce((count, section) => count + section.entries.length, 0) ?? 0,
+  };
 }

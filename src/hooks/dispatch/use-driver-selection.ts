@@ -1,26 +1,22 @@
 import { useState } from 'react';
 
-import type { DriverSearch } from './use-drivers';
+import { useProfilesById } from './use-drivers';
 
-/** A selection that survives a change of the filter. "All" means the drivers that match it. */
-export function useDriverSelection({ drivers = [], matchingDrivers = [] }: DriverSearch) {
+/** A selection of drivers that survives a change of the search. */
+export function useDriverSelection() {
+  const profilesById = useProfilesById();
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
-  const matchingIds = matchingDrivers.map((driver) => driver.id);
-  const areAllSelected = matchingIds.length > 0 && matchingIds.every((id) => checkedIds.has(id));
-
-  function setChecked(driverIds: string[], isChecked: boolean): void {
-    setCheckedIds((previousIds) => {
-      const nextIds = new Set(previousIds);
-      driverIds.forEach((id) => (isChecked ? nextIds.add(id) : nextIds.delete(id)));
-      return nextIds;
-    });
-  }
 
   return {
-    /** Excludes a driver who has left the list since being checked. */
-    selectedIds: drivers.map((driver) => driver.id).filter((id) => checkedIds.has(id)),
-    areAllSelected,
-    toggleDriver: (driverId: string) => setChecked([driverId], !checkedIds.has(driverId)),
-    toggleAll: () => setChecked(matchingIds, !areAllSelected),
+    /** Excludes a driver who has lost access since being checked. */
+    selectedIds: [...checkedIds].filter((driverId) => profilesById.get(driverId)?.authorised),
+    isSelected: (driverId: string) => checkedIds.has(driverId),
+    setSelected(driverIds: string[], isSelected: boolean): void {
+      setCheckedIds((previousIds) => {
+        const nextIds = new Set(previousIds);
+        driverIds.forEach((driverId) => (isSelected ? nextIds.add(driverId) : nextIds.delete(driverId)));
+        return nextIds;
+      });
+    },
   };
 }

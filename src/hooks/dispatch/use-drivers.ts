@@ -1,55 +1,75 @@
-import type { Profile } from '@landau/domain';
-import { useMemo, useState } from 'react';
+import type { Journey, Profile } from '@landau/domain';
+import { useCallback, useMemo, useState } from 'react';
 
+import type { LiveResult } from '@/api-client/listener-registry';
 import { profilesQuery } from '@/api-client/queries/dispatch';
+import { useRuntime } from '@/context/runtime-context';
 import { translate } from '@/locales/translate';
+import type { ProfilesById } from '@/utils/dispatch/dispatch-entries';
+import { searchItems } from '@/utils/search';
+import { formatNoticeDelivery } from '@/utils/text/dispatch';
 
 import { useLiveQuery } from '../use-live-query';
+import { useOpenJourneys } from './use-open-journeys';
 
 const nameCollator = new Intl.Collator();
 
-/** Removes the differences of letter case, accents and apostrophe style. */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .trim()
-    .toLowerCase();
+/** Every profile. Owners are included, since they drive too. */
+export function useDrivers(): LiveResult<Profile[]> {
+  return useLiveQuery(profilesQuery);
 }
 
-/** The profiles, in order of name, that contain `filterText`. Owners are included, since they drive too. */
-export function useDriverSearch({ isAccessRequired }: { isAccessRequired: boolean }) {
-  const { data: profiles, error } = useLiveQuery(profilesQuery);
-  const [filterText, setFilterText] = useState('');
+/** Empty while the profiles load. */
+export function useProfilesById(): ProfilesById {
+  const profiles = useDrivers().data;
+  return useMemo(() => new Map(profiles?.map((profile) => [profile.id, profile])), [profiles]);
+}
 
-  const drivers: Profile[] | undefined = useMemo(
-    () =>
-      profiles
-        ?.filter((profile) => profile.authorised || !isAccessRequired)
-        .sort((first, second) => nameCollator.compare(first.display_name, second.display_name)),
-    [profiles, isAccessRequired],
+/** The profiles, in order of name, that match `searchText`. */
+export function useDriverSearch() {
+  const { data: profiles, error } = useDrivers();
+  const [searchText, setSearchText] = useState('');
+
+  const drivers = useMemo(
+    () => profiles?.slice().sort((first, second) => nameCollator.compare(first.display_name, second.display_name)),
+    [profiles],
   );
-  const matchingDrivers = useMemo(() => {
-    const searchText = normalizeName(filterText);
-    return drivers?.filter((driver) => normalizeName(driver.display_name).includes(searchText));
-  }, [drivers, filterText]);
+  const matchingDrivers = useMemo(
+    () => drivers && searchItems(drivers, searchText, (driver) => [driver.display_name]),
+    [drivers, searchText],
+  );
 
-  return { drivers, matchingDrivers, error, filterText, setFilterText };
+  return { matchingDrivers, error, searchText, setSearchText };
 }
-
-export type DriverSearch = ReturnType<typeof useDriverSearch>;
 
 /** Returns a function that names a driver, and marks one whose access was removed. */
 export function useDriverNames(): (driverId: string | null) => string {
-  const { data: profiles } = useLiveQuery(profilesQuery);
+  const profilesById = useProfilesById();
 
-  return useMemo(() => {
-    const profilesById = new Map<string | null, Profile>(profiles?.map((profile) => [profile.id, profile]));
-    return (driverId) => {
+  return useCallback(
+    (driverId) => {
       const profile = profilesById.get(driverId);
       if (!profile) return translate('dispatch.drivers.unknownName');
       const name = profile.display_name;
       return profile.authorised ? name : translate('dispatch.drivers.nameWithoutAccess', { name });
-    };
-  }, [profiles]);
+    },
+    [profilesById],
+  );
+}
+
+/** Says, of each of `driverIds` but the signed-in owner, whether they will get the notice of an action. */
+export function useNoticeDeliveryTexts(driverIds: (string | null)[]): string[] {
+  const { userId } = useRuntime();
+  const profilesById = useProfilesById();
+
+  return [...new Set(driverIds)]
+    .filter((driverId) => driverId !== userId)
+    .flatMap((driverId) => profilesById.get(driverId) ?? [])
+    .map(formatNoticeDelivery);
+}
+
+/** The unfinished journeys of one driver, earliest pickup first. */
+export function useDriverJourneys(driverId: string): LiveResult<Journey[]> {
+  const { data, error } = useOpenJourneys();
+  return { data: useMemo(() => data?.filter((journey) => journey.driver_id === driverId), [data, driverId]), error };
 }

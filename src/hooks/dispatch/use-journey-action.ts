@@ -1,8 +1,11 @@
+import type { Journey } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { isRefusal } from '@/api-client/errors';
+import { useFormatter } from '@/context/formatter-context';
 import { useServices } from '@/context/services-context';
 import { getActionFailureText } from '@/utils/text/dispatch';
+import { formatTimeAndPickup } from '@/utils/text/journey';
 import { showToast } from '@/utils/toast';
 
 import { useExclusiveMutation, type Mutation } from '../use-exclusive-mutation';
@@ -12,25 +15,28 @@ import { useExclusiveMutation, type Mutation } from '../use-exclusive-mutation';
  * `error` holds only the refusals that the owner can resolve where they are.
  */
 export function useJourneyAction<Variables = void>(
-  journeyId: string,
+  journey: Journey,
   sendRequest: (variables: Variables) => Promise<string>,
 ): Mutation<Variables, void> {
   const navigation = useNavigation();
+  const formatter = useFormatter();
   const { haptics } = useServices();
 
-  function showOutcome(failureText?: string): void {
-    haptics.playFeedback(failureText ? 'warning' : 'success');
-    if (navigation.isFocused()) navigation.navigate('DispatchJourney', { journeyId, failureText }, { pop: true });
-    else if (failureText) showToast({ title: failureText });
+  function showOutcome(tone: 'success' | 'warning', text: string): void {
+    const failureText = tone === 'warning' ? text : undefined;
+    const isFocused = navigation.isFocused();
+    haptics.playFeedback(tone);
+    if (isFocused) navigation.navigate('DispatchJourney', { journeyId: journey.id, failureText }, { pop: true });
+    if (!isFocused || !failureText) showToast({ title: text, body: formatTimeAndPickup(journey, formatter), tone });
   }
 
   return useExclusiveMutation(async (variables: Variables) => {
     try {
-      showToast({ title: await sendRequest(variables) });
-      showOutcome();
+      showOutcome('success', await sendRequest(variables));
     } catch (error) {
-      if (isRefusal(error, 'schedule_conflict') || isRefusal(error, 'driver_not_authorised')) throw error;
-      showOutcome(getActionFailureText(error));
+      const isResolvable = isRefusal(error, 'schedule_conflict') || isRefusal(error, 'driver_not_authorised');
+      if (isResolvable && navigation.isFocused()) throw error;
+      showOutcome('warning', getActionFailureText(error));
     }
   });
 }

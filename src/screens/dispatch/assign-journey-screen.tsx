@@ -2,102 +2,106 @@ import { useState } from 'react';
 
 import { isRefusal } from '@/api-client/errors';
 import { Screen } from '@/components/common/screen';
-import { Text } from '@/components/common/text';
-import { DriverChoice, DriverList } from '@/components/dispatch/driver-list';
+import { DriverChoice } from '@/components/dispatch/driver-choice';
+import { DriverChoiceList } from '@/components/dispatch/driver-choice-list';
 import { ReassignmentSheet } from '@/components/dispatch/reassignment-sheet';
 import { ScheduleConflictSheet } from '@/components/dispatch/schedule-conflict-sheet';
 import { SubmitFooter } from '@/components/dispatch/submit-footer';
-import { useFormatter } from '@/context/formatter-context';
-import { useRuntime } from '@/context/runtime-context';
-import { useDriverNames, useDriverSearch } from '@/hooks/dispatch/use-drivers';
-import { useJourneyAction } from '@/hooks/dispatch/use-journey-action';
+import { useAssignment } from '@/hooks/dispatch/use-assignment';
+import { useDriverNames, useProfilesById } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
+import { getSameDriverAction, type ReassignmentType } from '@/utils/dispatch/reassignment-type';
 import { getErrorText } from '@/utils/text/error';
-import { formatRouteAndTime } from '@/utils/text/journey';
 
 /** Assigns a journey, or reassigns one that has a driver. */
 export function AssignJourneyScreen({ route }: RootScreenProps<'AssignJourney'>) {
   const { journey } = route.params;
-  const { callFunction } = useRuntime();
-  const formatter = useFormatter();
   const getDriverName = useDriverNames();
-  const search = useDriverSearch({ isAccessRequired: true });
-  const [selection, setSelection] = useState<{ driverId: string | null }>();
+  const currentDriver = useProfilesById().get(journey.driver_id);
+  const [selection, setSelection] = useState<{ type: ReassignmentType; driverId: string | null }>();
   const [isConfirming, setIsConfirming] = useState(false);
   const [confirmation, setConfirmation] = useState('');
   const isReassignment = journey.driver_id !== null;
+  const sameDriverAction = getSameDriverAction(journey);
   const driverId = selection?.driverId ?? null;
+  const assignment = useAssignment(journey, driverId, confirmation);
 
-  const submission = useJourneyAction(journey.id, async (conflictIds?: string[]) => {
-    setIsConfirming(false);
-    const request = { journey_id: journey.id, version: journey.version, confirmed_conflict_ids: conflictIds };
-    if (!isReassignment && driverId !== null) await callFunction('assignJourney', { ...request, driver_id: driverId });
-    else await callFunction('reassignJourney', { ...request, driver_id: driverId, confirmation });
-
-    if (driverId === null) return translate('dispatch.reassign.nobody.done');
-    return translate('dispatch.assign.done', { name: getDriverName(driverId) });
-  });
+  function getChoiceProps(type: ReassignmentType, choiceDriverId: string | null) {
+    return {
+      type: 'radio' as const,
+      isChecked: selection?.driverId === choiceDriverId,
+      onPress() {
+        // A conflict is confirmed for the selected driver, who must be the one that the request named.
+        if (!assignment.isPending) setSelection({ type, driverId: choiceDriverId });
+      },
+    };
+  }
 
   function openConfirmation(): void {
     setConfirmation('');
     setIsConfirming(true);
   }
 
+  function sendRequest(): void {
+    setIsConfirming(false);
+    assignment.mutate([]);
+  }
+
+  const reassignmentChoices = (
+    <>
+      {currentDriver?.authorised && sameDriverAction && (
+        <DriverChoice
+          {...getChoiceProps(sameDriverAction, currentDriver.id)}
+          label={translate('dispatch.reassign.keepDriver', { name: currentDriver.display_name })}
+          details={[{ text: translate(`dispatch.reassign.${sameDriverAction}.optionHelp`) }]}
+        />
+      )}
+      <DriverChoice
+        {...getChoiceProps('nobody', null)}
+        label={translate('dispatch.reassign.nobody.option')}
+        details={[{ text: translate('dispatch.reassign.nobody.optionHelp') }]}
+      />
+    </>
+  );
+
   return (
     <Screen title={translate(isReassignment ? 'dispatch.reassign.title' : 'dispatch.assign.title')}>
-      <DriverList
-        search={search}
-        aboveFilter={<Text weight="medium">{formatRouteAndTime(journey, formatter)}</Text>}
-        belowFilter={
-          isReassignment && (
-            <DriverChoice
-              type="radio"
-              label={translate('dispatch.reassign.nobody.option')}
-              description={translate('dispatch.reassign.nobody.optionHelp')}
-              isChecked={selection?.driverId === null}
-              onPress={() => setSelection({ driverId: null })}
-            />
-          )
-        }
-        renderDriver={(driver) => (
-          <DriverChoice
-            type="radio"
-            label={driver.display_name}
-            description={driver.id === journey.driver_id ? translate('dispatch.reassign.currentDriver') : driver.email}
-            isChecked={driver.id === driverId}
-            onPress={() => setSelection({ driverId: driver.id })}
-          />
-        )}
+      <DriverChoiceList
+        journey={journey}
+        otherChoices={isReassignment && reassignmentChoices}
+        renderDriver={(driver, content) => <DriverChoice {...content} {...getChoiceProps('otherDriver', driver.id)} />}
       />
       <SubmitFooter
-        // The filter can hide the selected row, so a button that assigns at once names the driver.
+        // The search can hide the selected row, so a button that assigns at once names the driver.
         label={
           isReassignment || driverId === null
             ? translate('dispatch.assign.continue')
             : translate('dispatch.assign.confirm', { name: getDriverName(driverId) })
         }
-        errorText={isRefusal(submission.error, 'schedule_conflict') ? null : getErrorText(submission.error)}
+        errorText={isRefusal(assignment.error, 'schedule_conflict') ? null : getErrorText(assignment.error)}
         disabledReason={selection ? null : translate('dispatch.assign.chooseDriver')}
-        isPending={submission.isPending}
-        onPress={isReassignment ? openConfirmation : submission.mutate}
+        isPending={assignment.isPending}
+        onPress={isReassignment ? openConfirmation : sendRequest}
       />
 
-      {isConfirming && (
+      {isConfirming && selection && (
         <ReassignmentSheet
           journey={journey}
+          type={selection.type}
           newDriverId={driverId}
           confirmation={confirmation}
           onChangeConfirmation={setConfirmation}
-          onConfirm={submission.mutate}
+          onConfirm={sendRequest}
           onClose={() => setIsConfirming(false)}
         />
       )}
       <ScheduleConflictSheet
-        error={submission.error}
+        error={assignment.error}
+        candidate={{ ...journey, status: 'assigned', driver_id: driverId }}
         confirmLabel={translate('dispatch.conflict.assignAnyway')}
-        onConfirm={submission.mutate}
-        onClose={submission.reset}
+        onConfirm={assignment.mutate}
+        onClose={assignment.reset}
       />
     </Screen>
   );

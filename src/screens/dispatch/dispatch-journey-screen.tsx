@@ -10,6 +10,7 @@ import { JourneyStatusCard } from '@/components/dispatch/journey-status-card';
 import { JourneyFallback } from '@/components/dispatch/journey-fallback';
 import { OfferAnswersCard } from '@/components/dispatch/offer-answers-card';
 import { PassengerContactCard } from '@/components/dispatch/passenger-contact-card';
+import { PassengerThreadCard } from '@/components/dispatch/passenger-thread-card';
 import { NotesCard } from '@/components/jobs/notes-card';
 import { RouteCard } from '@/components/jobs/route-card';
 import { JourneyHeading } from '@/components/trip/journey-heading';
@@ -22,9 +23,9 @@ import type { RootScreenProps } from '@/navigation/routes';
 const DESTRUCTIVE_ACTION_TYPES = ['cancel', 'delete'] as const;
 
 function JourneyDetail({ journey, navigation, route }: RootScreenProps<'DispatchJourney'> & { journey: Journey }) {
-  const { offers, notices, alerts, hasOpenOffer } = useJourneyActivity(journey);
-  const { selectedAction, pendingActionType, selectAction, confirmAction } = useConfirmedActions(journey.id);
-  const isDisabled = useIsOffline() || pendingActionType !== null;
+  const { offers, entry } = useJourneyActivity(journey);
+  const { selectedAction, pendingAction, selectAction, confirmAction } = useConfirmedActions(journey);
+  const isDisabled = useIsOffline() || pendingAction !== null;
 
   function openForm(): void {
     navigation.setParams({ failureText: undefined });
@@ -49,10 +50,17 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
     >
       <ScrollContent>
         <JourneyHeading journey={journey} />
-        <JourneyStatusCard journey={journey} alerts={alerts} notices={notices} />
+        <JourneyStatusCard journey={journey} entry={entry} />
         <RouteCard summary={journey} />
         <PassengerContactCard journey={journey} />
-        <OfferAnswersCard offers={offers} />
+        <PassengerThreadCard journeyId={journey.id} />
+        <OfferAnswersCard
+          journey={journey}
+          offers={offers}
+          isDisabled={isDisabled}
+          pendingOfferId={pendingAction?.type === 'withdraw' ? pendingAction.offer.id : null}
+          onWithdraw={(offer) => selectAction({ type: 'withdraw', journey, offer })}
+        />
         <NotesCard notes={journey.notes} />
         <ButtonRow>
           {DESTRUCTIVE_ACTION_TYPES.filter((type) => isActionAllowed(type, journey.status)).map((type) => (
@@ -63,7 +71,7 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
               size="compact"
               flexGrow={1}
               isDisabled={isDisabled}
-              isPending={pendingActionType === type}
+              isPending={pendingAction?.type === type}
               onPress={() => selectAction({ type, journey })}
             />
           ))}
@@ -74,10 +82,11 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
       </ScrollContent>
       <JourneyFooter
         status={journey.status}
-        hasOpenOffer={hasOpenOffer}
-        failureText={pendingActionType === null ? route.params.failureText : undefined}
+        wasOffered={offers.length > 0}
+        hasOpenOffer={entry.openOfferCount > 0}
+        failureText={pendingAction === null ? route.params.failureText : undefined}
         isDisabled={isDisabled}
-        isAdvancing={pendingActionType === 'advance'}
+        isAdvancing={pendingAction?.type === 'advance'}
         onOffer={() => navigation.navigate('OfferJourney', { journey })}
         onAssign={() => navigation.navigate('AssignJourney', { journey })}
         onAdvance={(stage) => selectAction({ type: 'advance', journey, stage })}

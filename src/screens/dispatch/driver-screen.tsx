@@ -1,10 +1,7 @@
 import type { Journey, Profile } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { profilesQuery } from '@/api-client/queries/dispatch';
-import { createAssignedJourneysQuery } from '@/api-client/queries/journeys';
 import { Card } from '@/components/common/card';
 import { LoadingState } from '@/components/common/empty-state';
 import { Hint } from '@/components/common/hint';
@@ -13,63 +10,74 @@ import { LiveList } from '@/components/common/live-list';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/screen-frame';
 import { SectionHeading } from '@/components/common/section-heading';
+import { Text } from '@/components/common/text';
 import { AccessRemovalSheet } from '@/components/dispatch/access-removal-sheet';
 import { DriverNameForm } from '@/components/dispatch/driver-name-form';
+import { ListHeader } from '@/components/dispatch/list-header';
+import { SignInReset } from '@/components/dispatch/sign-in-reset';
 import { SubmitFooter } from '@/components/dispatch/submit-footer';
 import { getStatusLabel, JourneyCard } from '@/components/jobs/journey-card';
-import { SPACING } from '@/constants/layout';
-import { useRuntime } from '@/context/runtime-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
-import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
+import { useDriverJourneys, useDrivers } from '@/hooks/dispatch/use-drivers';
+import { useProfile } from '@/hooks/use-account';
+import { useCallable } from '@/hooks/use-callable';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 import { getErrorText } from '@/utils/text/error';
-import { sortJourneys } from '@/utils/job-sorting';
 import { showToast } from '@/utils/toast';
 
-function DriverHeader({ driver, journeyCount }: { driver: Profile; journeyCount: number | undefined }) {
+function EmailCard({ driver, isSelf }: { driver: Profile; isSelf: boolean }) {
   return (
-    <View style={styles.header}>
-      <DriverNameForm driver={driver} />
-      <Card>
-        <LabelledValue label={translate('dispatch.drivers.labels.email')} value={driver.email} />
-        {!driver.authorised && (
-          <Hint icon="lock-closed" color="error" text={translate('dispatch.drivers.access.none')} />
-        )}
-      </Card>
-      {journeyCount !== undefined && (
-        <SectionHeading
-          title={translate('dispatch.drivers.schedule')}
-          detail={translate('dispatch.list.journeyCount', { count: journeyCount })}
-        />
+    <Card>
+      <LabelledValue label={translate('dispatch.drivers.labels.email')} value={driver.email} />
+      {!driver.authorised && <Hint icon="lock-closed" color="error" text={translate('dispatch.drivers.access.none')} />}
+      {!isSelf && (
+        <Text variant="small" color="secondaryText">
+          {translate(`dispatch.drivers.wrongEmail.${driver.authorised ? 'withAccess' : 'withoutAccess'}`)}
+        </Text>
       )}
-    </View>
+    </Card>
   );
 }
 
 function DriverDetail({ driver }: { driver: Profile }) {
   const navigation = useNavigation();
-  const { callFunction, userId } = useRuntime();
-  const { data, error } = useLiveQuery(createAssignedJourneysQuery(driver.id));
-  const journeys = data && sortJourneys(data, 'pickup_time');
+  const isSelf = useProfile().id === driver.id;
+  const schedule = useDriverJourneys(driver.id);
+  const accessChange = useCallable('updateDriver');
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const accessChange = useExclusiveMutation(async (authorised: boolean) => {
+  function setAccess(authorised: boolean): void {
+    const title = translate(authorised ? 'dispatch.drivers.restored' : 'dispatch.drivers.removal.done');
     setIsConfirming(false);
-    await callFunction('updateDriver', { driver_id: driver.id, authorised });
-    showToast({ title: translate(authorised ? 'dispatch.drivers.restored' : 'dispatch.drivers.removal.done') });
-  });
+    accessChange.mutate(
+      { driver_id: driver.id, authorised },
+      { onSuccess: () => showToast({ title, tone: 'success' }) },
+    );
+  }
 
   return (
     <>
       <LiveList<Journey>
-        items={journeys}
-        error={error}
+        items={schedule.data}
+        error={schedule.error}
         keyExtractor={(journey) => journey.id}
-        ListHeaderComponent={<DriverHeader driver={driver} journeyCount={journeys?.length} />}
+        ListHeaderComponent={
+          <ListHeader>
+            <DriverNameForm driver={driver} />
+            <EmailCard driver={driver} isSelf={isSelf} />
+            {driver.authorised && <SignInReset driver={driver} />}
+            {schedule.data && (
+              <SectionHeading
+                title={translate('dispatch.drivers.schedule')}
+                detail={translate('dispatch.list.journeyCount', { count: schedule.data.length })}
+              />
+            )}
+          </ListHeader>
+        }
         renderItem={({ item: journey }) => (
           <JourneyCard
             summary={journey}
+            title={journey.passenger_name}
             status={getStatusLabel(journey.status)}
             onPress={() => navigation.navigate('DispatchJourney', { journeyId: journey.id })}
           />
@@ -79,15 +87,15 @@ function DriverDetail({ driver }: { driver: Profile }) {
         label={translate(driver.authorised ? 'dispatch.drivers.removal.action' : 'dispatch.drivers.restore')}
         variant={driver.authorised ? 'destructive' : 'primary'}
         errorText={getErrorText(accessChange.error)}
-        disabledReason={driver.id === userId ? translate('common.refusals.self_update_forbidden') : null}
+        disabledReason={isSelf ? translate('common.refusals.self_update_forbidden') : null}
         isPending={accessChange.isPending}
-        onPress={() => (driver.authorised ? setIsConfirming(true) : accessChange.mutate(true))}
+        onPress={() => (driver.authorised ? setIsConfirming(true) : setAccess(true))}
       />
       {isConfirming && (
         <AccessRemovalSheet
           driver={driver}
-          schedule={{ data: journeys, error }}
-          onConfirm={() => accessChange.mutate(false)}
+          schedule={schedule}
+          onConfirm={() => setAccess(false)}
           onClose={() => setIsConfirming(false)}
         />
       )}
@@ -96,7 +104,7 @@ function DriverDetail({ driver }: { driver: Profile }) {
 }
 
 export function DriverScreen({ route }: RootScreenProps<'Driver'>) {
-  const { data: profiles, error } = useLiveQuery(profilesQuery);
+  const { data: profiles, error } = useDrivers();
   const driver = profiles?.find((profile) => profile.id === route.params.driverId);
 
   return (
@@ -111,7 +119,3 @@ export function DriverScreen({ route }: RootScreenProps<'Driver'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
-});

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { isRefusal } from '@/api-client/errors';
@@ -8,8 +7,7 @@ import { ScrollContent } from '@/components/common/screen-frame';
 import { TextField } from '@/components/common/text-field';
 import { DiscardGuard } from '@/components/dispatch/discard-guard';
 import { SubmitFooter } from '@/components/dispatch/submit-footer';
-import { useRuntime } from '@/context/runtime-context';
-import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
+import { useCallable } from '@/hooks/use-callable';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 import { DriverFormSchema, type DriverFormValues } from '@/utils/dispatch/driver-form';
@@ -23,24 +21,23 @@ const FIELDS = [
 ] as const;
 
 export function NewDriverScreen({ navigation }: RootScreenProps<'NewDriver'>) {
-  const { callFunction } = useRuntime();
-  const [isSaved, setIsSaved] = useState(false);
+  const submission = useCallable('createDriver');
   const form = useForm<DriverFormValues>({
     defaultValues: { display_name: '', email: '' },
     resolver: (values) => resolveFormValues(DriverFormSchema, values),
   });
 
-  async function createDriver(values: DriverFormValues): Promise<void> {
-    try {
-      await callFunction('createDriver', values);
-      showToast({ title: translate('dispatch.drivers.added', { name: values.display_name }) });
-      setIsSaved(true);
-    } catch (error) {
-      if (!isRefusal(error, 'email_in_use')) throw error;
-      form.setError('email', { message: translate('dispatch.drivers.emailInUse') });
-    }
+  function createDriver(values: DriverFormValues): void {
+    submission.mutate(values, {
+      onSuccess() {
+        showToast({ title: translate('dispatch.drivers.added', { name: values.display_name }), tone: 'success' });
+      },
+      onError(error) {
+        if (!isRefusal(error, 'email_in_use')) return;
+        form.setError('email', { message: translate('dispatch.drivers.emailInUse') });
+      },
+    });
   }
-  const submission = useExclusiveMutation(form.handleSubmit(createDriver));
 
   return (
     <Screen title={translate('dispatch.drivers.newTitle')}>
@@ -67,11 +64,11 @@ export function NewDriverScreen({ navigation }: RootScreenProps<'NewDriver'>) {
       </ScrollContent>
       <SubmitFooter
         label={translate('dispatch.drivers.save')}
-        errorText={getErrorText(submission.error)}
-        isPending={submission.isPending || isSaved}
-        onPress={submission.mutate}
+        errorText={isRefusal(submission.error, 'email_in_use') ? null : getErrorText(submission.error)}
+        isPending={submission.isPending || submission.isSuccess}
+        onPress={form.handleSubmit(createDriver)}
       />
-      <DiscardGuard isDirty={form.formState.isDirty} isSaved={isSaved} onSaved={navigation.goBack} />
+      <DiscardGuard isDirty={form.formState.isDirty} isSaved={submission.isSuccess} onSaved={navigation.goBack} />
     </Screen>
   );
 }

@@ -1,92 +1,94 @@
-import {
-  DISPATCH_ALERTS,
-  isActiveStatus,
-  isOfferOpen,
-  listDispatchAlerts,
-  type ChangeNotice,
-  type DispatchAlert,
-  type Journey,
-  type Offer,
-} from '@landau/domain';
+import { isActiveStatus, type Journey, type ZonedCalendar } from '@landau/domain';
 
-export interface JourneyRow {
-  type: 'journey';
+import { groupByDay } from '../day-groups';
+import { searchItems } from '../search';
+import type { DispatchEntry, ProfilesById } from './dispatch-entries';
+import { groupByKey } from './group-by-key';
+
+/** An id is random text, which would often contain a shorter search by chance. */
+const MIN_ID_SEARCH_LENGTH = 4;
+
+export interface DispatchSection {
+  /** `upcoming` and `history` have one section per day. */
+  name: 'attention' | 'active' | 'upcoming' | 'history';
   key: string;
-  journey: Journey;
-  alerts: DispatchAlert[];
-  openOfferCount: number;
-  notices: ChangeNotice[];
+  entries: DispatchEntry[];
 }
 
-/** A closed journey that a driver may still believe is theirs. */
-interface NoticeRow {
-  type: 'notice';
-  key: string;
-  notice: ChangeNotice;
+export type DispatchRow =
+  | { type: 'heading'; key: string; section: DispatchSection['name']; pickupTimeMs: number; rowCount: number }
+  | { type: 'journey'; key: string; entry: DispatchEntry; hasDayHeading: boolean };
+
+function getSectionName({ isAttentionRequired, journey }: DispatchEntry): DispatchSection['name'] {
+  if (isAttentionRequired) return 'attention';
+  return journey && isActiveStatus(journey.status) ? 'active' : 'upcoming';
 }
 
-interface HeadingRow {
-  type: 'heading';
-  key: string;
-  section: 'attention' | 'active' | 'upcoming' | 'history';
-  rowCount: number;
+function buildHistoryEntry(journey: Journey): DispatchEntry {
+  const identity = { journeyId: journey.id, summary: journey, journey };
+  return { ...identity, openOfferCount: 0, notices: [], alerts: [], isAttentionRequired: false };
 }
 
-export type DispatchRow = JourneyRow | NoticeRow | HeadingRow;
-
-interface DispatchDocuments {
-  /** Earliest pickup first. */
-  openJourneys: Journey[];
-  closedJourneys: Journey[];
-  pendingOffers: Offer[];
-  unacknowledgedNotices: ChangeNotice[];
-}
-
-function groupByJourneyId<Item extends { journey_id: string }>(items: Item[]): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item.journey_id) ?? [];
-    group.push(item);
-    groups.set(item.journey_id, group);
-  }
-  return groups;
-}
-
-function buildSection(section: HeadingRow['section'], rows: DispatchRow[]): DispatchRow[] {
-  return rows.length === 0 ? [] : [{ type: 'heading', key: section, section, rowCount: rows.length }, ...rows];
-}
-
-/** Orders the Dispatch list: journeys with an alert (most urgent first), running trips, upcoming journeys, history. */
-export function buildDispatchRows(documents: DispatchDocuments, nowMs: number): DispatchRow[] {
-  const { openJourneys, closedJourneys, pendingOffers, unacknowledgedNotices } = documents;
-  const offersByJourneyId = groupByJourneyId(pendingOffers.filter((offer) => isOfferOpen(offer, nowMs)));
-  const noticesByJourneyId = groupByJourneyId(unacknowledgedNotices);
-  const openJourneyIds = new Set(openJourneys.map((journey) => journey.id));
-
-  function buildJourneyRow(journey: Journey, notices: ChangeNotice[] = []): JourneyRow {
-    const openOfferCount = offersByJourneyId.get(journey.id)?.length ?? 0;
-    const related = { hasOpenOffer: openOfferCount > 0, hasUnacknowledgedNotice: notices.length > 0 };
-    const alerts = listDispatchAlerts(journey, related, nowMs);
-    return { type: 'journey', key: `journey/${journey.id}`, journey, alerts, openOfferCount, notices };
+/** Orders the Dispatch list: what needs the owner, running trips, each day ahead, then each day of `closedJourneys`. */
+export function buildDispatchSections(
+  entries: DispatchEntry[],
+  closedJourneys: Journey[],
+  calendar: ZonedCalendar,
+): DispatchSection[] {
+  function addClosedJourney(entry: DispatchEntry): DispatchEntry {
+    const journey = !entry.journey && closedJourneys.find(({ id }) => id === entry.journeyId);
+    return journey ? { ...entry, journey, summary: journey } : entry;
   }
 
-  const openRows = openJourneys.map((journey) => buildJourneyRow(journey, noticesByJourneyId.get(journey.id)));
-  const alertRows = DISPATCH_ALERTS.flatMap((alert) => openRows.filter((row) => row.alerts[0] === alert));
-  const rowsWithoutAlerts = openRows.filter((row) => row.alerts.length === 0);
-  const activeRows = rowsWithoutAlerts.filter((row) => isActiveStatus(row.journey.status));
-  const upcomingRows = rowsWithoutAlerts.filter((row) => !isActiveStatus(row.journey.status));
-  const noticeRows = unacknowledgedNotices
-    .filter((notice) => !openJourneyIds.has(notice.journey_id) && ['cancelled', 'removed'].includes(notice.notice_type))
-    .map((notice): NoticeRow => ({ type: 'notice', key: `notice/${notice.id}`, notice }));
-  // The two lists have separate listeners, so a journey that has just closed can briefly be in both.
-  const historyRows = closedJourneys
-    .filter(({ id }) => !openJourneyIds.has(id))
-    .map((journey) => buildJourneyRow(journey));
+  function splitByDay(name: DispatchSection['name'], sectionEntries: DispatchEntry[] = []): DispatchSection[] {
+    const days = groupByDay(sectionEntries, ({ summary }) => summary.pickup_time, calendar);
+    return days.map(({ items }) => ({ name, key: `${name}/${items[0].journeyId}`, entries: items }));
+  }
+
+  const entriesBySection = groupByKey(entries.map(addClosedJourney), getSectionName);
+  // A journey that has just closed can briefly be in both lists, since they have separate listeners.
+  const listedIds = new Set(entries.map(({ journeyId }) => journeyId));
+  const historyEntries = closedJourneys.filter(({ id }) => !listedIds.has(id)).map(buildHistoryEntry);
 
   return [
-    ...buildSection('attention', [...alertRows, ...noticeRows]),
-    ...buildSection('active', activeRows),
-    ...buildSection('upcoming', upcomingRows),
-    ...buildSection('history', historyRows),
+    { name: 'attention', key: 'attention', entries: entriesBySection.get('attention') ?? [] },
+    { name: 'active', key: 'active', entries: entriesBySection.get('active') ?? [] },
+    ...splitByDay('upcoming', entriesBySection.get('upcoming')),
+    ...splitByDay('history', historyEntries),
   ];
+}
+
+/** Returns the rows of `sections` that match `searchText` by passenger, driver, address, flight or id. */
+export function listDispatchRows(
+  sections: DispatchSection[],
+  searchText: string,
+  profilesById: ProfilesById,
+): DispatchRow[] {
+  const idText = searchText.trim().toLowerCase();
+  const listTexts = ({ journeyId, journey, summary, notices }: DispatchEntry) => [
+    journey?.passenger_name,
+    journey?.sign_name,
+    ...[journey, ...notices].map((document) => document && profilesById.get(document.driver_id)?.display_name),
+    summary.pickup_address,
+    summary.dest_address,
+    summary.flight_number,
+    idText.length >= MIN_ID_SEARCH_LENGTH && journeyId.toLowerCase().includes(idText) ? journeyId : null,
+  ];
+  const allEntries = sections.flatMap(({ entries }) => entries);
+  const matchingEntries = new Set(searchItems(allEntries, searchText, listTexts));
+
+  return sections.flatMap(({ name, key, entries: sectionEntries }): DispatchRow[] => {
+    const entries = sectionEntries.filter((entry) => matchingEntries.has(entry));
+    if (!entries[0]) return [];
+    const hasDayHeading = name === 'upcoming' || name === 'history';
+    return [
+      { type: 'heading', key, section: name, pickupTimeMs: entries[0].summary.pickup_time, rowCount: entries.length },
+      ...entries.map((entry): DispatchRow => ({
+        type: 'journey',
+        key: `journey/${entry.journeyId}`,
+        entry,
+        hasDayHeading,
+      })),
+    ];
+  });
 }

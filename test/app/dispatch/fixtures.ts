@@ -18,7 +18,7 @@ export async function launchOnJourney(owner, journey) {
 }
 
 export async function selectDriver(role, driver) {
-  await typeText('Find a driver by name', driver.displayName);
+  await typeText('Find a driver', driver.displayName);
   await pressControl(role, new RegExp(`^${driver.displayName}`));
 }
 

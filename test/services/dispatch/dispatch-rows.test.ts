@@ -1,103 +1,145 @@
-import { HOUR_MS } from '@landau/domain';
+import { createZonedCalendar, DAY_MS, HOUR_MS } from '@landau/domain';
 
-import { buildDispatchRows } from '@/utils/dispatch/dispatch-rows';
+import { listDispatchEntries } from '@/utils/dispatch/dispatch-entries';
+import { buildDispatchSections, listDispatchRows } from '@/utils/dispatch/dispatch-rows';
 
 import { createJourney, createOffer, NOW_MS } from '../../domain/fixtures';
+import { buildNotice, buildProfile } from '../../support/documents';
 
-const EMPTY_DOCUMENTS = { openJourneys: [], closedJourneys: [], pendingOffers: [], unacknowledgedNotices: [] };
+const calendar = createZonedCalendar('Europe/London');
+const profiles = [{ id: 'owner' }, { id: 'driver' }, { id: 'other-driver' }, { id: 'former', authorised: false }];
+const profilesById = new Map(profiles.map((profile) => [profile.id, buildProfile(profile)]));
 const offeredJourney = createJourney({ status: 'offered', driver_id: null });
 
-function buildRows(documents) {
-  return buildDispatchRows({ ...EMPTY_DOCUMENTS, ...documents }, NOW_MS);
+function listEntries({ openJourneys = [], offers = [], notices = [] }) {
+  const context = { profilesById, userId: 'owner', nowMs: NOW_MS };
+  return listDispatchEntries(openJourneys, { offers, unacknowledgedNotices: notices }, context);
 }
 
-function listRowKeys(documents) {
-  return buildRows(documents).map((row) => row.key);
+/** Returns `# section` for a heading, and the journey's id for any other row. */
+function listRowNames({ closedJourneys = [], ...documents }, searchText = '') {
+  const sections = buildDispatchSections(listEntries(documents), closedJourneys, calendar);
+  const rows = listDispatchRows(sections, searchText, profilesById);
+  return rows.map((row) => (row.type === 'heading' ? `# ${row.section}` : row.entry.journeyId));
 }
 
-function createNotice(noticeType, journeyId) {
-  return { id: noticeType, journey_id: journeyId, driver_id: 'driver', notice_type: noticeType };
+function createNotice(journey, notice_type, overrides) {
+  return buildNotice(journey, { driver_id: 'driver', notice_type, ...overrides });
 }
 
 test('no journeys give no headings', () => {
-  expect(buildRows({})).toEqual([]);
+  expect(listRowNames({})).toEqual([]);
 });
 
-test('the sections are alerts, running trips, upcoming journeys and history', () => {
-  const rowKeys = listRowKeys({
-    openJourneys: ['assigned', 'on_board', 'draft'].map((status) => createJourney({ id: status, status })),
+test('the sections are alerts, running trips, each day ahead and history', () => {
+  const rowNames = listRowNames({
+    openJourneys: [
+      ...['assigned', 'on_board', 'draft'].map((status) => createJourney({ id: status, status })),
+      createJourney({ id: 'tomorrow', pickup_time: NOW_MS + DAY_MS }),
+    ],
     closedJourneys: [createJourney({ id: 'completed', status: 'completed' })],
   });
 
-  expect(rowKeys).toEqual([
-    'attention',
-    'journey/draft',
-    'active',
-    'journey/on_board',
-    'upcoming',
-    'journey/assigned',
-    'history',
-    'journey/completed',
-  ]);
+  expect(rowNames.join(' ')).toBe(
+    '# attention draft # active on_board # upcoming assigned # upcoming tomorrow # history completed',
+  );
 });
 
-test('alerts are ordered by urgency, then by pickup time', () => {
-  const [, ...rows] = buildRows({
+test('alerts are ordered by pickup time, those of closed journeys included', () => {
+  const cancelledJourney = createJourney({ id: 'cancelled', status: 'cancelled', pickup_time: NOW_MS + 2 * HOUR_MS });
+
+  const rowNames = listRowNames({
     openJourneys: [
       createJourney({ id: 'late-finish', status: 'on_board', pickup_time: NOW_MS - 3 * HOUR_MS }),
-      createJourney({ id: 'late-start', pickup_time: NOW_MS - HOUR_MS }),
-      createJourney({ id: 'edited' }),
-      createJourney({ id: 'first-draft', status: 'draft' }),
-      createJourney({ id: 'second-draft', status: 'draft', pickup_time: NOW_MS + 2 * HOUR_MS }),
+      createJourney({ id: 'draft', status: 'draft' }),
       createJourney({ id: 'requested', pickup_time: NOW_MS + 3 * HOUR_MS, reassignment_request: { reason: 'Ill' } }),
     ],
-    unacknowledgedNotices: [createNotice('edited', 'edited'), createNotice('assigned', 'late-start')],
+    closedJourneys: [cancelledJourney],
+    notices: [createNotice(cancelledJourney, 'cancelled')],
   });
 
-  expect(rows.map((row) => row.journey.id)).toEqual([
-    'requested',
-    'late-start',
-    'first-draft',
-    'second-draft',
-    'late-finish',
-    'edited',
-  ]);
-});
-
-test('a pending offer past its expiry is not counted', () => {
-  const pendingOffers = [createOffer(), createOffer({ expires_at: NOW_MS })];
-
-  const [, row] = buildRows({ openJourneys: [offeredJourney], pendingOffers });
-
-  expect(row).toMatchObject({ openOfferCount: 1, alerts: [] });
-});
-
-test('a journey whose offers have all expired needs a driver', () => {
-  const [, row] = buildRows({ openJourneys: [offeredJourney], pendingOffers: [createOffer({ expires_at: NOW_MS })] });
-
-  expect(row.alerts).toEqual(['needs_driver']);
-});
-
-test.each(['cancelled', 'removed'])('an unacknowledged %s notice of a closed journey is an alert', (noticeType) => {
-  const rowKeys = listRowKeys({ unacknowledgedNotices: [createNotice(noticeType, 'closed')] });
-
-  expect(rowKeys).toEqual(['attention', `notice/${noticeType}`]);
-});
-
-test('an unacknowledged edit of a completed journey is no alert', () => {
-  const rowKeys = listRowKeys({
-    closedJourneys: [createJourney({ status: 'completed' })],
-    unacknowledgedNotices: [createNotice('edited', 'journey')],
-  });
-
-  expect(rowKeys).toEqual(['history', 'journey/journey']);
+  expect(rowNames).toEqual(['# attention', 'late-finish', 'draft', 'cancelled', 'requested']);
 });
 
 test('a journey that both listeners report has one row', () => {
-  const rowKeys = listRowKeys({
+  const rowNames = listRowNames({
     openJourneys: [createJourney()],
     closedJourneys: [createJourney({ status: 'cancelled' })],
   });
 
-  expect(rowKeys).toEqual(['upcoming', 'journey/journey']);
+  expect(rowNames).toEqual(['# upcoming', 'journey']);
+});
+
+test('a short search does not match an id by chance', () => {
+  const openJourneys = [createJourney({ id: '3fabe7c1' }), createJourney({ passenger_name: 'Ken Abe' })];
+
+  expect(listRowNames({ openJourneys }, 'abe')).toEqual(['# upcoming', 'journey']);
+});
+
+describe('offers', () => {
+  test('a pending offer past its expiry is not counted', () => {
+    const offers = [createOffer(), createOffer({ expires_at: NOW_MS })];
+
+    expect(listEntries({ openJourneys: [offeredJourney], offers })).toMatchObject([{ openOfferCount: 1 }]);
+  });
+
+  test('a journey whose offers have all expired needs a driver', () => {
+    const openJourneys = [{ ...offeredJourney, pickup_time: NOW_MS + 2 * HOUR_MS }];
+
+    const entries = listEntries({ openJourneys, offers: [createOffer({ expires_at: NOW_MS })] });
+
+    expect(entries).toMatchObject([{ alerts: ['needs_driver'] }]);
+  });
+});
+
+describe('an acknowledgement', () => {
+  test.each(['cancelled', 'removed'])('of a %s notice is awaited for a closed journey', (noticeType) => {
+    expect(listRowNames({ notices: [createNotice(createJourney(), noticeType)] })).toEqual(['# attention', 'journey']);
+  });
+
+  test('from each of two drivers of a closed journey shares one row', () => {
+    const notices = [
+      createNotice(createJourney(), 'removed', { driver_id: 'other-driver' }),
+      createNotice(createJourney(), 'cancelled'),
+    ];
+
+    expect(listEntries({ notices })).toMatchObject([{ notices }]);
+  });
+
+  test('of an edit is awaited during the trip', () => {
+    const journey = createJourney({ status: 'on_board' });
+
+    const entries = listEntries({ openJourneys: [journey], notices: [createNotice(journey, 'edited')] });
+
+    expect(entries).toMatchObject([{ alerts: ['unacknowledged_change'] }]);
+  });
+
+  test.each([
+    ['from a driver without access', {}, 'removed', 'former'],
+    ['from the signed-in owner', { driver_id: 'owner' }, 'edited', 'owner'],
+    ['of an edit, from a driver who has since been taken off', {}, 'edited', 'other-driver'],
+    ['of an assignment whose trip has started', { status: 'en_route_pickup' }, 'assigned', 'driver'],
+  ])('is not awaited %s', (_description, journeyOverrides, noticeType, driver_id) => {
+    const journey = createJourney(journeyOverrides);
+
+    const entries = listEntries({
+      openJourneys: [journey],
+      notices: [createNotice(journey, noticeType, { driver_id })],
+    });
+
+    expect(entries).toMatchObject([{ alerts: [] }]);
+  });
+
+  test('of an edit is not awaited for a closed journey', () => {
+    expect(listEntries({ notices: [createNotice(createJourney(), 'edited')] })).toEqual([]);
+  });
+
+  test.each([
+    ['is not awaited once the journey would have ended', NOW_MS - 3 * HOUR_MS, 0],
+    ['is awaited when the journey was already late', NOW_MS, 1],
+  ])('of a cancellation %s', (_description, created_at, expectedCount) => {
+    const journey = createJourney({ pickup_time: NOW_MS - 2 * HOUR_MS });
+
+    expect(listEntries({ notices: [createNotice(journey, 'cancelled', { created_at })] })).toHaveLength(expectedCount);
+  });
 });
