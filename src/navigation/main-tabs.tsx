@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName } from '@/components/common/icon';
+import { useAttentionCount } from '@/hooks/dispatch/use-dispatch-entries';
 import { useJobBadges } from '@/hooks/jobs/use-job-badges';
 import { useConflictAlert } from '@/hooks/trip/use-conflict-alert';
 import { useProfile } from '@/hooks/use-account';
@@ -28,10 +29,9 @@ function getTabOptions(titleKey: TranslationKey, selectedIcon: IconName, icon: I
   };
 }
 
-/** The first route of the signed-in stack. It stays mounted under every other screen, so it hosts the app-wide alerts. */
-export function MainTabs() {
+/** `attentionCount` is the badge of Dispatch, and is absent for a driver, who has no such tab. */
+function TabNavigator({ attentionCount }: { attentionCount?: number }) {
   const { offerCount, noticeCount, offerLabel, noticeLabel } = useJobBadges();
-  const isOwner = useProfile().role === 'owner';
   useOfferAlerts();
   useNoticeAlerts();
   useAnswerAlerts();
@@ -58,11 +58,16 @@ export function MainTabs() {
           component={EarningsScreen}
           options={getTabOptions('common.tabs.earnings', 'wallet', 'wallet-outline')}
         />
-        {isOwner && (
+        {attentionCount !== undefined && (
           <Tabs.Screen
             name="Dispatch"
             component={DispatchScreen}
-            options={getTabOptions('common.tabs.dispatch', 'clipboard', 'clipboard-outline')}
+            options={{
+              ...getTabOptions('common.tabs.dispatch', 'clipboard', 'clipboard-outline'),
+              tabBarBadge: attentionCount || undefined,
+              tabBarAccessibilityLabel:
+                attentionCount > 0 ? translate('dispatch.list.tabLabel', { count: attentionCount }) : undefined,
+            }}
           />
         )}
         <Tabs.Screen
@@ -73,4 +78,14 @@ export function MainTabs() {
       </Tabs.Navigator>
     </>
   );
+}
+
+/** A component of its own, since the rules deny a driver the queries behind the count. */
+function OwnerTabNavigator() {
+  return <TabNavigator attentionCount={useAttentionCount()} />;
+}
+
+/** The first route of the signed-in stack. It stays mounted under every other screen, so it hosts the app-wide alerts. */
+export function MainTabs() {
+  return useProfile().role === 'owner' ? <OwnerTabNavigator /> : <TabNavigator />;
 }
