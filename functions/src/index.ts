@@ -1,10 +1,14 @@
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import { onCall } from 'firebase-functions/v2/https';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 
 import { createGorushSender } from './adapters/gorush';
 import { createSmtpMailer } from './adapters/smtp';
 import { createWebhookSender } from './adapters/webhooks';
 import { buildHandlers } from './build-handlers';
+
+/** The default of 100 can exceed a new project's Cloud Run quota. An instance serves 80 requests at once. */
+const MAX_INSTANCES = 10;
 
 const region = defineString('FUNCTIONS_REGION', { description: 'The region of the functions, such as europe-west2' });
 const mailFrom = defineString('MAIL_FROM', { description: 'The sender of sign-in codes' });
@@ -24,6 +28,10 @@ const passengerChannelUrl = defineString('PASSENGER_CHANNEL_URL', {
   default: '',
   description: 'The URL that receives passenger events (optional)',
 });
+const acceptOfferMinInstances = defineInt('ACCEPT_OFFER_MIN_INSTANCES', {
+  default: 1,
+  description: 'How many instances of acceptOffer stay running, and are billed, while idle',
+});
 
 /** Such as `smtps://user:password@mail.example.com`. */
 const smtpUrl = defineSecret('SMTP_URL');
@@ -32,10 +40,19 @@ const loginCodeKey = defineSecret('LOGIN_CODE_KEY');
 const webhookSecret = defineSecret('OPERATOR_WEBHOOK_SECRET');
 const pushGatewayToken = defineSecret('PUSH_GATEWAY_TOKEN');
 
-setGlobalOptions({ region, secrets: [smtpUrl, loginCodeKey, webhookSecret, pushGatewayToken] });
+// An instance that throws here fails its health check, and so fails the deployment.
+if (process.env.PUSH_GATEWAY_URL && !process.env.IOS_BUNDLE_ID) {
+  throw new Error('IOS_BUNDLE_ID is empty, and is required when PUSH_GATEWAY_URL is set');
+}
+
+setGlobalOptions({
+  region,
+  maxInstances: MAX_INSTANCES,
+  secrets: [smtpUrl, loginCodeKey, webhookSecret, pushGatewayToken],
+});
 
 // The Firebase CLI loads this module at deployment, when parameters have no values yet, so each adapter is a getter.
-export = buildHandlers({
+const handlers = buildHandlers({
   get mailer() {
     return createSmtpMailer({ url: smtpUrl.value(), from: mailFrom.value() });
   },
@@ -57,3 +74,6 @@ export = buildHandlers({
     return webhookSecret.value();
   },
 });
+
+// The first driver to accept gets the journey, so acceptOffer must not wait for a cold start.
+export = { ...handlers, acceptOffer: onCall({ minInstances: acceptOfferMinInstances }, handlers.acceptOffer.run) };

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { REQUEST_SCHEMAS } from '@landau/domain';
 import { buildSync } from 'esbuild';
 
-import { DEV_HOST, DEV_PORTS } from '../../dev/config';
+import { DEV_HOST, DEV_PORTS, PUSH_URL } from '../../dev/config';
 import { getBuildOptions } from '../../functions/build-options';
 import { createTestDriver, readMails } from '../support/backend';
 
@@ -18,6 +18,7 @@ function runWithBundle(statement, environment) {
   return execFileSync(process.execPath, {
     input: `${outputFiles[0].text}\n${statement}`,
     env: { ...process.env, ...environment },
+    stdio: 'pipe',
   });
 }
 
@@ -40,6 +41,31 @@ test('every request schema has a callable', () => {
 
 test('every function takes its region from configuration', () => {
   for (const { region } of Object.values(endpoints)) expect(String(region)).toContain('params.FUNCTIONS_REGION');
+});
+
+test('every function has at most 10 instances', () => {
+  expect(Object.keys(endpoints).filter((name) => endpoints[name].maxInstances !== 10)).toEqual([]);
+});
+
+test('only acceptOffer keeps instances running, as many as configured', () => {
+  const minInstances = Object.entries(endpoints).map(([name, endpoint]) => [name, endpoint.minInstances]);
+
+  expect(minInstances.filter(([, instanceCount]) => instanceCount)).toEqual([
+    ['acceptOffer', expect.stringContaining('params.ACCEPT_OFFER_MIN_INSTANCES')],
+  ]);
+});
+
+test('the deployed acceptOffer refuses a caller who is not signed in', () => {
+  const output = runWithBundle('module.exports.acceptOffer.run({}).catch((error) => console.log(error.message))');
+
+  expect(String(output)).toContain('acceptOffer requires a signed-in user');
+});
+
+test('the bundle needs IOS_BUNDLE_ID to load with a PUSH_GATEWAY_URL', () => {
+  const loadBundle = (bundleId) => runWithBundle('', { PUSH_GATEWAY_URL: PUSH_URL, IOS_BUNDLE_ID: bundleId });
+
+  expect(() => loadBundle('')).toThrow('Error: IOS_BUNDLE_ID is empty');
+  expect(() => loadBundle('com.example.app')).not.toThrow();
 });
 
 test.each([
