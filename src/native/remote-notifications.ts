@@ -14,7 +14,19 @@ function parseTarget({ request: { content, trigger } }: Notifications.Notificati
   return target.success ? target.output : null;
 }
 
+/** In the foreground, Android neither displays a data-only push nor passes it to the handler, as it does a local one. */
+function repostAndroidPush({ request: { identifier, trigger } }: Notifications.Notification): void {
+  const data = trigger && 'remoteMessage' in trigger ? trigger.remoteMessage?.data : undefined;
+  if (!data?.channelId) return;
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title: data.title, body: data.message, data },
+    trigger: { channelId: data.channelId },
+  }).catch(console.error);
+}
+
 export function setForegroundPushHandler(): void {
+  Notifications.addNotificationReceivedListener(repostAndroidPush);
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
       const target = parseTarget(notification);
@@ -40,7 +52,7 @@ export function observePushPresses(listener: (target: NotificationTarget) => voi
 
   function handleResponse({ notification }: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
-    // On iOS, pushes with the same collapse id have the same identifier.
+    // The pushes about one journey have the same identifier.
     const pressKey = `${notification.request.identifier}/${notification.date}`;
     const target = parseTarget(notification);
     if (target === null || pressKey === lastPressKey) return;

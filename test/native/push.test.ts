@@ -18,16 +18,21 @@ const NOT_REQUESTED = {
 const OFFER_TARGET = { type: 'offer', offer_id: 'offer-1' };
 
 /** Returns a push as expo-notifications serialises it on the current platform. */
-function createNotification(data, date = 1) {
+function createNotification(target, date = 1) {
+  const data = { ...target, title: 'Title', message: 'Body', channelId: 'journeys', tag: 'push-1' };
   const request = Platform.select({
-    ios: { content: { data: null }, trigger: { type: 'push', payload: { aps: {}, ...data } } },
-    android: { content: { data: { 'google.ttl': 60, ...data } }, trigger: { type: 'push', channelId: null } },
+    ios: { content: { data: null }, trigger: { type: 'push', payload: { aps: {}, ...target } } },
+    android: { content: { data }, trigger: { type: 'push', remoteMessage: { notification: null, data } } },
   });
   return { date, request: { identifier: 'push-1', ...request } };
 }
 
 function emitPress(notification) {
   Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification });
+}
+
+function emitNotification(notification) {
+  Notifications.addNotificationReceivedListener.mock.calls.forEach(([listener]) => listener(notification));
 }
 
 function getForegroundBehavior(target) {
@@ -104,13 +109,37 @@ describe('a push in the foreground', () => {
     expect(behavior).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
   });
 
+  test('is posted as a local notification only on Android, which does not display a data-only message', () => {
+    const target = { type: 'reminder', journey_id: 'journey-1' };
+    createPushService();
+
+    emitNotification(createNotification(target));
+
+    const localRequest = {
+      identifier: 'push-1',
+      content: { title: 'Title', body: 'Body', data: target },
+      trigger: { channelId: 'journeys' },
+    };
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject(
+      Platform.select({ ios: [], android: [[localRequest]] }),
+    );
+  });
+
+  test('is not posted again when its local notification arrives', () => {
+    const { request } = createNotification(OFFER_TARGET);
+    createPushService();
+
+    emitNotification({ request: { ...request, trigger: { channelId: 'offers' } } });
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
   test('reaches onOffer only if it is an offer', () => {
     const listener = jest.fn();
     createPushService().onOffer(listener);
-    const [emitPush] = Notifications.addNotificationReceivedListener.mock.lastCall;
 
-    emitPush(createNotification({ type: 'journey', journey_id: 'journey-1' }));
-    emitPush(createNotification(OFFER_TARGET));
+    emitNotification(createNotification({ type: 'journey', journey_id: 'journey-1' }));
+    emitNotification(createNotification(OFFER_TARGET));
 
     expect(listener.mock.calls).toEqual([['offer-1']]);
   });

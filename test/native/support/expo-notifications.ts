@@ -9,5 +9,6 @@ export const getDevicePushTokenAsync = jest.fn();
 export const getLastNotificationResponse = jest.fn(() => null);
 export const getPermissionsAsync = jest.fn();
 export const requestPermissionsAsync = jest.fn();
+export const scheduleNotificationAsync = jest.fn(async () => {});
 export const setNotificationHandler = jest.fn();
 export const unregisterForNotificationsAsync = jest.fn(async () => {});
