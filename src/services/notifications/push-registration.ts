@@ -10,7 +10,7 @@ import { createStoredPushToken } from './push-token';
 
 const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
 
-/** `no_token`: the device has the permission but no token. `not_configured`: the operator has no push gateway. */
+/** `no_token`: the device has the permission but no valid token. `not_configured`: the operator has no push gateway. */
 export type PushStatus = 'unknown' | 'registered' | 'blocked' | 'no_token' | 'not_configured';
 
 /** Keeps this device's push token on the signed-in user's profile. */
@@ -21,6 +21,7 @@ export function createPushRegistration({ push, storage, callFunction, listeners,
     async () => store.setState({ status: await registerDevice() }),
     signal,
   );
+  let hasRenewedToken = false;
 
   const getProfileToken = () => listeners.getData(queries.profile)?.push_token ?? null;
   const clearProfileToken = () => callFunction('setPushToken', { token: null });
@@ -39,15 +40,26 @@ export function createPushRegistration({ push, storage, callFunction, listeners,
       return 'no_token';
     }
 
+    const isFirstRegistration = (await storedToken.read()) === undefined;
     await storedToken.write(token);
     try {
       await callFunction('setPushToken', { token, platform: push.platform });
       return 'registered';
     } catch (error) {
+      if (isRefusal(error, 'invalid_request')) return renewToken(isFirstRegistration);
       if (!isRefusal(error, 'not_configured')) throw error;
       if (getProfileToken() !== null) await clearProfileToken();
       return 'not_configured';
     }
+  }
+
+  /** The server refuses a token that APNs or FCM has unregistered, and the system returns it until it is invalidated. */
+  async function renewToken(isFirstRegistration: boolean): Promise<PushStatus> {
+    if (hasRenewedToken) return 'no_token';
+    // After a sign-out, iOS can issue the same token again. Clearing the profile's token ends the refusal.
+    await (isFirstRegistration ? clearProfileToken() : push.unregister());
+    hasRenewedToken = true;
+    return registerDevice();
   }
 
   async function unregisterDevice(): Promise<void> {
