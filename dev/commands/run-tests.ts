@@ -3,7 +3,11 @@ import { runCommand } from './run-command';
 import { runJest } from './run-jest';
 
 // The Firestore emulator keeps serving the listeners of a closed browser page, so the preview is last.
-const PROJECT_GROUPS = [['rules', 'functions', 'app-ios', 'app-android'], ['preview']];
+// The index test reads the shapes of the queries that the first group has run.
+const PROJECT_GROUPS = [
+  ['rules', 'functions', 'app-ios', 'app-android'],
+  ['indexes', 'preview'],
+];
 
 /** Runs Jest on new emulators: with the given arguments, or else on every project that needs them. */
 runCommand(async () => {
