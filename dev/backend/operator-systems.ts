@@ -14,15 +14,12 @@ import {
   PUSH_URL,
 } from '../config';
 import type { Mail } from './mail-server';
+import { createPushGateway, type DeliveredPush } from './push-gateway';
 import type { RunningService } from './running-service';
 
 const MAIL_URL = `${OPERATOR_SYSTEMS_URL}/mail`;
 
 const HeadersSchema = v.record(v.string(), v.string());
-
-const PushSchema = v.looseObject({ tokens: v.array(v.string()), title: v.string(), message: v.string() });
-const PushRequestSchema = v.object({ notifications: v.pipe(v.array(PushSchema), v.nonEmpty(), v.maxLength(100)) });
-type Push = v.InferOutput<typeof PushSchema>;
 
 const PassengerEventSchema = v.looseObject({
   type: v.picklist(['journey.status_changed', 'journey.location_updated', 'message.sent']),
@@ -47,15 +44,13 @@ export async function startOperatorSystems(
   printActivity: (line: string) => void,
 ): Promise<RunningService> {
   const webhook = new Webhook(DEV_WEBHOOK_SECRET);
-  const pushes: Push[] = [];
+  const pushes: DeliveredPush[] = [];
   const passengerEvents: PassengerEvent[] = [];
 
-  async function receivePushes(request: IncomingMessage): Promise<object> {
-    const { notifications } = v.parse(PushRequestSchema, await json(request));
-    pushes.push(...notifications);
-    notifications.forEach(({ title, message }) => printActivity(`Push: ${title}: ${message}`));
-    return { success: 'ok', counts: notifications.length, logs: [] };
-  }
+  const pushGateway = createPushGateway((push) => {
+    pushes.push(push);
+    printActivity(`Push: ${push.title}: ${push.message}`);
+  });
 
   async function receivePassengerEvent(request: IncomingMessage): Promise<object> {
     const payload = webhook.verify(await text(request), v.parse(HeadersSchema, request.headers));
@@ -71,13 +66,13 @@ export async function startOperatorSystems(
     const route = `${request.method} ${OPERATOR_SYSTEMS_URL}/${pathname.split('/')[1]}`;
     switch (route) {
       case `POST ${PUSH_URL}`:
-        return receivePushes(request);
+        return pushGateway.handleRequest(await json(request));
       case `POST ${PASSENGER_CHANNEL_URL}`:
         return receivePassengerEvent(request);
       case `GET ${MAIL_URL}`:
         return inbox.filter((mail) => mail.to === searchParams.get('to'));
       case `GET ${PUSH_URL}`:
-        return pushes.filter((push) => push.tokens.some((token) => token === searchParams.get('token')));
+        return pushes.filter(({ token }) => token === searchParams.get('token'));
       case `GET ${PASSENGER_CHANNEL_URL}`:
         return passengerEvents.filter((event) => event.data.journey_id === searchParams.get('journey_id'));
       default:

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@landau/domain';
 import { FUNCTIONS_URL } from '../config';
 import type { RunningService } from './running-service';
 
-const SCHEDULED_FUNCTION_NAMES = ['expireOffers', 'sendReminders'];
+const SCHEDULED_FUNCTION_NAMES = ['expireOffers', 'sendReminders', 'sendDispatchAlerts'];
 const INTERVAL_MS = 30 * SECOND_MS;
 
 async function runScheduledFunction(name: string): Promise<void> {

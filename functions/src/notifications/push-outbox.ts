@@ -1,4 +1,4 @@
-import { DAY_MS, getJourneySummary, type JourneySummary, type Offer } from '@landau/domain';
+import { DAY_MS, getJourneySummary, type JourneySummary, type Offer, type PushedDispatchAlert } from '@landau/domain';
 
 import { collections } from '../database/collections';
 import { setDocument, type TransactionContext } from '../database/transactions';
@@ -20,7 +20,7 @@ const DRIVER_TARGET_TYPES = {
   message: 'message',
 } as const;
 
-/** `offers` share their terms and expiry, so one job and one trigger invocation serve them all. */
+/** `offers` are for one journey, and share one job and so one trigger invocation, which reads each of them. */
 export function enqueueOfferPushes(context: TransactionContext, offers: Offer[]): void {
   const [firstOffer] = offers;
   if (!firstOffer) return;
@@ -28,9 +28,8 @@ export function enqueueOfferPushes(context: TransactionContext, offers: Offer[])
   setDocument(context, collections.pushOutbox.doc(), {
     push_type: 'offer',
     journey_summary: firstOffer.journey_summary,
-    changes: firstOffer.changes,
     recipients: offers.map(({ id, driver_id }) => ({ user_id: driver_id, target: { type: 'offer', offer_id: id } })),
-    expires_at: firstOffer.expires_at,
+    expires_at: context.nowMs + PUSH_LIFETIME_MS,
   });
 }
 
@@ -50,7 +49,7 @@ export function enqueueDriverPush(
 
 export function enqueueOwnerPush(
   context: TransactionContext,
-  pushType: 'reassignment_requested' | 'needs_driver' | 'passenger_message',
+  pushType: 'reassignment_requested' | 'needs_driver' | 'passenger_message' | PushedDispatchAlert,
   journey: IdentifiedSummary,
 ): void {
   setDocument(context, collections.pushOutbox.doc(), {
