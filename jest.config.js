@@ -68,6 +68,7 @@ module.exports = {
     createNodeProject('functions', ['functions', 'scripts']),
     createAppProject('app', 'ios', ['app']),
     createAppProject('app', 'android', ['app/acceptance']),
+    createNodeProject('indexes', ['indexes']),
     createNodeProject('preview', ['preview']),
   ],
 };

@@ -15,6 +15,7 @@ import { offerJourney } from './dispatch/offer-journey';
 import { reassignJourney } from './dispatch/reassign-journey';
 import { updateJourney } from './dispatch/update-journey';
 import { deliverPushes } from './notifications/deliver-pushes';
+import { sendDispatchAlerts } from './notifications/send-dispatch-alerts';
 import { sendReminders } from './notifications/send-reminders';
 import { acceptOffer } from './offers/accept-offer';
 import { declineOffer } from './offers/decline-offer';
@@ -85,5 +86,6 @@ export function buildHandlers(adapters: Adapters) {
 
     expireOffers: onSchedule(EVERY_MINUTE, () => expireOffers()),
     sendReminders: onSchedule(EVERY_MINUTE, () => sendReminders()),
+    sendDispatchAlerts: onSchedule(EVERY_MINUTE, () => sendDispatchAlerts()),
   };
 }

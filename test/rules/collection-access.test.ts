@@ -39,6 +39,7 @@ const ALLOWED_OPERATIONS = {
   statusEvents: OWNER_ONLY,
   loginCodes: SERVER_ONLY,
   relayPins: SERVER_ONLY,
+  sentPushes: SERVER_ONLY,
   sentReminders: SERVER_ONLY,
   commitReceipts: SERVER_ONLY,
   pushOutbox: SERVER_ONLY,

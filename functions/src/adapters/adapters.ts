@@ -15,12 +15,20 @@ export interface Mailer {
 export interface Push extends NotificationContent {
   token: string;
   platform: PushPlatform;
-  /** A phone shows one notification per id, so a repeated delivery does not show twice. At most 64 bytes. */
+  /** A phone shows only the last push that it received with this id. */
   collapseId: string;
   expiresAtMs: number;
 }
 
-export type SendPush = (pushes: Push[]) => Promise<void>;
+export interface PushFailure {
+  token: string;
+  error: string;
+  /** APNs or FCM no longer knows `token`, so a retry cannot succeed. */
+  isTokenUnregistered: boolean;
+}
+
+/** Resolves to a failure for each push that APNs or FCM is not known to have accepted. Never rejects. */
+export type SendPush = (pushes: Push[]) => Promise<PushFailure[]>;
 
 export interface WebhookEvent {
   /** The same in every delivery attempt, so that the receiver can ignore a repeat. */

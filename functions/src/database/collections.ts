@@ -20,6 +20,7 @@ import {
   PassengerEventJobSchema,
   PushJobSchema,
   RelayPinSchema,
+  SentPushesSchema,
   StatusEventSchema,
   StoredEarningSchema,
   StoredJourneySchema,
@@ -57,6 +58,7 @@ export const collections = {
   // No client can read these. Each has a TTL policy in firestore.indexes.json.
   loginCodes: defineCollection('loginCodes', LoginCodeSchema),
   relayPins: defineCollection('relayPins', RelayPinSchema),
+  sentPushes: defineCollection('sentPushes', SentPushesSchema),
   sentReminders: defineCollection('sentReminders', MarkerSchema),
   commitReceipts: defineCollection('commitReceipts', MarkerSchema),
   pushOutbox: defineCollection('pushOutbox', PushJobSchema),

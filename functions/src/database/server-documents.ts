@@ -1,12 +1,12 @@
 import {
   EarningSchema,
-  FieldChangeSchema,
   JOURNEY_STATUSES,
   JourneySchema,
   JourneySummarySchema,
   LivePositionSchema,
   LocationPointSchema,
   NotificationTargetSchema,
+  PUSHED_DISPATCH_ALERTS,
 } from '@landau/domain';
 import * as v from 'valibot';
 
@@ -89,15 +89,21 @@ export const PushJobSchema = v.object({
     'reassignment_requested',
     'needs_driver',
     'passenger_message',
+    ...PUSHED_DISPATCH_ALERTS,
   ]),
   journey_summary: JourneySummarySchema,
-  /** For an offer that replaces another. */
-  changes: v.optional(v.array(FieldChangeSchema)),
   /** A null `user_id` addresses every owner. */
   recipients: v.array(v.object({ user_id: v.nullable(v.string()), target: NotificationTargetSchema })),
   expires_at: v.number(),
 });
 export type PushJob = v.InferOutput<typeof PushJobSchema>;
+
+/** Its id is that of a journey. */
+export const SentPushesSchema = v.object({
+  /** By user id: the creation time of the last job about the journey that was delivered to that user. */
+  job_times: v.record(v.string(), v.number()),
+  delete_at: v.number(),
+});
 
 export const PassengerEventJobSchema = v.object({
   journey_id: v.string(),

@@ -29,6 +29,8 @@ export const ProfileSchema = v.object({
   appearance: v.picklist(APPEARANCES),
   push_token: NullableString,
   push_platform: v.nullish(v.picklist(PUSH_PLATFORMS), null),
+  /** The last token that APNs or FCM reported as unregistered. `setPushToken` refuses it. */
+  unregistered_push_token: v.nullish(v.string()),
 });
 export type Profile = v.InferOutput<typeof ProfileSchema>;
 

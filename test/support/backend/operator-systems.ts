@@ -24,7 +24,7 @@ export function readSignInCode(email) {
   return waitUntil(async () => (await readMails(email)).at(-1)?.code);
 }
 
-/** Resolves to the gorush notifications that the gateway has received for `token` so far. */
+/** Resolves to the `{ title, message, data, collapseId }` of each push that has reached `token` so far. */
 export function readPushes(token) {
   return fetchRecords(PUSH_URL, 'token', token);
 }
@@ -58,7 +58,7 @@ export async function sendOperatorEvent(
   return { status: response.status, body: JSON.parse(await response.text()) };
 }
 
-/** Runs `expireOffers` or `sendReminders`, which the emulator serves as `<name>-0`, and waits until it ends. */
+/** Runs a scheduled function, which the emulator serves as `<name>-0`, and waits until it ends. */
 export async function runScheduledFunction(name) {
   const response = await fetch(`${FUNCTIONS_URL}/${name}-0`, { method: 'POST' });
   const body = await response.text();
