@@ -16,5 +16,7 @@ export function DateTimeTextField({ mode, label, value, onChange }: DateTimeFiel
     onChange(newText.length === format.length && isMatch(newText, format) ? newText : '');
   }
 
-  return <TextField label={label} value={text} placeholder={format.toUpperCase()} onChangeText={handleTextChange} />;
+  return (
+    <TextField label={label} value={value || text} placeholder={format.toUpperCase()} onChangeText={handleTextChange} />
+  );
 }

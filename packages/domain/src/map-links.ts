@@ -7,7 +7,7 @@ const POSITION_PATTERNS = [
   /^(?=.*[?&]mlat=([-\d.]+))(?=.*[?&]mlon=([-\d.]+))/,
   /[?&](?:coordinate=|marker=|to=ll\.)([-\d.]+, ?[-\d.]+)/,
   /[?&](?:daddr|destination)=([-\d.]+, ?[-\d.]+)/,
-  /(?:[?&:](?:q|query)=(?:loc:)?|\/maps\/(?:place|search)\/) ?(-?\d+[.°][^&/(#?]+)/,
+  /(?:[?&:](?:q|query)=(?:loc:)?|\/maps\/(?:place|search)\/) ?(-?\d+\.\d+[, ]+[-\d.]+|[\d.]+°[^&/]*?[EW])/,
 
   // The centre of the view. That of a route is somewhere between its ends, and `geo:0,0` stands for no position.
   /[?&](?:ll|latlng|center|viewpoint)=([-\d.]+, ?[-\d.]+)/,

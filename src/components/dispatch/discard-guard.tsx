@@ -30,16 +30,16 @@ export function DiscardGuard({ isDirty, isSaved = false, onSaved }: DiscardGuard
   return (
     <Sheet
       isOpen
-      title={translate('dispatch.discard.title')}
-      description={translate('dispatch.discard.help')}
+      title={translate('journeyForm.discard.title')}
+      description={translate('journeyForm.discard.help')}
       onClose={closeSheet}
     >
       <Button
-        label={translate('dispatch.discard.confirm')}
+        label={translate('journeyForm.discard.confirm')}
         variant="destructive"
         onPress={() => navigation.dispatch(blockedAction)}
       />
-      <Button label={translate('dispatch.discard.keep')} variant="outline" onPress={closeSheet} />
+      <Button label={translate('journeyForm.discard.keep')} variant="outline" onPress={closeSheet} />
     </Sheet>
   );
 }

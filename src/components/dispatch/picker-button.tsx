@@ -21,7 +21,7 @@ interface PickerButtonProps {
 /** Looks like a text field, and opens a picker. */
 export function PickerButton({ label, valueText, icon, hasError, onPress }: PickerButtonProps) {
   const { colors } = useTheme();
-  const text = valueText || translate('dispatch.form.choose');
+  const text = valueText || translate('journeyForm.choose');
   const themedStyle = { backgroundColor: colors.surface, borderColor: hasError ? colors.error : colors.controlBorder };
 
   return (

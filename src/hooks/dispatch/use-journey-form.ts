@@ -18,7 +18,7 @@ import {
 
 import { useOperator } from '../use-account';
 import { useExclusiveMutation } from '../use-exclusive-mutation';
-import { useJourneyWriter, type SaveConfirmations } from './use-journey-writer';
+import { useJourneyWriter, type SaveConfirmations, type SaveResult } from './use-journey-writer';
 
 /** The state of the form that edits `original`, or creates a journey when that is null. */
 export function useJourneyForm(journeyId: string, original: JourneyWithContact | null) {
@@ -27,14 +27,14 @@ export function useJourneyForm(journeyId: string, original: JourneyWithContact |
   const operator = useOperator();
   const writeJourney = useJourneyWriter(journeyId, original);
   const [confirmedVersion, setConfirmedVersion] = useState<number>();
-  const [isSaved, setIsSaved] = useState(false);
+  const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
   const { currency } = original ?? operator;
 
   const form = useForm<JourneyFormValues, unknown, JourneyFields>({
     defaultValues: original ? getStoredFormValues(original, calendar) : getNewFormValues(operator, today),
     resolver(values) {
       const context = { calendar, currency, nowMs: clock.getTime(), storedPickupTimeMs: original?.pickup_time };
-      return resolveFormValues(createJourneyFormSchema(context), values);
+      return resolveFormValues(createJourneyFormSchema(context, values), values);
     },
   });
 
@@ -43,14 +43,16 @@ export function useJourneyForm(journeyId: string, original: JourneyWithContact |
     const confirmations = { version: confirmedVersion, ...newConfirmations };
     setConfirmedVersion(confirmations.version);
     try {
-      await writeJourney(fields, confirmations);
-      setIsSaved(true);
+      setSaveResult(await writeJourney(fields, confirmations));
     } catch (error) {
-      const field =
-        isRefusal(error, 'invalid_request') && JOURNEY_FORM_FIELDS.find((name) => name === error.details.field);
-      if (!field) throw error;
-      const messageKey = field === 'passenger_phone' ? 'phoneRefused' : 'valueRefused';
-      form.setError(field, { message: translate(`dispatch.form.errors.${messageKey}`) });
+      if (!isRefusal(error, 'invalid_request')) throw error;
+      const { field, phone_error: phoneError } = error.details;
+      const formField = JOURNEY_FORM_FIELDS.find((name) => name === field);
+      if (!formField) throw error;
+      const message = translate(
+        phoneError ? `journeyForm.errors.phone.${phoneError}` : 'journeyForm.errors.valueRefused',
+      );
+      form.setError(formField, { message });
     }
   }
 
@@ -58,5 +60,5 @@ export function useJourneyForm(journeyId: string, original: JourneyWithContact |
     form.handleSubmit((fields) => saveFields(fields, newConfirmations))(),
   );
 
-  return { form, submission, isSaved, currency };
+  return { form, submission, saveResult, currency };
 }

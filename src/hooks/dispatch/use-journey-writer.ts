@@ -1,4 +1,4 @@
-import { INITIAL_JOURNEY_VERSION, type JourneyFields } from '@landau/domain';
+import { INITIAL_JOURNEY_VERSION, type JourneyEdit, type JourneyFields } from '@landau/domain';
 import { useRef } from 'react';
 
 import { ConnectionError, isRefusal } from '@/api-client/errors';
@@ -12,39 +12,46 @@ export interface SaveConfirmations {
   conflictIds?: string[];
 }
 
+export interface SaveResult {
+  fields: JourneyFields;
+  /** What `updateJourney` wrote, if it was called. The journey's listener can lag behind it. */
+  update?: { edit: JourneyEdit; version: number };
+}
+
 /** Returns a function that saves the form: as an edit of `original`, or as a new journey when that is null. */
 export function useJourneyWriter(journeyId: string, original: JourneyWithContact | null) {
   const { callFunction } = useRuntime();
   // A request with no response may have been applied, so later edits are compared with its fields too.
   const baselinesRef = useRef<JourneyFields[]>(original ? [original] : []);
 
-  async function updateJourney(fields: JourneyFields, version: number, conflictIds?: string[]): Promise<void> {
+  async function updateJourney(fields: JourneyFields, version: number, conflictIds?: string[]): Promise<SaveResult> {
     const edit = buildJourneyEdit(baselinesRef.current, fields);
-    if (Object.keys(edit).length === 0) return;
-    await callFunction('updateJourney', {
+    if (Object.keys(edit).length === 0) return { fields };
+    const response = await callFunction('updateJourney', {
       journey_id: journeyId,
       version,
       journey_fields: edit,
       confirmed_conflict_ids: conflictIds,
     });
+    return { fields, update: { edit, version: response.version } };
   }
 
   /** Where an earlier attempt created the journey, what has been typed since is saved as an edit. */
-  async function createJourney(fields: JourneyFields, conflictIds?: string[]): Promise<void> {
+  async function createJourney(fields: JourneyFields, conflictIds?: string[]): Promise<SaveResult> {
     try {
       const { version } = await callFunction('createJourney', { journey_id: journeyId, journey_fields: fields });
-      if (version > INITIAL_JOURNEY_VERSION) await updateJourney(fields, version, conflictIds);
+      return version > INITIAL_JOURNEY_VERSION ? await updateJourney(fields, version, conflictIds) : { fields };
     } catch (error) {
       const existsWithOtherFields = isRefusal(error, 'invalid_request') && error.details.field === 'journey_id';
       if (!existsWithOtherFields || baselinesRef.current.length === 0) throw error;
-      await updateJourney(fields, INITIAL_JOURNEY_VERSION);
+      return updateJourney(fields, INITIAL_JOURNEY_VERSION);
     }
   }
 
-  return async (fields: JourneyFields, { version, conflictIds }: SaveConfirmations): Promise<void> => {
+  return async (fields: JourneyFields, { version, conflictIds }: SaveConfirmations): Promise<SaveResult> => {
     try {
-      if (original) await updateJourney(fields, version ?? original.version, conflictIds);
-      else await createJourney(fields, conflictIds);
+      if (original) return await updateJourney(fields, version ?? original.version, conflictIds);
+      return await createJourney(fields, conflictIds);
     } catch (error) {
       if (error instanceof ConnectionError) baselinesRef.current.push(fields);
       throw error;

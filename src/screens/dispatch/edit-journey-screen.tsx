@@ -1,27 +1,36 @@
+import { applyJourneyEdit, getJourneyDetails } from '@landau/domain';
 import { useState } from 'react';
 
 import { Screen } from '@/components/common/screen';
-import { JourneyForm } from '@/components/dispatch/journey-form';
 import { JourneyFallback } from '@/components/dispatch/journey-fallback';
+import { JourneyForm } from '@/components/journey-form/journey-form';
+import { useFormatter } from '@/context/formatter-context';
 import { useJourneyWithContact } from '@/hooks/dispatch/use-dispatch-journey';
+import type { SaveResult } from '@/hooks/dispatch/use-journey-writer';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
+import { formatTimeAndPickup } from '@/utils/text/journey';
 import { showToast } from '@/utils/toast';
 
 export function EditJourneyScreen({ navigation, route }: RootScreenProps<'EditJourney'>) {
   const { journeyId } = route.params;
+  const formatter = useFormatter();
   const result = useJourneyWithContact(journeyId);
   // The form stays on the first state that loads, so a later change never replaces what is being typed.
   const [original, setOriginal] = useState(result.data);
   if (!original && result.data) setOriginal(result.data);
 
-  function handleSaved(): void {
-    showToast({ title: translate('dispatch.form.saved') });
-    navigation.goBack();
+  function handleSaved({ fields, update }: SaveResult, shouldReassign: boolean): void {
+    const body = formatTimeAndPickup(getJourneyDetails(fields), formatter);
+    if (update) showToast({ tone: 'success', title: translate('journeyForm.saved'), body });
+    if (!shouldReassign || !result.data) return navigation.goBack();
+
+    const savedFields = update && { ...applyJourneyEdit(result.data, update.edit), version: update.version };
+    navigation.replace('AssignJourney', { journey: { ...result.data, ...savedFields } });
   }
 
   return (
-    <Screen title={translate('dispatch.form.editTitle')}>
+    <Screen title={translate('journeyForm.editTitle')}>
       {original ? (
         <JourneyForm journeyId={journeyId} original={original} current={result.data} onSaved={handleSaved} />
       ) : (

@@ -1,26 +1,15 @@
-import {
-  formatFareInput,
-  isPickupTimeAllowed,
-  normalizeTypedText,
-  parseCoordinates,
-  parseFare,
-  type WallTime,
-  type ZonedCalendar,
-} from '@landau/domain';
+import { FlightNumberSchema, formatFareInput, LIMITS, normalizeTypedText, parseFare } from '@landau/domain';
 import * as v from 'valibot';
 
 import { translate, type TranslationKey } from '@/locales/translate';
 
 import { getLengthError } from '../text/error';
+import { isDistanceUnconfirmed, type AddressInput } from './address-input';
+import { parsePickupTime, type PickupTimeContext, type PickupTimeInput } from './pickup-time-input';
 
 // Each schema turns what the owner entered into a request's value, or into the message to show beside the field.
 
 const EXAMPLE_FARE_MINOR = 125_000;
-
-export interface PickupTimeInput extends WallTime {
-  /** The stored pickup time, or the owner's choice where clocks repeat. Null after a change of date or time. */
-  instantMs: number | null;
-}
 
 type ParseResult<Value> = { value: Value } | { message: string };
 
@@ -50,7 +39,7 @@ export function createIntegerInputSchema(minimum: number, maximum: number) {
     const digits = normalizeTypedText(text);
     const value = Number(digits);
     const isValid = /^\d+$/.test(digits) && value >= minimum && value <= maximum;
-    return isValid ? { value } : { message: translate('dispatch.form.errors.integer', { minimum, maximum }) };
+    return isValid ? { value } : { message: translate('journeyForm.errors.integer', { minimum, maximum }) };
   });
 }
 
@@ -59,28 +48,35 @@ export function createFareInputSchema(currency: string) {
     const result = parseFare(text, currency);
     if ('fareMinor' in result) return { value: result.fareMinor };
     const example = formatFareInput(EXAMPLE_FARE_MINOR, currency);
-    return { message: translate(`dispatch.form.errors.fare.${result.error}`, { currency, example }) };
+    return { message: translate(`journeyForm.errors.fare.${result.error}`, { currency, example }) };
   });
 }
 
-/** Yields null for a field that was never typed in, and null degrees for one that was emptied. */
-export const CoordinatesInputSchema = v.nullable(
-  createParserSchema((text: string): ParseResult<{ lat: number | null; lng: number | null }> => {
-    const value = text.trim() === '' ? { lat: null, lng: null } : parseCoordinates(text);
-    return value ? { value } : { message: translate('dispatch.form.errors.coordinates') };
-  }),
-);
+export function createAddressInputSchema(requiredKey?: TranslationKey) {
+  return v.pipe(
+    createParserSchema(({ text }: AddressInput) => ({ value: text })),
+    createTextInputSchema(LIMITS.maxAddressLength, requiredKey),
+  );
+}
 
-/** `storedTimeMs` stays valid however old it is, so an overdue journey can still be edited. */
-export function createPickupTimeInputSchema(calendar: ZonedCalendar, nowMs: number, storedTimeMs?: number) {
+export function createDistanceConfirmationSchema(distanceKm: number | null) {
+  return v.pipe(
+    v.nullable(v.number()),
+    v.check(
+      (confirmedKm) => !isDistanceUnconfirmed(distanceKm, confirmedKm),
+      translate('journeyForm.errors.distanceUnconfirmed'),
+    ),
+  );
+}
+
+export const FlightNumberInputSchema = createParserSchema((text: string): ParseResult<string | null> => {
+  const result = v.safeParse(FlightNumberSchema, text);
+  return result.success ? { value: result.output } : { message: translate('journeyForm.errors.flightNumber') };
+});
+
+export function createPickupTimeInputSchema(context: PickupTimeContext) {
   return createParserSchema((input: PickupTimeInput): ParseResult<number> => {
-    if (input.date === '') return { message: translate('dispatch.form.errors.dateRequired') };
-    if (input.time === '') return { message: translate('dispatch.form.errors.timeRequired') };
-
-    const [value, repeatedValue] = input.instantMs === null ? calendar.findInstants(input) : [input.instantMs];
-    if (value === undefined) return { message: translate('dispatch.form.errors.timeSkipped') };
-    if (repeatedValue !== undefined) return { message: translate('dispatch.form.errors.occurrenceRequired') };
-    if (value === storedTimeMs || isPickupTimeAllowed(value, nowMs)) return { value };
-    return { message: translate(`dispatch.form.errors.${value < nowMs ? 'timeTooEarly' : 'timeTooLate'}`) };
+    const { timeMs, error } = parsePickupTime(input, context);
+    return error ? { message: translate(`journeyForm.errors.${error}`) } : { value: timeMs };
   });
 }

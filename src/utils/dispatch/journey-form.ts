@@ -1,9 +1,9 @@
 import {
-  ENDPOINTS,
   formatFareInput,
-  getEndpointCoordinates,
   LIMITS,
-  type Endpoint,
+  listChangedEndpoints,
+  listEndpointFields,
+  JOURNEY_TYPES,
   type Journey,
   type JourneyContact,
   type JourneyEdit,
@@ -11,45 +11,67 @@ import {
   type OperatorSettings,
   type ZonedCalendar,
 } from '@landau/domain';
+import type { Control } from 'react-hook-form';
 import * as v from 'valibot';
 
 import {
-  CoordinatesInputSchema,
+  createAddressInput,
+  getInputCoordinates,
+  getInputDistanceKm,
+  getStoredAddressInput,
+  type AddressInput,
+} from './address-input';
+import {
+  createAddressInputSchema,
+  createDistanceConfirmationSchema,
   createFareInputSchema,
   createIntegerInputSchema,
   createPickupTimeInputSchema,
   createTextInputSchema,
+  FlightNumberInputSchema,
 } from './field-schemas';
+import type { PickupTimeContext } from './pickup-time-input';
 
 export type JourneyWithContact = Journey & JourneyContact;
 
-interface FormContext {
-  calendar: ZonedCalendar;
-  currency: string;
-  nowMs: number;
-  storedPickupTimeMs?: number;
+/** The values on which the rules of other fields depend. */
+interface RouteValues {
+  journey_type: Journey['journey_type'];
+  pickup_address: AddressInput;
+  dest_address: AddressInput;
 }
 
-export function createJourneyFormSchema({ calendar, currency, nowMs, storedPickupTimeMs }: FormContext) {
+export function createJourneyFormSchema(context: PickupTimeContext & { currency: string }, route: RouteValues) {
+  const { currency } = context;
+  const [pickup, destination] = [getInputCoordinates(route.pickup_address), getInputCoordinates(route.dest_address)];
+  const needsDestination = route.journey_type === 'transfer' || destination !== null;
+
   return v.pipe(
     v.object({
-      pickup_time: createPickupTimeInputSchema(calendar, nowMs, storedPickupTimeMs),
-      pickup_address: createTextInputSchema(LIMITS.maxAddressLength, 'dispatch.form.errors.pickupRequired'),
-      pickup_coordinates: CoordinatesInputSchema,
-      dest_address: createTextInputSchema(LIMITS.maxAddressLength, 'dispatch.form.errors.destinationRequired'),
-      dest_coordinates: CoordinatesInputSchema,
+      journey_type: v.picklist(JOURNEY_TYPES),
+      pickup_time: createPickupTimeInputSchema(context),
+      pickup_address: createAddressInputSchema('journeyForm.errors.pickupRequired'),
+      dest_address: createAddressInputSchema(needsDestination ? 'journeyForm.errors.destinationRequired' : undefined),
+      confirmed_distance_km: createDistanceConfirmationSchema(
+        getInputDistanceKm(route.pickup_address, route.dest_address),
+      ),
       duration_minutes: createIntegerInputSchema(LIMITS.minDurationMinutes, LIMITS.maxDurationMinutes),
-      passenger_name: createTextInputSchema(LIMITS.maxNameLength, 'dispatch.form.errors.nameRequired'),
-      passenger_phone: createTextInputSchema(LIMITS.maxPhoneLength, 'dispatch.form.errors.phoneRequired'),
+      flight_number: FlightNumberInputSchema,
+      passenger_name: createTextInputSchema(LIMITS.maxNameLength, 'journeyForm.errors.nameRequired'),
+      sign_name: createTextInputSchema(LIMITS.maxNameLength),
+      passenger_phone: createTextInputSchema(LIMITS.maxPhoneLength, 'journeyForm.errors.phoneRequired'),
       passengers: createIntegerInputSchema(LIMITS.minPassengers, LIMITS.maxPassengers),
       vehicle_class: v.string(),
       fare_minor: createFareInputSchema(currency),
       notes: createTextInputSchema(LIMITS.maxNotesLength),
     }),
-    v.transform(({ pickup_coordinates: pickup, dest_coordinates: destination, ...fields }): JourneyFields => ({
+    v.transform(({ confirmed_distance_km, ...fields }): JourneyFields => ({
       ...fields,
-      ...(pickup && { pickup_lat: pickup.lat, pickup_lng: pickup.lng }),
-      ...(destination && { dest_lat: destination.lat, dest_lng: destination.lng }),
+      pickup_lat: pickup?.lat ?? null,
+      pickup_lng: pickup?.lng ?? null,
+      dest_lat: destination?.lat ?? null,
+      dest_lng: destination?.lng ?? null,
+      sign_name: fields.sign_name || null,
       currency,
     })),
   );
@@ -57,16 +79,19 @@ export function createJourneyFormSchema({ calendar, currency, nowMs, storedPicku
 
 export type JourneyFormValues = v.InferInput<ReturnType<typeof createJourneyFormSchema>>;
 export type JourneyFormField = keyof JourneyFormValues;
+export type JourneyFormControl = Control<JourneyFormValues, unknown, JourneyFields>;
 
 /** In display order. */
 export const JOURNEY_FORM_FIELDS: JourneyFormField[] = [
+  'journey_type',
   'pickup_time',
   'pickup_address',
-  'pickup_coordinates',
   'dest_address',
-  'dest_coordinates',
+  'confirmed_distance_km',
   'duration_minutes',
+  'flight_number',
   'passenger_name',
+  'sign_name',
   'passenger_phone',
   'passengers',
   'vehicle_class',
@@ -76,13 +101,15 @@ export const JOURNEY_FORM_FIELDS: JourneyFormField[] = [
 
 export function getNewFormValues(operator: OperatorSettings, today: string): JourneyFormValues {
   return {
+    journey_type: 'transfer',
     pickup_time: { date: today, time: '', instantMs: null },
-    pickup_address: '',
-    pickup_coordinates: null,
-    dest_address: '',
-    dest_coordinates: null,
-    duration_minutes: '60',
+    pickup_address: createAddressInput('', null),
+    dest_address: createAddressInput('', null),
+    confirmed_distance_km: null,
+    duration_minutes: '',
+    flight_number: '',
     passenger_name: '',
+    sign_name: '',
     passenger_phone: '',
     passengers: '1',
     vehicle_class: operator.vehicle_classes[0] ?? '',
@@ -92,14 +119,17 @@ export function getNewFormValues(operator: OperatorSettings, today: string): Jou
 }
 
 export function getStoredFormValues(journey: JourneyWithContact, calendar: ZonedCalendar): JourneyFormValues {
+  const [pickup, destination] = [getStoredAddressInput(journey, 'pickup'), getStoredAddressInput(journey, 'dest')];
   return {
+    journey_type: journey.journey_type,
     pickup_time: { ...calendar.getWallTime(journey.pickup_time), instantMs: journey.pickup_time },
-    pickup_address: journey.pickup_address,
-    pickup_coordinates: null,
-    dest_address: journey.dest_address,
-    dest_coordinates: null,
+    pickup_address: pickup,
+    dest_address: destination,
+    confirmed_distance_km: getInputDistanceKm(pickup, destination),
     duration_minutes: String(journey.duration_minutes),
+    flight_number: journey.flight_number ?? '',
     passenger_name: journey.passenger_name,
+    sign_name: journey.sign_name ?? '',
     passenger_phone: journey.passenger_phone,
     passengers: String(journey.passengers),
     vehicle_class: journey.vehicle_class,
@@ -108,23 +138,13 @@ export function getStoredFormValues(journey: JourneyWithContact, calendar: Zoned
   };
 }
 
-/** Formats the coordinates that `journey` keeps if `address` is saved without any. A changed address keeps none. */
-export function formatRetainedCoordinates(journey: Journey | null, endpoint: Endpoint, address: string): string {
-  if (journey?.[`${endpoint}_address`] !== address.trim()) return '';
-  const coordinates = getEndpointCoordinates(journey, endpoint);
-  return coordinates ? `${coordinates.lat}, ${coordinates.lng}` : '';
-}
-
 /** Returns the fields of `next` that differ from any of `baselines`, which are the states the server may hold. */
 export function buildJourneyEdit(baselines: JourneyFields[], next: JourneyFields): JourneyEdit {
-  const isChanged = (field: keyof JourneyFields) => baselines.some((baseline) => baseline[field] !== next[field]);
-  // The server clears the coordinates of a changed address, unless the same edit has them.
-  const coordinateFields: string[] = ENDPOINTS.flatMap((endpoint) => {
-    const pair = [`${endpoint}_lat`, `${endpoint}_lng`] as const;
-    return isChanged(`${endpoint}_address`) || pair.some(isChanged) ? pair : [];
-  });
-
   const fields = Object.keys(next) as (keyof JourneyFields)[];
-  const editedFields = fields.filter((field) => isChanged(field) || coordinateFields.includes(field));
+  const editedFields = baselines.flatMap((baseline) => [
+    ...fields.filter((field) => baseline[field] !== next[field]),
+    // An address and its coordinates are sent together, so that a concurrent edit cannot separate them.
+    ...listChangedEndpoints(baseline, next).flatMap(listEndpointFields),
+  ]);
   return Object.fromEntries(editedFields.map((field) => [field, next[field]]));
 }

@@ -1,30 +1,34 @@
 import type { WallTime } from '@landau/domain';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
 import { useServices } from '@/context/services-context';
 import { translate } from '@/locales/translate';
-import type { PickupTimeInput } from '@/utils/dispatch/field-schemas';
+import type { JourneyFormControl } from '@/utils/dispatch/journey-form';
 
 import { Banner } from '../common/banner';
 import { RadioGroup } from '../common/choice-row';
 import { ErrorHint } from '../common/hint';
+import { PastPickupQuestion } from './past-pickup-question';
 
 const MODES = ['date', 'time'] as const;
 
 interface PickupTimeFieldProps {
-  value: PickupTimeInput;
-  error: string | undefined;
-  onChange(value: PickupTimeInput): void;
+  control: JourneyFormControl;
+  storedPickupTimeMs: number | undefined;
 }
 
-export function PickupTimeField({ value, error, onChange }: PickupTimeFieldProps) {
+export function PickupTimeField({ control, storedPickupTimeMs }: PickupTimeFieldProps) {
+  const { field, fieldState } = useController({ control, name: 'pickup_time' });
+  const { value, onChange } = field;
+  const error = fieldState.error?.message;
   const { DateTimeField } = useServices().views;
   const instants = useFormatter().calendar.findInstants(value);
 
   function changePart(mode: keyof WallTime, text: string): void {
-    if (text !== value[mode]) onChange({ ...value, [mode]: text, instantMs: null });
+    if (text !== value[mode]) onChange({ date: value.date, time: value.time, [mode]: text, instantMs: null });
   }
 
   return (
@@ -33,25 +37,26 @@ export function PickupTimeField({ value, error, onChange }: PickupTimeFieldProps
         <DateTimeField
           key={mode}
           mode={mode}
-          label={translate(`dispatch.form.${mode}`)}
+          label={translate(`journeyForm.${mode}`)}
           value={value[mode]}
           hasError={error !== undefined}
           onChange={(text) => changePart(mode, text)}
         />
       ))}
       {instants.length > 1 && (
-        <Banner tone="warning" icon="time" title={translate('dispatch.form.timeRepeats')}>
+        <Banner tone="warning" icon="time" title={translate('journeyForm.timeRepeats')}>
           <RadioGroup
-            label={translate('dispatch.form.timeRepeats')}
+            label={translate('journeyForm.timeRepeats')}
             options={instants}
             selectedOption={value.instantMs}
             getOptionLabel={(instantMs) =>
-              translate(`dispatch.form.${instantMs === instants[0] ? 'first' : 'second'}Occurrence`)
+              translate(`journeyForm.${instantMs === instants[0] ? 'first' : 'second'}Occurrence`)
             }
             onSelect={(instantMs) => onChange({ ...value, instantMs })}
           />
         </Banner>
       )}
+      <PastPickupQuestion value={value} storedPickupTimeMs={storedPickupTimeMs} onChange={onChange} />
       <ErrorHint text={error} />
     </View>
   );

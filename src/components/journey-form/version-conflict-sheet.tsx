@@ -8,7 +8,7 @@ import { formatStatus } from '@/utils/text/journey';
 import { describeChanges } from '@/utils/text/notice';
 
 import { LabelledValue } from '../common/labelled-value';
-import { RequestSheet } from './request-sheet';
+import { RequestSheet } from '../dispatch/request-sheet';
 
 interface VersionConflictSheetProps {
   original: JourneyWithContact;
@@ -24,27 +24,25 @@ export function VersionConflictSheet({ original, current, onConfirm, onClose }: 
 
   return (
     <RequestSheet
-      title={translate('dispatch.form.changed.title')}
-      description={translate('dispatch.form.changed.help')}
-      confirmLabel={translate('dispatch.form.changed.confirm')}
+      title={translate('journeyForm.changed.title')}
+      description={translate('journeyForm.changed.help')}
+      confirmLabel={translate('journeyForm.changed.confirm')}
       onConfirm={() => onConfirm(current.version)}
       onClose={onClose}
     >
-      <LabelledValue label={translate('dispatch.journey.status')} value={formatStatus(current.status)} />
+      <LabelledValue label={translate('journeyForm.changed.status')} value={formatStatus(current.status)} />
       {current.driver_id !== null && (
-        <LabelledValue label={translate('dispatch.journey.driver')} value={getDriverName(current.driver_id)} />
+        <LabelledValue label={translate('journeyForm.changed.driver')} value={getDriverName(current.driver_id)} />
       )}
       {changes.map(({ label, values }) => (
         <LabelledValue
           key={label}
           label={label}
-          value={
-            values ? translate('dispatch.form.changed.values', values) : translate('dispatch.form.changed.noValues')
-          }
+          value={values ? translate('journeyForm.changed.values', values) : translate('journeyForm.changed.noValues')}
         />
       ))}
       {current.passenger_phone !== original.passenger_phone && (
-        <LabelledValue label={translate('dispatch.form.labels.passenger_phone')} value={current.passenger_phone} />
+        <LabelledValue label={translate('journeyForm.labels.passenger_phone')} value={current.passenger_phone} />
       )}
     </RequestSheet>
   );
