@@ -6,10 +6,14 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ConnectionError, isRefusal } from '@/api-client/errors';
 import { SPACING } from '@/constants/layout';
 import { useIsMotionReduced } from '@/context/reduced-motion-context';
-import { useJourneyForm } from '@/hooks/dispatch/use-journey-form';
-import type { SaveResult } from '@/hooks/dispatch/use-journey-writer';
+import { useJourneyForm, type SaveResult } from '@/hooks/dispatch/use-journey-form';
 import { translate, type TranslationKey } from '@/locales/translate';
-import { JOURNEY_FORM_FIELDS, type JourneyFormField, type JourneyWithContact } from '@/utils/dispatch/journey-form';
+import {
+  applyFormFields,
+  JOURNEY_FORM_FIELDS,
+  type JourneyFormField,
+  type JourneyWithContact,
+} from '@/utils/dispatch/journey-form';
 import { getActionFailureText } from '@/utils/text/dispatch';
 
 import { ScrollContent } from '../common/screen-frame';
@@ -43,8 +47,8 @@ interface JourneyFormProps {
 }
 
 export function JourneyForm({ journeyId, original = null, current, onSaved }: JourneyFormProps) {
-  const { form, submission, saveResult, currency } = useJourneyForm(journeyId, original);
-  const { errors, isDirty, submitCount } = form.formState;
+  const { form, submission, submittedFields, saveResult, currency } = useJourneyForm(journeyId, original);
+  const { errors, isDirty, isSubmitting, submitCount } = form.formState;
   const isMotionReduced = useIsMotionReduced();
   const [shouldReassign, setShouldReassign] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -52,7 +56,7 @@ export function JourneyForm({ journeyId, original = null, current, onSaved }: Jo
   const invalidFields = JOURNEY_FORM_FIELDS.filter((name) => errors[name]);
   const getLabel = (name: JourneyFormField) => translate(`journeyForm.labels.${name}`, { currency });
   const [firstInvalidField] = invalidFields;
-  const isSaving = submission.isPending || saveResult !== null;
+  const isSaving = isSubmitting || saveResult !== null;
   const isClosed = current === null || (current !== undefined && !isActionAllowed('update', current.status));
   const canUndoStart = current && isActiveStatus(current.status) && isActionAllowed('reassign', current.status);
 
@@ -115,6 +119,9 @@ export function JourneyForm({ journeyId, original = null, current, onSaved }: Jo
 
       <ScheduleConflictSheet
         error={submission.error}
+        candidate={
+          original && current && submittedFields ? applyFormFields(current, original, submittedFields) : undefined
+        }
         confirmLabel={translate('journeyForm.saveAnyway')}
         onConfirm={(conflictIds) => submission.mutate({ conflictIds })}
         onClose={submission.reset}

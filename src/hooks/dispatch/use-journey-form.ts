@@ -18,7 +18,13 @@ import {
 
 import { useOperator } from '../use-account';
 import { useExclusiveMutation } from '../use-exclusive-mutation';
-import { useJourneyWriter, type SaveConfirmations, type SaveResult } from './use-journey-writer';
+import { useJourneyWriter, type SaveConfirmations } from './use-journey-writer';
+
+export interface SaveResult {
+  fields: JourneyFields;
+  /** Null when no field had changed. */
+  version: number | null;
+}
 
 /** The state of the form that edits `original`, or creates a journey when that is null. */
 export function useJourneyForm(journeyId: string, original: JourneyWithContact | null) {
@@ -27,6 +33,7 @@ export function useJourneyForm(journeyId: string, original: JourneyWithContact |
   const operator = useOperator();
   const writeJourney = useJourneyWriter(journeyId, original);
   const [confirmedVersion, setConfirmedVersion] = useState<number>();
+  const [submittedFields, setSubmittedFields] = useState<JourneyFields>();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
   const { currency } = original ?? operator;
 
@@ -42,8 +49,9 @@ export function useJourneyForm(journeyId: string, original: JourneyWithContact |
     // A schedule conflict is confirmed for one attempt only, since the times can change before the next.
     const confirmations = { version: confirmedVersion, ...newConfirmations };
     setConfirmedVersion(confirmations.version);
+    setSubmittedFields(fields);
     try {
-      setSaveResult(await writeJourney(fields, confirmations));
+      setSaveResult({ fields, version: await writeJourney(fields, confirmations) });
     } catch (error) {
       if (!isRefusal(error, 'invalid_request')) throw error;
       const { field, phone_error: phoneError } = error.details;
@@ -60,5 +68,5 @@ export function useJourneyForm(journeyId: string, original: JourneyWithContact |
     form.handleSubmit((fields) => saveFields(fields, newConfirmations))(),
   );
 
-  return { form, submission, saveResult, currency };
+  return { form, submission, submittedFields, saveResult, currency };
 }

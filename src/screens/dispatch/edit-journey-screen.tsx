@@ -1,4 +1,4 @@
-import { applyJourneyEdit, getJourneyDetails } from '@landau/domain';
+import { getJourneyDetails } from '@landau/domain';
 import { useState } from 'react';
 
 import { Screen } from '@/components/common/screen';
@@ -6,9 +6,10 @@ import { JourneyFallback } from '@/components/dispatch/journey-fallback';
 import { JourneyForm } from '@/components/journey-form/journey-form';
 import { useFormatter } from '@/context/formatter-context';
 import { useJourneyWithContact } from '@/hooks/dispatch/use-dispatch-journey';
-import type { SaveResult } from '@/hooks/dispatch/use-journey-writer';
+import type { SaveResult } from '@/hooks/dispatch/use-journey-form';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
+import { applyFormFields } from '@/utils/dispatch/journey-form';
 import { formatTimeAndPickup } from '@/utils/text/journey';
 import { showToast } from '@/utils/toast';
 
@@ -20,13 +21,14 @@ export function EditJourneyScreen({ navigation, route }: RootScreenProps<'EditJo
   const [original, setOriginal] = useState(result.data);
   if (!original && result.data) setOriginal(result.data);
 
-  function handleSaved({ fields, update }: SaveResult, shouldReassign: boolean): void {
+  function handleSaved({ fields, version }: SaveResult, shouldReassign: boolean): void {
     const body = formatTimeAndPickup(getJourneyDetails(fields), formatter);
-    if (update) showToast({ tone: 'success', title: translate('journeyForm.saved'), body });
-    if (!shouldReassign || !result.data) return navigation.goBack();
+    if (version !== null) showToast({ tone: 'success', title: translate('journeyForm.saved'), body });
+    if (!shouldReassign || !original || !result.data) return navigation.goBack();
 
-    const savedFields = update && { ...applyJourneyEdit(result.data, update.edit), version: update.version };
-    navigation.replace('AssignJourney', { journey: { ...result.data, ...savedFields } });
+    // The journey's listener can lag behind the response.
+    const journey = { ...applyFormFields(result.data, original, fields), version: version ?? result.data.version };
+    navigation.replace('AssignJourney', { journey });
   }
 
   return (

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Screen } from '@/components/common/screen';
 import { JourneyForm } from '@/components/journey-form/journey-form';
 import { useFormatter } from '@/context/formatter-context';
-import type { SaveResult } from '@/hooks/dispatch/use-journey-writer';
+import type { SaveResult } from '@/hooks/dispatch/use-journey-form';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
 import { formatTimeAndPickup } from '@/utils/text/journey';

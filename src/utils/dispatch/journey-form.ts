@@ -1,9 +1,10 @@
 import {
+  applyJourneyEdit,
   formatFareInput,
+  JOURNEY_TYPES,
   LIMITS,
   listChangedEndpoints,
   listEndpointFields,
-  JOURNEY_TYPES,
   type Journey,
   type JourneyContact,
   type JourneyEdit,
@@ -147,4 +148,9 @@ export function buildJourneyEdit(baselines: JourneyFields[], next: JourneyFields
     ...listChangedEndpoints(baseline, next).flatMap(listEndpointFields),
   ]);
   return Object.fromEntries(editedFields.map((field) => [field, next[field]]));
+}
+
+/** Returns `current` as it is after a form that opened on `original` has saved `fields`. */
+export function applyFormFields(current: Journey, original: JourneyWithContact, fields: JourneyFields): Journey {
+  return { ...current, ...applyJourneyEdit(current, buildJourneyEdit([original], fields)) };
 }

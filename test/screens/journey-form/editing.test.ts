@@ -61,6 +61,7 @@ test("a duration that conflicts with the driver's next journey is saved after co
   );
   await fillForm({ 'Duration in minutes': '170' });
   await saveChanges(server);
+  await screen.findByRole('heading', { name: /Priya Nair could be late/ });
 
   expect(await captureRequest(server.callables.updateJourney, 'Save anyway')).toMatchObject({
     journey_fields: { duration_minutes: 170 },
@@ -87,10 +88,10 @@ describe('a running trip', () => {
     await fillForm({ 'Pickup date': '2027-01-29' });
 
     const update = await captureRequest(server.callables.updateJourney, 'Save and reassign');
-    await pressControl('radio', /^Priya Nair/);
+    await pressControl('radio', /Priya Nair/);
     await pressButton('Continue');
     await typeText(/REASSIGN/, 'REASSIGN');
-    const reassignment = await captureRequest(server.callables.reassignJourney, /^(Reassign|Stop|Undo)/);
+    const reassignment = await captureRequest(server.callables.reassignJourney, 'Confirm');
 
     expect(update.journey_fields).toEqual({ pickup_time: getOperatorTime(21, '10:25') });
     expect(reassignment).toMatchObject({ driver_id: journey.driver_id, version: journey.version + 1 });
