@@ -109,7 +109,7 @@ test('nobody is listed as free while the journeys load', async () => {
 });
 
 test('when a journey cannot be read, known conflicts stay and nobody is called free', async () => {
-  const unreadableJourney = buildNeighbour('14:00', { driver_id: 'sofia', duration_minutes: 'long' });
+  const unreadableJourney = { ...buildNeighbour('14:00', { driver_id: 'sofia' }), duration_minutes: 'long' };
   await launchOnJourney(buildCandidate(), { journeys: [buildNeighbour('14:30'), unreadableJourney] });
 
   await pressButton('Offer');
