@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakePushService, FAKE_PUSH_TOKEN } from '../../../dev/stand-ins/push';
-import { createRefusal, launchOnData, openTab, pressButton, USER_ID } from '../../support/screens';
+import { createFakePushService, FAKE_PUSH_TOKEN } from '../../dev/stand-ins/push';
+import { createRefusal, launchOnData, openTab, pressButton, USER_ID } from '../support/screens';
 
 const getProfileToken = ({ server }) => server.getDocument(`profiles/${USER_ID}`).push_token;
 

@@ -185,6 +185,8 @@ describe('a delayed push is sent only while it is true', () => {
     ['no_driver_near_pickup', getPickupFields(50), { ...getPickupFields(50), status: 'offered', driver_id: null }],
     ['not_started', { ...getPickupFields(10), status: 'en_route_pickup' }, getPickupFields(10)],
   ])("the owners' %s push is dropped with %j", async (pushType, staleFields, currentFields) => {
+    // Another file's run of sendDispatchAlerts can deliver a newer push about this journey.
+    jest.replaceProperty(collections, 'sentPushes', firestore.collection(`sentPushes-${randomUUID()}`));
     const journey = await createAssignedJourney(owner, driver);
     await runTransaction(async (context) => enqueueOwnerPush(context, pushType, journey));
 
