@@ -31,7 +31,12 @@ describe('assignJourney', () => {
     await expect(assignJourney(journey, drivers[0])).resolves.toEqual({ version: 3 });
 
     expect(await readJourney(journey.id)).toMatchObject({ status: 'assigned', driver_id: drivers[0].id });
-    expect(await queryByJourney('offers', journey, { withdrawal_reason: 'journey_assigned' })).toHaveLength(2);
+    expect(await queryByJourney('offers', journey, { withdrawal_reason: 'assigned_directly' })).toMatchObject([
+      { driver_id: drivers[0].id },
+    ]);
+    expect(await queryByJourney('offers', journey, { withdrawal_reason: 'journey_assigned' })).toMatchObject([
+      { driver_id: drivers[1].id },
+    ]);
     expect(await queryByJourney('changeNotices', journey)).toMatchObject([
       { notice_type: 'assigned', driver_id: drivers[0].id, changes: [] },
     ]);

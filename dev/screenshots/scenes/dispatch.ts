@@ -5,14 +5,22 @@ import { TEST_LOGINS, type TestLogin } from '../../seed/logins';
 import { openRow } from '../page-layout';
 import type { SceneContext } from '../scene-capture';
 
-async function selectDriver(page: Page, role: 'radio' | 'checkbox', login: TestLogin): Promise<void> {
-  await page.getByRole(role, { name: login.displayName }).click();
+async function selectDriver(page: Page, login: TestLogin): Promise<void> {
+  await page.getByRole('radio', { name: login.displayName }).click();
+}
+
+async function openJourney(page: Page, passengerName: string): Promise<void> {
+  await fillField(page, 'Find a journey', passengerName);
+  await pressButton(page, new RegExp(`^${passengerName}, `));
 }
 
 export async function captureDispatch({ page, captureScene }: SceneContext): Promise<void> {
   await openTab(page, 'Dispatch');
   await waitForText(page, 'Needs you');
   await captureScene('dispatch');
+
+  await fillField(page, 'Find a journey', TEST_LOGINS.driver2.displayName);
+  await captureScene('dispatch-search');
 
   await pressButton(page, /Driver asked to be taken off/);
   await waitForText(page, '+44');
@@ -44,23 +52,26 @@ export async function captureJourneyForm({ page, captureScene }: SceneContext): 
 }
 
 export async function captureAssigning({ page, captureScene }: SceneContext): Promise<void> {
-  await openRow(page, '£160.00, Offered');
+  await openJourney(page, 'Diego Alvarez');
   await waitForText(page, 'Declined: Too far away');
   await captureScene('dispatch-journey-declined', { scrollPosition: 'end' });
 
   await pressButton(page, 'Offer again');
-  await selectDriver(page, 'checkbox', TEST_LOGINS.driver);
+  await pressButton(page, /^Select all/);
   await captureScene('dispatch-offer');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
-  await openRow(page, '£120.00, Offered');
+  await openJourney(page, 'Jorge Pereira');
+  await waitForText(page, 'Waiting. Expires');
+  await captureScene('dispatch-journey-offered', { scrollPosition: 'end' });
+
   await pressButton(page, 'Assign');
-  await selectDriver(page, 'radio', TEST_LOGINS.driver);
+  await selectDriver(page, TEST_LOGINS.driver);
   await captureScene('dispatch-assign');
 
   await pressButton(page, /^Assign to/);
-  await waitForText(page, 'Canary Wharf to Gatwick');
+  await waitForText(page, 'could be late');
   await captureScene('dispatch-assign-conflict-sheet');
   await pressButton(page, 'Go back');
   await pressButton(page, 'Back');
@@ -77,7 +88,7 @@ export async function captureReassigning({ page, captureScene }: SceneContext): 
   await captureScene('dispatch-journey-running');
 
   await pressButton(page, 'Reassign');
-  await selectDriver(page, 'radio', TEST_LOGINS.driver4);
+  await selectDriver(page, TEST_LOGINS.driver4);
   await captureScene('dispatch-reassign');
 
   await pressButton(page, 'Continue');
