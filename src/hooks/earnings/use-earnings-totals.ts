@@ -44,7 +44,7 @@ export function useEarningsTotals() {
   return {
     weekTotal,
     monthTotal,
-    fetchedAtMs: (weekTotal ?? monthTotal) && result?.fetchedAtMs,
+    fetchedAtMs: result?.fetchedAtMs,
     /** The server cannot be reached or has failed, so the totals are not being updated. The request is retried. */
     isStale: isError || isOffline || firstPage.error !== undefined,
   };

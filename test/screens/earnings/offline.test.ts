@@ -55,6 +55,12 @@ describe('after an offline restart', () => {
     expect(screen.getByLabelText('This month, Not available')).toBeOnTheScreen();
   });
 
+  test('the stored page gives its age when neither total is current', async () => {
+    await restartOffline(await launchOnLoadedEarnings(), '2027-02-01T12:00Z');
+
+    expect(screen.getByText(/^Last updated on Fri 8 Jan at 09:00/)).toBeOnTheScreen();
+  });
+
   test('a reconnect replaces the stored totals and page', async () => {
     const phone = await launchOnLoadedEarnings();
     await restartOffline(phone, '2027-01-09T12:00Z');
