@@ -17,7 +17,7 @@ function findInvalidJourneyPath(overrides) {
 test('verifyCode normalises the address and the code', () => {
   const request = v.parse(REQUEST_SCHEMAS.verifyCode, { email: ' Driver@Example.com ', code: '004-217' });
 
-  expect(request).toEqual({ email: 'driver@example.com', code: '004217' });
+  expect(request).toEqual({ email: 'driver@example.com', code: '004217', request_id: null });
 });
 
 test.each([undefined, null])('confirmed_conflict_ids of %s is an empty list', (value) => {

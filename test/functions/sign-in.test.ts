@@ -1,14 +1,16 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@landau/domain';
 import { signInWithCustomToken } from 'firebase/auth';
 
 import { createCaller } from '@/api-client/callables';
 
+import { getLoginCodeId } from '../../functions/src/sign-in/login-codes';
 import {
   CALL_TIMEOUT_MS,
   createTestConnection,
   createTestDriver,
+  createTestOwner,
   readDocument,
   readMails,
   readSignInCode,
@@ -17,10 +19,11 @@ import {
 import { collectOutcomes, expectRefusal } from './support/call-fixtures';
 
 const connection = createTestConnection();
-const call = createCaller(connection, null);
-const requestCode = (email) => call('requestCode', { email }, { timeoutMs: CALL_TIMEOUT_MS });
-const verifyCode = (email, code) => call('verifyCode', { email, code }, { timeoutMs: CALL_TIMEOUT_MS });
-const getLoginCodePath = (email) => `loginCodes/${createHash('sha256').update(email).digest('hex')}`;
+const callFunction = createCaller(connection, null);
+const requestCode = (email) => callFunction('requestCode', { email }, { timeoutMs: CALL_TIMEOUT_MS });
+const verifyCode = (email, code, requestId) =>
+  callFunction('verifyCode', { email, code, request_id: requestId }, { timeoutMs: CALL_TIMEOUT_MS });
+const getLoginCodePath = (email) => `loginCodes/${getLoginCodeId(email)}`;
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 async function issueCode(profileOverrides) {
@@ -64,11 +67,54 @@ test('only a hash of the code is stored, for ten minutes', async () => {
   expect(loginCode.expires_at).toBe(loginCode.requested_at[0] + 10 * MINUTE_MS);
 });
 
-test('a code works once', async () => {
+test.each([
+  [undefined, undefined],
+  [undefined, 'second'],
+  ['first', undefined],
+  ['first', 'second'],
+])('a code that request_id %s used is refused for request_id %s', async (firstRequestId, secondRequestId) => {
   const { email, code } = await issueCode();
-  await verifyCode(email, code);
+  await verifyCode(email, code, firstRequestId);
+
+  await expectRefusal(verifyCode(email, code, secondRequestId), 'code_invalid');
+});
+
+describe('a repeat with the same request_id', () => {
+  let email, code;
+  beforeEach(async () => {
+    ({ email, code } = await issueCode());
+    await verifyCode(email, code, 'request');
+  });
+
+  test('succeeds', async () => {
+    await expect(verifyCode(email, code, 'request')).resolves.toHaveProperty('token');
+  });
+
+  test('still needs the right code', async () => {
+    await expectRefusal(verifyCode(email, getWrongCode(code), 'request'), 'code_invalid');
+  });
+
+  test('is refused once the code has expired', async () => {
+    await writeDocument(getLoginCodePath(email), { expires_at: new Date() });
+
+    await expectRefusal(verifyCode(email, code, 'request'), 'code_expired');
+  });
+});
+
+test('the code of an earlier mail is invalid', async () => {
+  const { email, code } = await issueCode();
+  await writeDocument(getLoginCodePath(email), { requested_at: [] });
+  await requestCode(email);
 
   await expectRefusal(verifyCode(email, code), 'code_invalid');
+});
+
+test('only the fifth wrong code is reported as the last attempt', async () => {
+  const { email, code } = await issueCode();
+  await writeDocument(getLoginCodePath(email), { attempt_count: 3 });
+
+  await expectRefusal(verifyCode(email, getWrongCode(code)), 'code_invalid', { was_last_attempt: false });
+  await expectRefusal(verifyCode(email, getWrongCode(code)), 'code_invalid', { was_last_attempt: true });
 });
 
 test('a code that was never issued is invalid', async () => {
@@ -130,13 +176,13 @@ test('a new code has its own five attempts', async () => {
   await expect(verifyCode(email, await readSignInCode(email))).resolves.toHaveProperty('token');
 });
 
-test('signing in resets the rate limits', async () => {
+test.each([undefined, 'first'])('signing in with request_id %s allows a new code at once', async (requestId) => {
   const { email, code } = await issueCode();
-  await verifyCode(email, code);
+  await verifyCode(email, code, requestId);
 
   await requestCode(email);
 
-  expect(await readMails(email)).toHaveLength(2);
+  await expect(verifyCode(email, await readSignInCode(email), 'second')).resolves.toHaveProperty('token');
 });
 
 test('an address with no profile gets no mail, and the same responses as any other', async () => {
@@ -147,4 +193,37 @@ test('an address with no profile gets no mail, and the same responses as any oth
   for (let index = 0; index < 5; index += 1) await expectRefusal(verifyCode(email, '123456'), 'code_invalid');
   await expectRefusal(verifyCode(email, '123456'), 'attempts_exceeded');
   expect(await readMails(email)).toEqual([]);
+});
+
+describe('resetSignInLimits', () => {
+  let owner;
+  beforeAll(async () => {
+    owner = await createTestOwner();
+  });
+
+  test('lets a driver whose address has had 20 codes sign in', async () => {
+    const { id, email } = await issueCode();
+    await writeDocument(getLoginCodePath(email), { attempt_count: 5, requested_at: Array(20).fill(new Date()) });
+
+    await owner.call('resetSignInLimits', { driver_id: id });
+
+    await requestCode(email);
+    await expect(verifyCode(email, await readSignInCode(email))).resolves.toHaveProperty('token');
+  });
+
+  test('keeps a mailed code valid', async () => {
+    const { id, email, code } = await issueCode();
+
+    await owner.call('resetSignInLimits', { driver_id: id });
+
+    await expect(verifyCode(email, code)).resolves.toHaveProperty('token');
+  });
+
+  test('succeeds for a driver who has requested no code', async () => {
+    await expect(owner.call('resetSignInLimits', { driver_id: (await createTestDriver()).id })).resolves.toBeNull();
+  });
+
+  test('refuses an unknown driver', async () => {
+    await expectRefusal(owner.call('resetSignInLimits', { driver_id: randomUUID() }), 'not_found');
+  });
 });

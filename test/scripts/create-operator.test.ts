@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { decodeDocument, ProfileSchema } from '@landau/domain';
+import { decodeDocument, OperatorSettingsSchema, ProfileSchema } from '@landau/domain';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 
+import { getLoginCodeId } from '../../functions/src/sign-in/login-codes';
 import { runScript } from './run-script';
 
 // Each test has its own empty project on the Firestore emulator, so the shared settings/operator stays unchanged.
@@ -36,16 +37,21 @@ async function readProfiles() {
   );
 }
 
+async function readSettings() {
+  return v.parse(OperatorSettingsSchema, (await firestore.doc('settings/operator').get()).data());
+}
+
 test('create-operator stores normalised settings and an authorised owner', async () => {
   expect((await runCreateOperator()).exitCode).toBe(0);
 
-  expect((await firestore.doc('settings/operator').get()).data()).toEqual({
+  expect(await readSettings()).toEqual({
     name: 'Example Chauffeurs',
     time_zone: 'Europe/London',
     currency: 'GBP',
     country: 'GB',
     dispatch_phone: '+442079460000',
     vehicle_classes: ['Executive', 'MPV'],
+    drive_minutes_per_10_km: 30,
   });
   expect(await readProfiles()).toMatchObject([{ role: 'owner', email: 'owner@example.com', authorised: true }]);
 });
@@ -60,6 +66,23 @@ test("a second run keeps the owner's id and preferences", async () => {
   expect(await readProfiles()).toEqual([{ ...profile, appearance: 'dark', display_name: 'Alex Reid' }]);
 });
 
+test('--drive-minutes-per-10-km is stored, and a second run without it keeps the value', async () => {
+  await runCreateOperator({ 'drive-minutes-per-10-km': '18' });
+
+  await runCreateOperator({ 'vehicle-classes': 'Luxury' });
+
+  expect(await readSettings()).toMatchObject({ drive_minutes_per_10_km: 18, vehicle_classes: ['Luxury'] });
+});
+
+test("create-operator resets the owner's sign-in limits", async () => {
+  const loginCode = firestore.doc(`loginCodes/${getLoginCodeId('owner@example.com')}`);
+  await loginCode.set({ requested_at: Array(20).fill(new Date()) });
+
+  await runCreateOperator();
+
+  expect((await loginCode.get()).get('requested_at')).toEqual([]);
+});
+
 test('every invalid or missing flag is named, and nothing is written', async () => {
   const invalidFlags = {
     name: undefined,
@@ -67,6 +90,7 @@ test('every invalid or missing flag is named, and nothing is written', async () 
     currency: 'pounds',
     country: 'UK',
     'vehicle-classes': ',',
+    'drive-minutes-per-10-km': '4',
     'owner-email': 'owner',
   };
 

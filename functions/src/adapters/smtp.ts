@@ -4,15 +4,21 @@ import { createTransport } from 'nodemailer';
 import type { Mailer } from './adapters';
 
 /** Shorter than the app's request timeout, so that the app receives `mail_unavailable`. */
-const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
+const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 
-export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
+interface SmtpOptions {
+  url: string;
+  from: string;
+  timeoutMs?: number;
+}
+
+export function createSmtpMailer({ url, from, timeoutMs = DEFAULT_TIMEOUT_MS }: SmtpOptions): Mailer {
   const transport = createTransport({
     url,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
 
   return {
