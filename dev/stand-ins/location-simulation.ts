@@ -2,6 +2,7 @@ import { getDistanceMeters, getEndpointCoordinates, SECOND_MS, type Coordinates,
 
 import { createAssignedJourneysQuery } from '@/api-client/queries/journeys';
 import type { Services } from '@/runtime/create-services';
+import { recordBackgroundFixes } from '@/runtime/trip-task';
 import { applyStageChanges } from '@/services/trip/stage-state';
 
 import type { FakeLocationService } from './location';
@@ -32,6 +33,7 @@ function moveTowards(position: Coordinates, target: Coordinates): Coordinates {
 /** While a trip runs, emits fixes on a straight line to its pickup, and from `on_board` to its destination. */
 export function startSimulatedDrive(location: FakeLocationService, services: Services): void {
   let position = START_POSITION;
+  location.defineTask((fixes) => recordBackgroundFixes(services, fixes));
 
   setInterval(() => {
     const journey = findActiveJourney(services);

@@ -19,9 +19,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+const fetchMock = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
 
 beforeAll(() => {
-  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+  global.fetch = fetchMock;
   Object.assign(process.env, {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-entry',
@@ -50,5 +51,16 @@ test('the root component opens on Sign in and hides the splash screen, with no n
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
   await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
-  expect(global.fetch).not.toHaveBeenCalled();
+  expect(fetchMock).not.toHaveBeenCalled();
+});
+
+test('the entry gives each response body a timeout', async () => {
+  jest.useFakeTimers();
+  fetchMock.mockResolvedValueOnce({ json: () => new Promise(() => {}) });
+  const body = (await fetch('/path')).json();
+
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+
+  await expect(body).rejects.toThrow('response.json: no response');
 });

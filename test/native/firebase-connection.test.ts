@@ -2,7 +2,10 @@ import { deleteApp, getApps } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 
+import { createCaller } from '@/api-client/callables';
+import { DEFAULT_TIMEOUT_MS } from '@/api-client/with-timeout';
 import { createFirebaseConnection } from '@/native/firebase-connection';
+import { installResponseTimeout } from '@/native/response-timeout';
 
 jest.mock('firebase/auth', () => require('./support/firebase-auth'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -19,6 +22,7 @@ const SIGN_IN_RESPONSE = {
   users: [{ localId: 'driver-1' }],
 };
 
+const createResponse = (body) => ({ ok: true, status: 200, json: async () => body });
 const rejectRequest = () => Promise.reject(new TypeError('Network request failed'));
 const deleteApps = () => Promise.all(getApps().map(deleteApp));
 
@@ -30,16 +34,33 @@ beforeEach(() => {
 });
 afterEach(deleteApps);
 
-test('the signed-in user survives a restart with no network', async () => {
-  global.fetch = async () => ({ ok: true, json: async () => SIGN_IN_RESPONSE });
+async function storeSignedInUser() {
+  global.fetch = async () => createResponse(SIGN_IN_RESPONSE);
   await signInWithCustomToken(createFirebaseConnection(CONFIG).auth, 'custom-token');
   await deleteApps();
+}
+
+test('the signed-in user survives a restart with no network', async () => {
+  await storeSignedInUser();
   global.fetch = rejectRequest;
 
   const { auth } = createFirebaseConnection(CONFIG);
   await auth.authStateReady();
 
   expect(auth.currentUser.uid).toBe('driver-1');
+});
+
+test("calls recover when the body of Auth's first response never arrives", async () => {
+  await storeSignedInUser();
+  global.fetch = jest
+    .fn(async () => createResponse({ data: { server_time: 1 } }))
+    .mockResolvedValueOnce(createResponse(new Promise(() => {})));
+  installResponseTimeout();
+  const callFunction = createCaller(createFirebaseConnection(CONFIG), 'driver-1');
+
+  await jest.advanceTimersByTimeAsync(DEFAULT_TIMEOUT_MS);
+
+  await expect(callFunction('getServerTime', {})).resolves.toEqual({ server_time: 1 });
 });
 
 test('callables use the configured region', () => {

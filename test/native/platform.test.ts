@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
@@ -14,6 +15,10 @@ jest.mock('expo-localization');
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(async () => true), hide: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
@@ -93,6 +98,16 @@ describe('createSystemUiService', () => {
     createSystemUiService().setBackgroundColor('#09111C');
 
     expect(SystemUI.setBackgroundColorAsync).toHaveBeenCalledWith('#09111C');
+  });
+
+  test('keepScreenAwake lasts until the function that it returns is called', () => {
+    const releaseWakeLock = createSystemUiService().keepScreenAwake();
+    expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
+    expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+
+    releaseWakeLock();
+
+    expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalled();
   });
 
   test('the splash screen stays until hideSplashScreen', () => {
