@@ -1,7 +1,17 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { getLoginCodeId } from '../../../functions/src/sign-in/login-codes';
+import { withAdminApp } from '../../backend/admin-app';
 import { fillField, pressButton, waitForText } from '../../preview/page-actions';
 import { requestSignInCode } from '../../preview/preview-browser';
 import { TEST_LOGINS } from '../../seed/logins';
 import type { SceneContext } from '../scene-capture';
+
+async function exhaustDailyLimit(email: string): Promise<void> {
+  const path = `loginCodes/${getLoginCodeId(email)}`;
+  const requested_at = Array(20).fill(new Date());
+  await withAdminApp((adminApp) => getFirestore(adminApp).doc(path).update({ requested_at }));
+}
 
 export async function captureSignIn({ page, captureScene }: SceneContext): Promise<void> {
   await waitForText(page, 'Send code');
@@ -24,6 +34,12 @@ export async function captureSignIn({ page, captureScene }: SceneContext): Promi
   await fillField(page, 'Six-digit code', code === '482913' ? '482914' : '482913');
   await waitForText(page, 'That code isn’t right');
   await captureScene('sign-in-wrong-code');
+
+  await exhaustDailyLimit(TEST_LOGINS.unauthorised.email);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Send code');
+  await waitForText(page, 'Too many codes');
+  await captureScene('sign-in-too-many-codes');
 
   await fillField(page, 'Six-digit code', code);
   await waitForText(page, 'Account not authorised');

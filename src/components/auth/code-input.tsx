@@ -11,10 +11,11 @@ import { Text } from '../common/text';
 interface CodeInputProps {
   code: string;
   hasError: boolean;
+  autoFocus: boolean;
   onChangeCode(code: string): void;
 }
 
-export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps) {
+export function CodeInput({ code, hasError, autoFocus, onChangeCode }: CodeInputProps) {
   const { colors, scheme } = useTheme();
   const unfocusedBorderColor = hasError ? colors.error : colors.controlBorder;
 
@@ -32,7 +33,7 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps) {
       cellCount={CODE_LENGTH}
       // The default of `cellCount` would truncate a pasted `123 456`.
       maxLength={undefined}
-      autoFocus
+      autoFocus={autoFocus}
       autoComplete="one-time-code"
       keyboardType="number-pad"
       keyboardAppearance={scheme}

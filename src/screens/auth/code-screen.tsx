@@ -1,69 +1,92 @@
-import { CODE_LENGTH } from '@landau/domain';
+import { CODE_LENGTH, CODE_RESEND_INTERVAL_MS } from '@landau/domain';
 import { useState } from 'react';
 
+import { isRefusal } from '@/api-client/errors';
 import { AuthScreen } from '@/components/auth/auth-screen';
 import { CodeInput } from '@/components/auth/code-input';
+import { RateLimitBanner } from '@/components/auth/rate-limit-banner';
 import { Button } from '@/components/common/button';
-import { ErrorHint } from '@/components/common/hint';
-import { useSignInActions } from '@/hooks/auth/use-sign-in-actions';
+import { ErrorHint, Hint } from '@/components/common/hint';
+import { useCodeRequest, useSignIn } from '@/hooks/auth/use-sign-in';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useClockValue } from '@/hooks/use-clock-value';
-import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { AuthScreenProps } from '@/navigation/routes';
 import { formatCountdown } from '@/utils/text/duration';
 import { getErrorText } from '@/utils/text/error';
-import { showToast } from '@/utils/toast';
+
+function getCodeErrorText(error: unknown): string | null {
+  const wasLastAttempt = isRefusal(error, 'code_invalid') && error.details.was_last_attempt;
+  return wasLastAttempt ? translate('common.refusals.attempts_exceeded') : getErrorText(error);
+}
+
+/** A longer wait has no countdown and leaves the button enabled, because an owner can end it at any time. */
+function formatResendCountdown(remainingMs: number): string | null {
+  return remainingMs > 0 && remainingMs <= CODE_RESEND_INTERVAL_MS ? formatCountdown(remainingMs) : null;
+}
 
 export function CodeScreen({ navigation, route }: AuthScreenProps<'Code'>) {
-  const { email, resendTimeMs } = route.params;
-  const { requestCode, signIn } = useSignInActions();
+  const { email, isRateLimited, resendTimeMs } = route.params;
+  const codeRequest = useCodeRequest();
+  const signIn = useSignIn(email);
   const [code, setCode] = useState('');
   const [isCodeIncomplete, setIsCodeIncomplete] = useState(false);
-  const resendCountdown = useClockValue((nowMs) =>
-    nowMs < resendTimeMs ? formatCountdown(resendTimeMs - nowMs) : null,
-  );
+  const resendCountdown = useClockValue((nowMs) => formatResendCountdown(resendTimeMs - nowMs));
+  const resendConfirmation = codeRequest.data?.isRateLimited === false ? translate('auth.resent') : null;
+  useAnnouncement(resendConfirmation);
 
-  const submission = useExclusiveMutation(async (submittedCode: string) => {
-    setIsCodeIncomplete(submittedCode.length < CODE_LENGTH);
-    if (submittedCode.length < CODE_LENGTH) return;
-    const { isAuthorised } = await signIn(email, submittedCode);
-    if (!isAuthorised) navigation.popTo('Email');
-  });
-
-  function changeCode(newCode: string): void {
-    setCode(newCode);
-    setIsCodeIncomplete(false);
-    submission.reset();
-    if (newCode.length === CODE_LENGTH && newCode !== code) submission.mutate(newCode);
+  function submitCode(submittedCode: string): void {
+    if (submittedCode.length < CODE_LENGTH) return setIsCodeIncomplete(true);
+    signIn.mutate(submittedCode, {
+      onSuccess({ isAuthorised }) {
+        if (!isAuthorised) navigation.popTo('Email');
+      },
+    });
   }
 
-  const resend = useExclusiveMutation(async () => {
-    const response = await requestCode(email);
-    navigation.setParams({ resendTimeMs: response.resendTimeMs });
-    if (response.isSent) changeCode('');
-    showToast({ title: translate(response.isSent ? 'auth.resent' : 'common.refusals.rate_limited') });
-  });
+  function changeCode(newCode: string): void {
+    // The result of a running request must describe the digits on screen.
+    if (signIn.isPending) return;
+    setCode(newCode);
+    setIsCodeIncomplete(false);
+    signIn.reset();
+    if (newCode.length === CODE_LENGTH && newCode !== code) submitCode(newCode);
+  }
 
-  const codeError = isCodeIncomplete ? translate('auth.codeIncomplete') : getErrorText(submission.error);
+  function requestNewCode(): void {
+    changeCode('');
+    codeRequest.mutate(email, { onSuccess: (params) => navigation.setParams(params) });
+  }
+
+  const codeError = isCodeIncomplete ? translate('auth.codeIncomplete') : getCodeErrorText(signIn.error);
   return (
-    <AuthScreen hasBackButton title={translate('auth.codeTitle')} description={translate('auth.codeHelp', { email })}>
-      <CodeInput code={code} hasError={codeError !== null} onChangeCode={changeCode} />
+    <AuthScreen
+      hasBackButton
+      title={translate('auth.codeTitle')}
+      description={translate(isRateLimited ? 'auth.rateLimit.codeHelp' : 'auth.codeHelp', { email })}
+      footer={
+        <Button
+          label={translate('auth.signIn')}
+          isPending={signIn.isPending}
+          isDisabled={codeRequest.isPending}
+          onPress={() => submitCode(code)}
+        />
+      }
+    >
+      {isRateLimited && <RateLimitBanner resendTimeMs={resendTimeMs} />}
+      {resendConfirmation && <Hint icon="checkmark-circle" color="success" text={resendConfirmation} />}
+      {/* The keyboard would scroll the banner out of view on a small phone. */}
+      <CodeInput code={code} hasError={codeError !== null} autoFocus={!isRateLimited} onChangeCode={changeCode} />
       <ErrorHint text={codeError} />
-      <Button
-        label={translate('auth.signIn')}
-        isPending={submission.isPending}
-        isDisabled={resend.isPending}
-        onPress={() => submission.mutate(code)}
-      />
       <Button
         label={resendCountdown ? translate('auth.resendIn', { duration: resendCountdown }) : translate('auth.resend')}
         variant="link"
         size="compact"
-        isPending={resend.isPending}
-        isDisabled={resendCountdown !== null || submission.isPending}
-        onPress={resend.mutate}
+        isPending={codeRequest.isPending}
+        isDisabled={resendCountdown !== null || signIn.isPending}
+        onPress={requestNewCode}
       />
-      <ErrorHint text={getErrorText(resend.error)} />
+      <ErrorHint text={getErrorText(codeRequest.error)} />
     </AuthScreen>
   );
 }

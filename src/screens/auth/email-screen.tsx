@@ -1,38 +1,42 @@
 import { EmailSchema } from '@landau/domain';
 import { useState } from 'react';
 import * as v from 'valibot';
-import { useStore } from 'zustand';
 
 import { AuthScreen } from '@/components/auth/auth-screen';
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
 import { ErrorHint } from '@/components/common/hint';
 import { TextField } from '@/components/common/text-field';
-import { useServices } from '@/context/services-context';
-import { useSignInActions } from '@/hooks/auth/use-sign-in-actions';
+import { useCodeRequest, useIsUnauthorised } from '@/hooks/auth/use-sign-in';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useExclusiveMutation } from '@/hooks/use-exclusive-mutation';
 import { translate } from '@/locales/translate';
 import type { AuthScreenProps } from '@/navigation/routes';
 import { getErrorText } from '@/utils/text/error';
 
 export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
-  const isUnauthorised = useStore(useServices().session.store, (state) => state.status === 'not_authorised');
-  const { requestCode } = useSignInActions();
+  const isUnauthorised = useIsUnauthorised();
+  const codeRequest = useCodeRequest();
   const [emailText, setEmailText] = useState('');
   const [isEmailInvalid, setIsEmailInvalid] = useState(false);
   useAnnouncement(isUnauthorised ? translate('auth.notAuthorised') : null);
 
-  const submission = useExclusiveMutation(async () => {
+  function changeEmail(text: string): void {
+    setEmailText(text);
+    setIsEmailInvalid(false);
+  }
+
+  function submitEmail(): void {
     const email = v.safeParse(EmailSchema, emailText);
     setIsEmailInvalid(!email.success);
-    if (!email.success) return;
-    const { resendTimeMs } = await requestCode(email.output);
-    navigation.navigate('Code', { email: email.output, resendTimeMs });
-  });
+    if (email.success) codeRequest.mutate(email.output, { onSuccess: (params) => navigation.navigate('Code', params) });
+  }
 
   return (
-    <AuthScreen title={translate('auth.emailTitle')} description={translate('auth.emailHelp')}>
+    <AuthScreen
+      title={translate('auth.emailTitle')}
+      description={translate('auth.emailHelp')}
+      footer={<Button label={translate('auth.sendCode')} isPending={codeRequest.isPending} onPress={submitEmail} />}
+    >
       {isUnauthorised && (
         <Banner
           tone="warning"
@@ -43,9 +47,10 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
       )}
       <TextField
         label={translate('auth.emailLabel')}
+        placeholder={translate('auth.emailPlaceholder')}
         value={emailText}
-        onChangeText={setEmailText}
-        onSubmitEditing={() => submission.mutate()}
+        onChangeText={changeEmail}
+        onSubmitEditing={submitEmail}
         error={isEmailInvalid ? translate('auth.emailInvalid') : null}
         keyboardType="email-address"
         autoComplete="email"
@@ -53,8 +58,7 @@ export function EmailScreen({ navigation }: AuthScreenProps<'Email'>) {
         autoCorrect={false}
         returnKeyType="send"
       />
-      <ErrorHint text={getErrorText(submission.error)} />
-      <Button label={translate('auth.sendCode')} isPending={submission.isPending} onPress={submission.mutate} />
+      <ErrorHint text={getErrorText(codeRequest.error)} />
     </AuthScreen>
   );
 }
