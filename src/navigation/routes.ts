@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type AuthStackParams = {
   Email: undefined;
-  Code: { email: string; resendTimeMs: number };
+  Code: { email: string; isRateLimited: boolean; resendTimeMs: number };
 };
 
 export type JobsTabParams = {
