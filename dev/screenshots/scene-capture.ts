@@ -9,8 +9,8 @@ import { emulateDevice, scaleText, VARIANTS, type Variant } from './variants';
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
-/** Hides the browser's focus ring, and the overlay on which a development bundle reports console errors. */
-const PAGE_STYLE = '* { outline: none !important } #error-toast { display: none !important }';
+/** Hides the browser's focus ring, and the overlays of a development bundle. */
+const PAGE_STYLE = '* { outline: none !important } #error-toast, .__expo_fast_refresh { display: none !important }';
 
 interface SceneOptions {
   scrollPosition?: 'start' | 'end';

@@ -10,8 +10,8 @@ const COMPLETED_JOURNEYS: [route: Route, hoursAgo: number, passengerName: string
   [ROUTES.gatwickToSavoy, 23, 'Henrik Lindqvist', 'paid'],
   [ROUTES.savoyToGreenwich, 20.5, 'Grace Adeyemi', 'paid'],
   [ROUTES.albertHallToRichmond, 18.25, 'Julian Ashworth', 'disputed'],
-  [ROUTES.paddingtonToCanaryWharf, 4.5, 'Mei Tanaka', 'approved'],
-  [ROUTES.cityAirportToShard, 2.25, 'Oliver Bennett', 'pending'],
+  [ROUTES.paddingtonToCanaryWharf, 2.75, 'Mei Tanaka', 'approved'],
+  [ROUTES.cityAirportToShard, 1.25, 'Oliver Bennett', 'pending'],
 ];
 
 async function seedHistory(context: SeedContext): Promise<void> {

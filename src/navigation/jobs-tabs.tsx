@@ -20,11 +20,11 @@ const LIST_NAMES = ['Offers', 'Assigned', 'Completed'] as const;
 
 function JobsHeader({ state, navigation }: BottomTabBarProps) {
   const [sortField, setSortField] = useJobSort();
-  const { offerCount, offerLabel, noticeLabel } = useJobBadges();
+  const { offerCount, offerLabel, noticeCount, noticeLabel } = useJobBadges();
   const listName = LIST_NAMES[state.index] ?? 'Offers';
   const badges = {
     Offers: offerLabel ? { text: String(offerCount), accessibilityLabel: offerLabel } : undefined,
-    Assigned: noticeLabel ? { text: '!', accessibilityLabel: noticeLabel } : undefined,
+    Assigned: noticeLabel ? { text: String(noticeCount), accessibilityLabel: noticeLabel } : undefined,
     Completed: undefined,
   };
 

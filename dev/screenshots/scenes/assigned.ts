@@ -20,6 +20,12 @@ export async function captureAssigned({ page, captureScene }: SceneContext): Pro
   await captureScene('journey-changed');
   await pressButton(page, 'Back');
 
+  await openRow(page, 'Belgravia to City Airport');
+  await pressButton(page, 'Name sign');
+  await captureScene('name-sign');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
   await openTab(page, 'Completed');
   await waitForText(page, 'Paddington Station');
   await captureScene('completed');

@@ -16,16 +16,16 @@ export const offerJourney: Handler<'offerJourney'> = async (request, context) =>
     throw createFieldRefusal('expires_at', `Expected a time in the 7 days after ${nowMs}, received ${expires_at}`);
   }
 
-  const journey = await readJourney(context, journey_id);
+  const [journey, profiles] = await Promise.all([
+    readJourney(context, journey_id),
+    readDocuments(context, collections.profiles, driver_ids),
+  ]);
   if (version !== null) assertVersion(journey, version);
   assertActionAllowed(journey, 'offer');
-  const isDraft = journey.status === 'draft';
-  const [profiles, pendingOffers] = await Promise.all([
-    readDocuments(context, collections.profiles, driver_ids),
-    isDraft ? [] : readPendingOffers(context, 'journey_id', journey.id),
-  ]);
   for (const driverId of driver_ids) assertDriverAuthorised(driverId, profiles.get(driverId));
 
+  const isDraft = journey.status === 'draft';
+  const pendingOffers = isDraft ? [] : await readPendingOffers(context, 'journey_id', journey.id);
   const openOffers = markExpiredOffers(context, pendingOffers);
   const newDriverIds = [...new Set(driver_ids)].filter((id) => !openOffers.some(({ driver_id }) => driver_id === id));
   const expiresAtMs = expires_at ?? getOfferExpiry(journey.pickup_time, nowMs);

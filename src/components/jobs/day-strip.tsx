@@ -72,11 +72,11 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
   const { width, fontScale } = useWindowDimensions();
   const cellWidth = Math.max((width - 2 * SPACING.lg) / VISIBLE_DAY_COUNT, MIN_TARGET_SIZE, 36 * fontScale);
   const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
+  const selectedOffset = Math.max(0, SPACING.lg + (selectedIndex + 0.5) * cellWidth - width / 2);
 
   useEffect(() => {
-    if (selectedIndex !== -1)
-      listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: !isMotionReduced });
-  }, [selectedIndex, isMotionReduced]);
+    listRef.current?.scrollToOffset({ offset: selectedOffset, animated: !isMotionReduced });
+  }, [selectedOffset, isMotionReduced]);
 
   return (
     <FlatList

@@ -10,10 +10,8 @@ import {
 
 import { translate } from '@/locales/translate';
 
-import { formatDuration } from './duration';
+import { formatApproximateDuration, formatDuration } from './duration';
 import type { Formatter } from './formatter';
-
-const formatWholeMinutes = (durationMs: number) => formatDuration(Math.abs(Math.floor(durationMs / MINUTE_MS)));
 
 /** The pickup time by which a sentence about `subject` names `other`: `14:30`, or `23:00 (Tue 12 Jan)`. */
 export function formatOtherPickup(subject: JourneyInterval, other: JourneyInterval, formatter: Formatter): string {
@@ -38,7 +36,7 @@ export function formatConflict(
 /** `20 h from 09:40 today with no 8-hour rest` */
 export function formatLongShift({ startMs, endMs }: Shift, formatter: Formatter): string {
   return translate('schedule.longShift', {
-    duration: formatWholeMinutes(endMs - startMs),
+    duration: formatApproximateDuration(endMs - startMs),
     start: formatter.formatTimeAndDay(startMs),
   });
 }
@@ -48,8 +46,8 @@ export function formatGap(
   { durationMs, driveMinutes, leaveByMs, isConflict }: ScheduleGap,
   formatter: Formatter,
 ): string {
-  const duration = formatWholeMinutes(durationMs);
-  if (durationMs < 0) return translate('schedule.gap.overlap', { duration });
+  if (durationMs < 0) return translate('schedule.gap.overlap');
+  const duration = formatDuration(Math.floor(durationMs / MINUTE_MS));
   if (driveMinutes === null || leaveByMs === null) return translate('schedule.gap.unknown', { duration });
   if (driveMinutes === 0) return translate('schedule.gap.sameAddress', { duration });
 

@@ -14,7 +14,7 @@ describe('a phone with format version 1, opened offline', () => {
     phone = await createTestPhone({ device: createFakeDevice({ clockErrorMs: STORED_AT_MS - Date.now() }) });
     for (const [key, value] of Object.entries(version1Entries)) await phone.storage.setItem(key, JSON.stringify(value));
     phone.startProcess();
-    await signInTestUser(phone.services.firebase.auth, version1Entries['landau/device/session'].value);
+    await signInTestUser(phone.firebase.auth, version1Entries['landau/device/session'].value);
     phone.setAirplaneMode(true);
     phone.launchApp();
   });

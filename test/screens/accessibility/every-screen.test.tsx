@@ -4,21 +4,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import { THEME_COLORS } from '@/constants/colors';
 import { MainTabs } from '@/navigation/main-tabs';
 
-import { createTestPhone, launchSignedIn, pressButton, typeText } from '../../support/app';
-import { createVisitData, SCREEN_VISITS } from './screen-visits';
+import { launchOnData, launchSignedOut, pressButton, typeText } from '../../support/screens';
+import { buildVisitData, SCREEN_VISITS } from './screen-visits';
 
 const DARK_COLORS = Object.values(THEME_COLORS.dark);
 const LIGHT_ONLY_COLORS = Object.values(THEME_COLORS.light).filter((color) => !DARK_COLORS.includes(color));
-
-let visitData;
-
-beforeAll(async () => {
-  visitData = await createVisitData({ appearance: 'dark' });
-});
-
-async function visitScreen(userKey, openScreen) {
-  await openScreen({ ...visitData, phone: await launchSignedIn(visitData[userKey]) });
-}
 
 function findHostElements() {
   return screen.UNSAFE_root.findAll((element) => typeof element.type === 'string');
@@ -56,39 +46,36 @@ test('the audit reports each fault of a bare Pressable', () => {
 });
 
 test('every route of the signed-in stack has a visit', async () => {
-  await launchSignedIn(visitData.owner);
+  await launchOnData(buildVisitData('assigned'));
 
   const { routeNames } = screen.UNSAFE_getByType(MainTabs).props.navigation.getState();
 
   expect(routeNames.filter((routeName) => !SCREEN_VISITS.some(([name]) => name === routeName))).toEqual(['Tabs']);
 });
 
-describe('each control has a role, a label and a 44 pt target', () => {
-  test('on both sign-in screens', async () => {
-    (await createTestPhone()).launchApp();
-    await typeText('E-mail address', visitData.driver.email);
-    const emailScreenFaults = listScreenFaults();
-    await pressButton('Send code');
-    await screen.findByText('Enter your code');
+test('each control of both sign-in screens has a role, a label and a 44 pt target', async () => {
+  launchSignedOut().server.callables.requestCode.mockResolvedValue({});
+  await typeText('E-mail address', 'driver@example.com');
+  const emailScreenFaults = listScreenFaults();
+  await pressButton('Send code');
+  await screen.findByLabelText('Six-digit code');
 
-    expect([...emailScreenFaults, ...listScreenFaults()]).toEqual([]);
-  });
-
-  test.each(SCREEN_VISITS)('on %s', async (_name, userKey, openScreen) => {
-    await visitScreen(userKey, openScreen);
-
-    expect(listScreenFaults()).toEqual([]);
-  });
+  expect([...emailScreenFaults, ...listScreenFaults()]).toEqual([]);
 });
 
-test.each(SCREEN_VISITS)(
-  'with the dark appearance, %s has no light-theme colour',
-  async (_name, userKey, openScreen) => {
-    await visitScreen(userKey, openScreen);
+describe.each(SCREEN_VISITS)('%s, with the dark appearance', (_name, status, openScreen) => {
+  beforeEach(async () => {
+    await openScreen(await launchOnData(buildVisitData(status, { appearance: 'dark' })));
+  });
 
+  test('gives each control a role, a label and a 44 pt target', () => {
+    expect(listScreenFaults()).toEqual([]);
+  });
+
+  test('has no light-theme colour', () => {
     const styleValues = findHostElements().flatMap(({ props }) => Object.values(StyleSheet.flatten(props.style) ?? {}));
 
     expect(styleValues).toContain(THEME_COLORS.dark.background);
     expect(styleValues.filter((value) => LIGHT_ONLY_COLORS.includes(value))).toEqual([]);
-  },
-);
+  });
+});
