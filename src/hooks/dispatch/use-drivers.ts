@@ -7,7 +7,7 @@ import { useRuntime } from '@/context/runtime-context';
 import { translate } from '@/locales/translate';
 import type { ProfilesById } from '@/utils/dispatch/dispatch-entries';
 import { searchItems } from '@/utils/search';
-import { formatNoticeDelivery } from '@/utils/text/dispatch';
+import { listNoticeDeliveryTexts } from '@/utils/text/dispatch';
 
 import { useLiveQuery } from '../use-live-query';
 import { useOpenJourneys } from './use-open-journeys';
@@ -62,10 +62,8 @@ export function useNoticeDeliveryTexts(driverIds: (string | null)[]): string[] {
   const { userId } = useRuntime();
   const profilesById = useProfilesById();
 
-  return [...new Set(driverIds)]
-    .filter((driverId) => driverId !== userId)
-    .flatMap((driverId) => profilesById.get(driverId) ?? [])
-    .map(formatNoticeDelivery);
+  const recipientIds = [...new Set(driverIds)].filter((driverId) => driverId !== userId);
+  return listNoticeDeliveryTexts(recipientIds.flatMap((driverId) => profilesById.get(driverId) ?? []));
 }
 
 /** The unfinished journeys of one driver, earliest pickup first. */

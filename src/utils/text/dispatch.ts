@@ -59,9 +59,12 @@ export function formatOfferResult(response: CallableResponse<'offerJourney'>, dr
     .join('. ');
 }
 
-/** Says whether `driver` will get the notice of an action. */
-export function formatNoticeDelivery(driver: Profile): string {
-  return translate(`dispatch.noticeDelivery.${driver.authorised ? 'inApp' : 'none'}`, { name: driver.display_name });
+/** Says whether each of one or two `drivers` will get the notice of an action. */
+export function listNoticeDeliveryTexts(drivers: Profile[]): string[] {
+  if (drivers.filter(({ authorised }) => authorised).length === 2) return [translate('dispatch.noticeDelivery.both')];
+  return drivers.map(({ authorised, display_name: name }) =>
+    translate(`dispatch.noticeDelivery.${authorised ? 'inApp' : 'none'}`, { name }),
+  );
 }
 
 export function formatUnacknowledgedNotice(notice: ChangeNotice, driverName: string): string {

@@ -109,7 +109,7 @@ describe('reassigning', () => {
   });
 
   test.each([
-    ['daniel', /journey\. Daniel Mensah will be told in the app\. Sofia Marchetti will be told in the app\.$/],
+    ['daniel', /journey\. Both drivers will be told in the app\.$/],
     ['former', /journey\. Martin Doyle has no access, so won’t be told\. Sofia Marchetti will be told in the app\.$/],
     [USER_ID, /journey\. Sofia Marchetti will be told in the app\.$/],
   ])('the sheet says who is told when the driver is %s', async (driver_id, expected) => {

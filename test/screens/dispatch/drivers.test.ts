@@ -70,6 +70,17 @@ test('a driver’s address is fixed, and the screen says how to correct a mistyp
   expect(screen.queryByDisplayValue('daniel@example.com')).toBeNull();
 });
 
+test('a driver’s sign-in limits are reset from their screen', async () => {
+  const server = await openDrivers();
+  server.callables.resetSignInLimits.mockResolvedValue();
+  await selectDriver('button', DRIVERS.daniel);
+
+  await pressButton('Reset sign-in limits');
+
+  await screen.findByText(/^Limits reset/);
+  expect(server.callables.resetSignInLimits.mock.calls).toEqual([[{ driver_id: 'daniel' }]]);
+});
+
 test('a driver is renamed', async () => {
   const server = await openDrivers();
   await selectDriver('button', DRIVERS.daniel);
