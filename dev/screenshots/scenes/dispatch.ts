@@ -37,20 +37,6 @@ export async function captureDispatch({ page, captureScene }: SceneContext): Pro
   await pressButton(page, 'Back');
 }
 
-export async function captureJourneyForm({ page, captureScene }: SceneContext): Promise<void> {
-  await pressButton(page, 'New journey');
-  await captureScene('dispatch-form');
-
-  await fillField(page, 'Pickup coordinates', 'Heathrow');
-  await pressButton(page, 'Create journey');
-  await waitForText(page, 'Not saved yet');
-  await captureScene('dispatch-form-errors');
-
-  await pressButton(page, 'Back');
-  await captureScene('dispatch-form-discard-sheet');
-  await pressButton(page, 'Discard');
-}
-
 export async function captureAssigning({ page, captureScene }: SceneContext): Promise<void> {
   await openJourney(page, 'Diego Alvarez');
   await waitForText(page, 'Declined: Too far away');
