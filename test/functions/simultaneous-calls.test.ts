@@ -5,9 +5,10 @@ import {
   createTestDriver,
   createTestDrivers,
   createTestOwner,
+  queryDocuments,
   readJourney,
 } from '../support/backend';
-import { collectOutcomes, createTrip, queryByJourney } from './support/call-fixtures';
+import { collectOutcomes, createTrip, dispatchJourney, queryByJourney } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {
@@ -36,6 +37,7 @@ test('of two simultaneous accepts of conflicting journeys by one driver, one is 
   );
 
   expect(outcomes.sort()).toEqual(['schedule_conflict', 'success']);
+  expect(await queryDocuments('journeys', { driver_id: driver.id })).toHaveLength(1);
 });
 
 test('of two simultaneous trip starts by one driver, one is refused', async () => {
@@ -47,6 +49,7 @@ test('of two simultaneous trip starts by one driver, one is refused', async () =
   );
 
   expect(outcomes.sort()).toEqual(['active_trip_exists', 'success']);
+  expect(await queryDocuments('journeys', { driver_id: driver.id, status: 'en_route_pickup' })).toHaveLength(1);
 });
 
 test('a stage change that arrives twice at once succeeds twice and is applied once', async () => {
@@ -57,4 +60,15 @@ test('a stage change that arrives twice at once succeeds twice and is applied on
 
   expect(responses).toEqual(Array(2).fill({ version: journey.version + 1 }));
   expect(await queryByJourney('statusEvents', journey, { to_status: 'arrived_pickup' })).toHaveLength(1);
+});
+
+test('of simultaneous completions by the driver and an owner, one is applied', async () => {
+  const { driver, journey } = await createTrip(owner, 'on_board');
+
+  const outcomes = await collectOutcomes(
+    [driver, owner].map((user) => user.call('changeStage', buildStageRequest(journey, 'completed'))),
+  );
+
+  expect(outcomes.sort()).toEqual(['success', 'version_conflict']);
+  expect(await queryByJourney('statusEvents', journey, { to_status: 'completed' })).toHaveLength(1);
 });
