@@ -10,7 +10,7 @@ import { confirmChange, rejectChanges, resolveConflict, setServerRevision } from
 import type { TripContext } from './trip-store';
 
 /** The age of the live position at which newer points are uploaded. With the request's latency it stays under 15 s. */
-const UPLOAD_INTERVAL_MS = 12 * SECOND_MS;
+const UPLOAD_INTERVAL_MS = 12.5 * SECOND_MS;
 
 const isClockRefusal = (error: unknown) => isRefusal(error, 'invalid_request') && error.details.field === 'sent_at';
 

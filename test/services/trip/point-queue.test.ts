@@ -163,8 +163,8 @@ describe('with a fix every second', () => {
     ['at motorway speed', 0.0003],
     ['in slow traffic', 0.00003],
     ['at a standstill', 0],
-  ])('%s, the live position is at most 12 s old', async (_name, latitudeStep) => {
-    expect(await driveTrip(await createStartedTripFixture(), latitudeStep, 2 * MINUTE_MS)).toBe(12 * SECOND_MS);
+  ])('%s, the live position is at most 13 s old', async (_name, latitudeStep) => {
+    expect(await driveTrip(await createStartedTripFixture(), latitudeStep, 2 * MINUTE_MS)).toBe(13 * SECOND_MS);
   });
 
   test.each(['online', 'offline'])('a minute at motorway speed, %s, makes five requests', async (connection) => {
@@ -181,8 +181,8 @@ describe('with a fix every second', () => {
     const fixture = await createStartedTripFixture();
     await driveTrip(fixture, 0.0003, 3 * SECOND_MS);
 
-    fixture.timeMs += 10 * SECOND_MS;
-    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+    fixture.timeMs += 11 * SECOND_MS;
+    await jest.advanceTimersByTimeAsync(11 * SECOND_MS);
 
     expect(getBatches(fixture).map(({ points }) => points.length)).toEqual([1, 2]);
   });
