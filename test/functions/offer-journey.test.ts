@@ -78,7 +78,12 @@ test('a repeated offerJourney returns the same offers and version', async () => 
   const drivers = await createTestDrivers(2);
   const journey = await createOfferedJourney(owner, drivers);
 
-  await expect(offerJourney(journey, drivers)).resolves.toEqual({ version: 2, offer_ids: journey.offerIds });
+  await expect(offerJourney(journey, drivers)).resolves.toEqual({
+    version: 2,
+    offer_ids: journey.offerIds,
+    created_count: 0,
+    extended_count: 0,
+  });
 });
 
 test('a driver who is named twice gets one offer', async () => {
