@@ -22,7 +22,7 @@ describe('accepting', () => {
 
     expect(await findRow(/The Savoy.*It’s yours/)).toBeOnTheScreen();
     await advanceTime(1000);
-    expect(screen.queryByRole('button', { name: /^It’s yours/ })).toBeNull();
+    expect(screen.queryByLabelText(/^It’s yours/)).toBeNull();
     expect(phone.haptics.playFeedback.mock.calls).toEqual([['success']]);
   });
 
