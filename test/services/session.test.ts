@@ -89,8 +89,14 @@ describe('signIn', () => {
     expect(getStatus(phone)).toBe('signed_in');
   });
 
-  test('tracks a running trip whose snapshot arrived before the account', async () => {
-    const phone = await startSignedOut({ journeys: [buildJourney({ status: 'on_board' })] });
+  test('does not track a trip that ended meanwhile, even when the journeys load before the account', async () => {
+    const journey = buildJourney();
+    const phone = await signInOnData({ journeys: [journey] });
+    phone.server.callables.changeStage.mockResolvedValue({ version: 3 });
+    await getRuntime(phone).trip.changeStage(journey, 'en_route_pickup', { rested: true, unimpaired: true, fit: true });
+    await advanceTime();
+    await signOut(phone);
+    phone.server.updateDocument(`journeys/${journey.id}`, { status: 'cancelled', version: 4 });
     const operator = phone.server.getDocument('settings/operator');
     phone.server.deleteDocument('settings/operator');
     const signInPromise = phone.services.session.signIn(USER_ID);
@@ -100,7 +106,7 @@ describe('signIn', () => {
     await signInPromise;
     await advanceTime();
 
-    expect(phone.location.getUpdateScope()).toBe('background');
+    expect(phone.location.getUpdateScope()).toBeNull();
   });
 });
 
