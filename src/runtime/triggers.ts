@@ -38,10 +38,7 @@ export function startTriggers(services: UserServices): void {
       if (clock.getOffset() !== clockOffsetMs) void reminders.reconcileReminders();
       clockOffsetMs = clock.getOffset();
     }),
-    listeners.retainListener(queries.assignedJourneys, (journeys) => {
-      trip.syncJourneys(journeys).catch(console.error);
-      void reminders.reconcileReminders();
-    }),
+    listeners.retainListener(queries.assignedJourneys, reminders.reconcileReminders),
     listeners.retainListener(queries.profile, reminders.reconcileReminders),
     pendingWrites.store.subscribe(({ preferences }, previousState) => {
       if (preferences !== previousState.preferences) void reminders.reconcileReminders();

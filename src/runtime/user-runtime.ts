@@ -43,6 +43,10 @@ export function createUserRuntime(
       );
 
       offlineCache.startListeners();
+      // Not one of the triggers, because the first snapshot can arrive before the account.
+      listeners.retainListener(queries.assignedJourneys, (journeys) =>
+        trip.syncJourneys(journeys).catch(console.error),
+      );
       connection.checkConnection();
       if (!(await waitForAccount(services))) return false;
 
