@@ -7,7 +7,6 @@ import { queryDocuments, readDocument } from '../../support/backend';
 import {
   emitFixes,
   launchOnJourney,
-  STATEMENTS,
   waitForPointLatitudes,
   waitForServerStatus,
   waitForTextRemoval,
@@ -20,7 +19,7 @@ test('check 4: Start trip opens the declaration, whose Submit needs all three bo
 
   await pressButton('Start trip');
   await screen.findByRole('heading', { name: 'Fitness declaration' });
-  for (const statement of STATEMENTS) {
+  for (const statement of ['I am rested', 'I am not impaired by alcohol or drugs', 'I am fit to drive']) {
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
     await pressControl('checkbox', statement);
   }

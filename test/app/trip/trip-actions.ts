@@ -1,8 +1,7 @@
 import { getStageIndex, isActiveStatus } from '@landau/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeLocationService } from '../../../dev/stand-ins/location';
-import { getRuntime, launchSignedIn, openRow, openTab, pressButton, pressControl } from '../../support/app';
+import { getRuntime, launchSignedIn, openRow, openTab } from '../../support/app';
 import {
   advanceJourney,
   createAcceptedJourney,
@@ -13,54 +12,21 @@ import {
   waitUntil,
 } from '../../support/backend';
 
-export const STATEMENTS = ['I am rested', 'I am not impaired by alcohol or drugs', 'I am fit to drive'];
-
 /** About 33 m, so that each fix passes the sampling rule. */
 const LATITUDE_STEP = 0.0003;
 let emittedFixCount = 0;
 
-export async function openJourney(listName = 'Assigned', rowPattern = undefined) {
-  await openTab(listName);
-  await openRow(rowPattern);
-  await screen.findByRole('heading', { name: 'Journey' });
-}
-
-export function waitForUpdateScope(phone, expectedScope) {
-  return waitFor(() => expect(phone.location.getUpdateScope()).toBe(expectedScope));
-}
-
 /** Creates a driver with one journey at `status`, and opens its detail on the driver's phone. */
-export async function launchOnJourney({ status = 'assigned', fields, permission } = {}) {
+export async function launchOnJourney({ status = 'assigned' } = {}) {
   const [owner, driver] = await Promise.all([createTestOwner(), createTestDriver()]);
-  const { id } = await createAcceptedJourney(owner, driver, fields);
+  const { id } = await createAcceptedJourney(owner, driver);
   const journey = await advanceJourney(driver, id, status);
-  const phone = await launchSignedIn(driver, { location: createFakeLocationService(permission) });
+  const phone = await launchSignedIn(driver);
   if (isActiveStatus(status)) await getRuntime(phone).trip.trackJourney(id);
-  await openJourney(status === 'completed' ? 'Completed' : 'Assigned');
-  if (isActiveStatus(status) && !permission) await waitForUpdateScope(phone, 'background');
-
-  /** Calls a dispatch function on the journey's current version. */
-  async function callAsOwner(name, request) {
-    return owner.call(name, { journey_id: id, version: (await readJourney(id)).version, ...request });
-  }
-
-  return { owner, driver, journey, phone, callAsOwner };
-}
-
-export async function submitDeclaration() {
-  for (const statement of STATEMENTS) await pressControl('checkbox', statement);
-  await pressButton('Submit');
-}
-
-export async function startTrip(phone) {
-  await pressButton('Start trip');
-  await submitDeclaration();
-  await waitUntil(() => phone.location.getUpdateScope());
-}
-
-export async function completeTrip() {
-  for (const label of ['Arrived at pickup', 'Passenger on board', 'Complete']) await pressButton(label);
-  await screen.findByText('Journey completed');
+  await openTab('Assigned');
+  await openRow();
+  await screen.findByRole('heading', { name: 'Journey' });
+  return { driver, journey, phone };
 }
 
 /** Emits fixes one at a time, and resolves to their latitudes. */
@@ -76,7 +42,7 @@ export async function emitFixes(phone, fixCount) {
   return latitudes;
 }
 
-export async function readPoints(journeyId) {
+async function readPoints(journeyId) {
   const points = await queryDocuments('locationPoints', { journey_id: journeyId });
   return points.sort((first, second) => first.recorded_at - second.recorded_at);
 }
