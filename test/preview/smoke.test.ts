@@ -29,7 +29,7 @@ test('a new driver signs in to the preview, accepts one offer and declines anoth
   await pressButton(page, 'Accept');
   await page.getByRole('tab', { name: 'Assigned', selected: true }).waitFor();
 
-  expect(await firstRow.getAttribute('aria-label')).toContain('£125.00, Assigned');
+  expect(await firstRow.getAttribute('aria-label')).toContain('£125.00, It’s yours');
   expect(await readJourney(firstJourney.id)).toMatchObject({ status: 'assigned', driver_id: driver.id });
 
   const secondJourney = await createOfferedJourney(owner, [driver], {

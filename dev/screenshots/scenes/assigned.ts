@@ -51,7 +51,7 @@ export async function captureDisruptedDay({ page, driver, captureScene }: SceneC
 
   await openRow(page, 'Paddington Station to Canary Wharf');
   await captureScene('journey-started-on-another-phone');
-  await pressButton(page, 'Message');
+  await pressButton(page, /^Message/);
   await waitForText(page, 'Praed Street exit');
   await captureScene('messages');
 }

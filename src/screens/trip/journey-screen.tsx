@@ -17,6 +17,7 @@ import { PermissionRequestSheet } from '@/components/trip/permission-sheets';
 import { ProgressCard } from '@/components/trip/progress-card';
 import { StageAlerts } from '@/components/trip/stage-alerts';
 import { StageFooter } from '@/components/trip/stage-footer';
+import { UnsentMessagesLine } from '@/components/trip/unsent-messages-line';
 import { useJourneyNotice } from '@/hooks/jobs/use-change-notices';
 import { useJourney } from '@/hooks/trip/use-journey';
 import { useStageAlerts } from '@/hooks/trip/use-stage-alerts';
@@ -28,7 +29,7 @@ function JourneyDetail({ journey }: { journey: Journey }) {
   const { alertCount } = useStageAlerts();
   const noticeTimeMs = useJourneyNotice(journey.id)?.createdAtMs;
   const isFocused = useIsFocused();
-  // At the pickup the driver needs the notes and the passenger first, so the route moves below them.
+  // At the pickup the driver needs the notes before the route.
   const isAtPickup = journey.status === 'arrived_pickup';
 
   // The stepper and the warnings are at the top, where a scrolled screen would hide their change.
@@ -44,8 +45,8 @@ function JourneyDetail({ journey }: { journey: Journey }) {
         <StageAlerts />
         <JourneyBanners journey={journey} />
         {journey.status !== 'cancelled' && <ProgressCard journey={journey} />}
-        {!isAtPickup && <JourneyRoute journey={journey} />}
         {isScheduledStatus(journey.status) && <PassengerCard journey={journey} />}
+        {!isAtPickup && <JourneyRoute journey={journey} />}
         <NotesCard notes={journey.notes} />
         {isAtPickup && <JourneyRoute journey={journey} />}
         <JourneyActions journey={journey} />
@@ -62,7 +63,7 @@ export function JourneyScreen({ navigation, route }: RootScreenProps<'Journey'>)
   const closePermissionSheet = () => navigation.setParams({ shouldRequestBackground: false });
 
   return (
-    <Screen title={translate('trip.title')}>
+    <Screen title={translate('trip.title')} headerControl={<UnsentMessagesLine />}>
       {journey ? <JourneyDetail journey={journey} /> : <MissingJourney journeyId={journeyId} result={result} />}
       {shouldRequestBackground && journey && isActiveStatus(journey.status) && (
         <PermissionRequestSheet scope="background" onAnswered={closePermissionSheet} onClose={closePermissionSheet} />
