@@ -31,8 +31,8 @@ export type RootStackParams = {
   Messages: { journeyId: string };
   /** Takes the list's copy, so that the breakdown also opens offline. */
   Earning: { earning: Earning };
-  /** `failureText` says why the owner's last action on this journey failed. */
-  DispatchJourney: { journeyId: string; failureText?: string };
+  /** `failureText` says why the owner's last action on this journey failed, and `resultText` what an offer did. */
+  DispatchJourney: { journeyId: string; failureText?: string; resultText?: string };
   NewJourney: undefined;
   EditJourney: { journeyId: string };
   /** These two take the journey as the owner saw it, so that a later change refuses the action. */
