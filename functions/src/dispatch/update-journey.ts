@@ -1,4 +1,4 @@
-import { applyJourneyEdit, listChangedEndpoints, listFieldChanges } from '@landau/domain';
+import { applyJourneyEdit, getEarliestStartTime, listChangedEndpoints, listFieldChanges } from '@landau/domain';
 
 import { saveAddresses } from '../addresses/save-addresses';
 import type { Handler } from '../callable/handler';
@@ -34,7 +34,10 @@ export const updateJourney: Handler<'updateJourney'> = async (request, context) 
   const editedJourney = { ...journey, ...details };
   if (journey.driver_id !== null && changes.some(({ field }) => SCHEDULE_FIELD.test(field))) {
     const schedule = await readDriverSchedule(context, journey.driver_id);
-    assertConflictsConfirmed(editedJourney, schedule, request.confirmed_conflict_ids);
+    // A started trip that is postponed by days would otherwise overlap every journey until its new pickup time.
+    const isPostponed = journey.status !== 'on_board' && context.nowMs < getEarliestStartTime(editedJourney);
+    const status = isPostponed ? 'assigned' : journey.status;
+    assertConflictsConfirmed({ ...editedJourney, status }, schedule, request.confirmed_conflict_ids);
   }
 
   const version = journey.version + 1;

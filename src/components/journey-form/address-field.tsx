@@ -29,8 +29,11 @@ export function AddressField({ control, endpoint, label, isEditable, onFocus }: 
   const [isSuggesting, setIsSuggesting] = useState(false);
   const { text, position } = field.value;
   const coordinates = getInputCoordinates(field.value);
-  const setCoordinates = (newCoordinates: Coordinates | null) =>
+
+  function setCoordinates(newCoordinates: Coordinates | null): void {
+    setIsSuggesting(false);
     field.onChange(createAddressInput(text, newCoordinates));
+  }
 
   function changeText(newText: string): void {
     setIsSuggesting(true);
@@ -45,7 +48,7 @@ export function AddressField({ control, endpoint, label, isEditable, onFocus }: 
 
   /** A position that was set before any address belongs to the first address that is entered. */
   function bindPosition(): void {
-    if (position?.address === '') setCoordinates(coordinates);
+    if (position?.address === '') field.onChange(createAddressInput(text, coordinates));
   }
 
   return (

@@ -42,7 +42,7 @@ export function PositionLine({ endpoint, coordinates, clearedCoordinates, onChan
 
   if (coordinates) {
     return (
-      <WrappingRow style={styles.status}>
+      <WrappingRow>
         <Hint icon="location" color="success" text={translate('journeyForm.position.set')} />
         <View style={styles.buttons}>
           {renderButton('view', () => openPosition(coordinates))}
@@ -54,7 +54,7 @@ export function PositionLine({ endpoint, coordinates, clearedCoordinates, onChan
   return (
     <>
       {clearedText && (
-        <View style={styles.status}>
+        <View style={styles.warning}>
           <Hint icon="warning" color="warning" text={clearedText} />
         </View>
       )}
@@ -70,6 +70,7 @@ export function PositionLine({ endpoint, coordinates, clearedCoordinates, onChan
 }
 
 const styles = StyleSheet.create({
-  status: { paddingLeft: SPACING.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  warning: { paddingTop: SPACING.sm },
+  // Offsets the padding of a button, so that its content aligns with the hints.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SPACING.lg },
 });

@@ -1,4 +1,4 @@
-import { getJourneyDetails } from '@landau/domain';
+import { getJourneyDetails, isActiveStatus } from '@landau/domain';
 import { useState } from 'react';
 
 import { Screen } from '@/components/common/screen';
@@ -22,8 +22,10 @@ export function EditJourneyScreen({ navigation, route }: RootScreenProps<'EditJo
   if (!original && result.data) setOriginal(result.data);
 
   function handleSaved({ fields, version }: SaveResult, shouldReassign: boolean): void {
+    const isRunning = result.data && isActiveStatus(result.data.status);
+    const title = translate(isRunning ? 'journeyForm.savedWhileRunning' : 'journeyForm.saved');
     const body = formatTimeAndPickup(getJourneyDetails(fields), formatter);
-    if (version !== null) showToast({ tone: 'success', title: translate('journeyForm.saved'), body });
+    if (version !== null) showToast({ tone: 'success', title, body });
     if (!shouldReassign || !original || !result.data) return navigation.goBack();
 
     // The journey's listener can lag behind the response.

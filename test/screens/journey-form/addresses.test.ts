@@ -31,6 +31,16 @@ describe('suggestions', () => {
     ]);
   });
 
+  test('with the whole phrase precede more recent ones that only have its words', async () => {
+    await launchOnNewForm({
+      savedAddresses: [...savedAddresses, { id: 'cargo', address: 'Cargo Terminal, TW6 2GW', last_used_at: 4 }],
+    });
+
+    await fillForm({ 'Pickup address': 'terminal 2' });
+
+    expect(listSuggestionLabels()).toEqual(['Use Heathrow Terminal 2', 'Use Cargo Terminal, TW6 2GW']);
+  });
+
   test('come from the 500 most recent addresses', async () => {
     const recentAddresses = Array.from({ length: 498 }, (_, index) => ({
       id: String(index),
@@ -159,7 +169,7 @@ describe('a map position', () => {
 
     await pressButton(buttonName);
 
-    await waitFor(() => expect(screen.queryByText(/Not saved yet|km apart/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Not saved yet|km apart/)).not.toBeOnTheScreen());
     expect(await createJourney(server)).toMatchObject(expectedFields);
   });
 });

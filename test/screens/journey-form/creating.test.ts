@@ -52,7 +52,7 @@ test('a transfer needs a destination, and an hourly hire does not', async () => 
 
   await pressControl('radio', 'Hourly hire');
 
-  await waitFor(() => expect(screen.queryByText('Enter the destination address.')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Enter the destination address.')).not.toBeOnTheScreen());
   expect(await createJourney(server)).toMatchObject({ journey_type: 'hourly', dest_address: '' });
 });
 
