@@ -1,11 +1,12 @@
 import { getNextStage, isActionAllowed, isActiveStatus, type JourneyStatus, type Stage } from '@landau/domain';
 
 import { useOfflineReason } from '@/hooks/dispatch/use-offline-reason';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { translate } from '@/locales/translate';
 import { formatStatus } from '@/utils/text/journey';
 
 import { Button, ButtonRow } from '../common/button';
-import { DisabledReason, ErrorHint } from '../common/hint';
+import { DisabledReason, ErrorHint, Hint } from '../common/hint';
 import { ScreenFooter } from '../common/screen-frame';
 
 interface JourneyFooterProps {
@@ -13,6 +14,8 @@ interface JourneyFooterProps {
   wasOffered: boolean;
   hasOpenOffer: boolean;
   failureText: string | undefined;
+  /** What the last offer did. It shows while an offer is open. */
+  resultText: string | undefined;
   isDisabled: boolean;
   isAdvancing: boolean;
   onOffer(): void;
@@ -70,10 +73,13 @@ function AssignedActions({ status, isDisabled, isAdvancing, onAssign, onAdvance 
 
 export function JourneyFooter(props: JourneyFooterProps) {
   const offlineReason = useOfflineReason();
+  const resultText = props.hasOpenOffer ? props.resultText : undefined;
+  useAnnouncement(resultText);
 
   return (
     <ScreenFooter>
       <ErrorHint text={props.failureText} />
+      {resultText && <Hint icon="paper-plane-outline" color="text" text={resultText} />}
       {props.status !== 'cancelled' && (
         <>
           <DisabledReason text={offlineReason} />

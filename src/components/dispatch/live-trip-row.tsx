@@ -3,8 +3,7 @@ import { MINUTE_MS } from '@landau/domain';
 import { useFormatter } from '@/context/formatter-context';
 import type { LiveTrip } from '@/hooks/dispatch/use-live-trips';
 import { formatPositionAge } from '@/utils/text/dispatch';
-import { formatStatus } from '@/utils/text/journey';
-import { formatRouteAndTime } from '@/utils/text/journey';
+import { formatRouteAndTime, formatStatus } from '@/utils/text/journey';
 
 import { ListCard } from '../common/card';
 import { Hint } from '../common/hint';

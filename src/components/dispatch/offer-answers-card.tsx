@@ -7,6 +7,7 @@ import { useDispatchTime } from '@/hooks/dispatch/use-dispatch-time';
 import { useDriverNames } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
 import { isAcceptanceUndone } from '@/utils/dispatch/driver-documents';
+import { nameCollator } from '@/utils/dispatch/driver-rows';
 import { groupByKey } from '@/utils/dispatch/group-by-key';
 import { formatOfferAnswer } from '@/utils/text/dispatch';
 
@@ -52,7 +53,10 @@ export function OfferAnswersCard({ journey, offers, isDisabled, pendingOfferId, 
   const [isExpanded, setIsExpanded] = useState(false);
   if (offers.length === 0) return null;
 
-  const offersByOutcome = groupByKey(offers, (offer) => getOutcome(offer, journey, nowMs));
+  const offersByName = [...offers].sort((first, second) =>
+    nameCollator.compare(getDriverName(first.driver_id), getDriverName(second.driver_id)),
+  );
+  const offersByOutcome = groupByKey(offersByName, (offer) => getOutcome(offer, journey, nowMs));
   const sortedOffers = OUTCOME_ORDER.flatMap((outcome) => offersByOutcome.get(outcome) ?? []);
   const remainingOffers = sortedOffers.slice(INITIAL_ROW_COUNT);
   const countTexts = (['open', 'declined'] as const).flatMap((outcome) => {

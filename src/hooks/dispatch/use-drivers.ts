@@ -6,13 +6,12 @@ import { profilesQuery } from '@/api-client/queries/dispatch';
 import { useRuntime } from '@/context/runtime-context';
 import { translate } from '@/locales/translate';
 import type { ProfilesById } from '@/utils/dispatch/dispatch-entries';
+import { nameCollator } from '@/utils/dispatch/driver-rows';
 import { searchItems } from '@/utils/search';
 import { listNoticeDeliveryTexts } from '@/utils/text/dispatch';
 
 import { useLiveQuery } from '../use-live-query';
 import { useOpenJourneys } from './use-open-journeys';
-
-const nameCollator = new Intl.Collator();
 
 /** Every profile. Owners are included, since they drive too. */
 export function useDrivers(): LiveResult<Profile[]> {

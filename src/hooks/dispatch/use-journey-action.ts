@@ -12,11 +12,13 @@ import { useExclusiveMutation, type Mutation } from '../use-exclusive-mutation';
 
 /**
  * Runs `sendRequest`, which resolves to its success message, and then shows the journey's screen with any failure.
+ * The message is a toast, or with `isResultKept` stays on that screen, where no later toast can replace it.
  * `error` holds only the refusals that the owner can resolve where they are.
  */
 export function useJourneyAction<Variables = void>(
   journey: Journey,
   sendRequest: (variables: Variables) => Promise<string>,
+  { isResultKept = false } = {},
 ): Mutation<Variables, void> {
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -24,10 +26,15 @@ export function useJourneyAction<Variables = void>(
 
   function showOutcome(tone: 'success' | 'warning', text: string): void {
     const failureText = tone === 'warning' ? text : undefined;
+    const resultText = tone === 'success' && isResultKept ? text : undefined;
     const isFocused = navigation.isFocused();
+    const isOnScreen = isFocused && (failureText ?? resultText) !== undefined;
+
     haptics.playFeedback(tone);
-    if (isFocused) navigation.navigate('DispatchJourney', { journeyId: journey.id, failureText }, { pop: true });
-    if (!isFocused || !failureText) showToast({ title: text, body: formatTimeAndPickup(journey, formatter), tone });
+    if (isFocused) {
+      navigation.navigate('DispatchJourney', { journeyId: journey.id, failureText, resultText }, { pop: true });
+    }
+    if (!isOnScreen) showToast({ title: text, body: formatTimeAndPickup(journey, formatter), tone });
   }
 
   return useExclusiveMutation(async (variables: Variables) => {

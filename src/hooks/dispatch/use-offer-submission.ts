@@ -10,7 +10,7 @@ export function useOfferSubmission(journey: Journey, driverIds: string[], lifeti
   const { callFunction } = useRuntime();
   const { clock } = useServices();
 
-  return useJourneyAction(journey, async () => {
+  async function sendOffers(): Promise<string> {
     const response = await callFunction('offerJourney', {
       journey_id: journey.id,
       version: journey.version,
@@ -18,5 +18,7 @@ export function useOfferSubmission(journey: Journey, driverIds: string[], lifeti
       expires_at: getOfferExpiry(journey.pickup_time, clock.getTime(), lifetimeMs),
     });
     return formatOfferResult(response, driverIds.length);
-  });
+  }
+
+  return useJourneyAction(journey, sendOffers, { isResultKept: true });
 }

@@ -28,7 +28,7 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
   const isDisabled = useIsOffline() || pendingAction !== null;
 
   function openForm(): void {
-    navigation.setParams({ failureText: undefined });
+    navigation.setParams({ failureText: undefined, resultText: undefined });
     navigation.navigate('EditJourney', { journeyId: journey.id });
   }
 
@@ -85,6 +85,7 @@ function JourneyDetail({ journey, navigation, route }: RootScreenProps<'Dispatch
         wasOffered={offers.length > 0}
         hasOpenOffer={entry.openOfferCount > 0}
         failureText={pendingAction === null ? route.params.failureText : undefined}
+        resultText={route.params.resultText}
         isDisabled={isDisabled}
         isAdvancing={pendingAction?.type === 'advance'}
         onOffer={() => navigation.navigate('OfferJourney', { journey })}

@@ -9,6 +9,8 @@ export type DriverChoiceRow =
   | { type: 'heading'; key: string; availability: Availability; drivers: Profile[] }
   | { type: 'driver'; key: string; availability: Availability; driver: Profile };
 
+export const nameCollator = new Intl.Collator();
+
 /** Groups `drivers` under a heading for each availability, free drivers first, and keeps their order in a group. */
 export function buildDriverChoiceRows(
   drivers: Profile[],

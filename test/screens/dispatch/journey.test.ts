@@ -69,7 +69,7 @@ describe('cancelling', () => {
     await pressButton('Cancel journey');
     await pressButton('Yes, cancel it');
 
-    await screen.findByText('Journey cancelled');
+    await screen.findByLabelText('Journey cancelled. Today, 10:25 · The Savoy');
     expect(server.callables.cancelJourney.mock.calls).toEqual([[{ journey_id: 'journey', version: 2 }]]);
   });
 
