@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@landau/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@landau/domain';
 
 import {
   createAssignedJourney,
@@ -83,7 +83,9 @@ test('an address edited without its coordinates clears them', async () => {
 
 test('an edit of the terms replaces each open offer, and leaves a declined one', async () => {
   const [driver, decliningDriver] = await createTestDrivers(2);
-  const journey = await createOfferedJourney(owner, [driver, decliningDriver], { expires_at: Date.now() + DAY_MS });
+  const journey = await createOfferedJourney(owner, [driver, decliningDriver], {
+    expires_at: Date.now() + 10 * MINUTE_MS,
+  });
   await decliningDriver.call('declineOffer', { offer_id: journey.offerIds[1] });
 
   await editJourney(journey, { fare_minor: 9000 });
