@@ -2,7 +2,7 @@
  * The fields that queries compare only with `==` or `in`. The emulator reports a query of equalities alone, which needs
  * no composite index, in the same form as one that also has an ascending range or order, which does.
  */
-const EQUALITY_FIELD = /^(.+_id|.+_type|(.+_)?status|state|currency|sender|acknowledged_at|journey_summary\.notes)$/;
+const EQUALITY_FIELD = /^(.+_id|(.+_)?status|state|currency|acknowledged_at)$/;
 
 /** Returns null for equalities alone. The order of the leading equalities does not matter, so they are sorted. */
 function formatIndex(collectionGroup, fields) {

@@ -1,10 +1,9 @@
-import { DAY_MS, type Profile } from '@landau/domain';
+import { DAY_MS, parseDocument, type Profile } from '@landau/domain';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Adapters, Push } from '../adapters/adapters';
 import { collections } from '../database/collections';
 import { readOperatorSettings } from '../database/operator-settings';
-import { parseOutboxJob } from '../database/parse-outbox-job';
 import { readValidDocuments } from '../database/read-valid-documents';
 import { PushJobSchema, type PushJob } from '../database/server-documents';
 import { listValidDocuments, runTransactionPerItem } from '../database/transactions';
@@ -55,7 +54,7 @@ export async function deliverPushes(
   { sendPush }: Adapters,
 ): Promise<void> {
   if (!snapshot || !sendPush) return;
-  const job = parseOutboxJob(PushJobSchema, snapshot);
+  const job = parseDocument(PushJobSchema, snapshot);
   if (!job || job.expires_at <= Date.now()) return;
 
   const pushes = await composePushes(job);
