@@ -22,7 +22,7 @@ function waitForEnabledButton(page: Page, name: string): Promise<void> {
 export async function captureTrip({ page, captureScene }: SceneContext): Promise<void> {
   await openTab(page, 'Jobs');
   await openTab(page, 'Assigned');
-  await openRow(page, 'Belgravia to City Airport');
+  await openRow(page, 'Eaton Square to City Airport');
   await captureScene('journey-assigned');
   await captureScene('journey-assigned-end', { scrollPosition: 'end' });
 
