@@ -65,20 +65,20 @@ export function listDispatchRows(
   profilesById: ProfilesById,
 ): DispatchRow[] {
   const idText = searchText.trim().toLowerCase();
+  const getDriverName = ({ driver_id }: Pick<Journey, 'driver_id'>) => profilesById.get(driver_id)?.display_name;
   const listTexts = ({ journeyId, journey, summary, notices }: DispatchEntry) => [
     journey?.passenger_name,
     journey?.sign_name,
-    ...[journey, ...notices].map((document) => document && profilesById.get(document.driver_id)?.display_name),
+    journey && getDriverName(journey),
+    notices.map(getDriverName).join(' '),
     summary.pickup_address,
     summary.dest_address,
     summary.flight_number,
     idText.length >= MIN_ID_SEARCH_LENGTH && journeyId.toLowerCase().includes(idText) ? journeyId : null,
   ];
-  const allEntries = sections.flatMap(({ entries }) => entries);
-  const matchingEntries = new Set(searchItems(allEntries, searchText, listTexts));
 
   return sections.flatMap(({ name, key, entries: sectionEntries }): DispatchRow[] => {
-    const entries = sectionEntries.filter((entry) => matchingEntries.has(entry));
+    const entries = searchItems(sectionEntries, searchText, listTexts);
     if (!entries[0]) return [];
     const hasDayHeading = name === 'upcoming' || name === 'history';
     return [
