@@ -12,6 +12,7 @@ import { translate } from '@/locales/translate';
 
 import { Banner } from './banner';
 import { EmptyState, LoadingState, type EmptyStateProps } from './empty-state';
+import { ListCell } from './list-cell';
 
 // By default FlashList keeps the scroll position, which hides a row that is inserted at the top.
 const MAINTAIN_POSITION = { disabled: true };
@@ -84,6 +85,7 @@ export function LiveList<Item>(props: LiveListProps<Item>) {
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={MAINTAIN_POSITION}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
           items ? emptyState && <EmptyState {...emptyState} /> : <LoadingState hasFailed={hasFailed} />
