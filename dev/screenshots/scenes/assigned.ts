@@ -20,7 +20,7 @@ export async function captureAssigned({ page, captureScene }: SceneContext): Pro
   await captureScene('journey-changed');
   await pressButton(page, 'Back');
 
-  await openRow(page, 'Belgravia to City Airport');
+  await openRow(page, 'Eaton Square to City Airport');
   await pressButton(page, 'Name sign');
   await captureScene('name-sign');
   await pressButton(page, 'Close');
