@@ -8,7 +8,7 @@ import {
   queryDocuments,
   readJourney,
 } from '../support/backend';
-import { collectOutcomes, createTrip, dispatchJourney, queryByJourney } from './support/call-fixtures';
+import { collectOutcomes, createTrip, queryByJourney } from './support/call-fixtures';
 
 let owner;
 beforeAll(async () => {

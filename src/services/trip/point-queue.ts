@@ -1,4 +1,4 @@
-import { LIMITS, LocationPointSchema, type LocationPoint } from '@landau/domain';
+import { LocationPointSchema, type LocationPoint } from '@landau/domain';
 import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
 

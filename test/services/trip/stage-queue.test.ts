@@ -1,13 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@landau/domain';
 
-import {
-  createStartedTripFixture,
-  createTripFixture,
-  stopEngines,
-  drainMicrotasks,
-  failOperation,
-  TRIP_STAGES,
-} from './trip-fixture';
+import { createStartedTripFixture, createTripFixture, stopEngines, failOperation, TRIP_STAGES } from './trip-fixture';
 
 afterEach(() => {
   stopEngines();
