@@ -33,6 +33,11 @@ module.exports = defineConfig([
             { target: ['./src/api-client', './src/services'], from: [...REACT_LAYERS, './src/runtime'] },
             { target: ['./src/hooks', './src/context', './src/runtime'], from: ['./src/screens', './src/components'] },
             { target: './src/components', from: './src/screens' },
+            {
+              target: ['./src/screens', './src/components', './src/navigation'],
+              from: ['./src/context/runtime-context.ts', './src/hooks/use-live-query.ts'],
+              message: 'Reach the server through a hook in src/hooks.',
+            },
             { target: [...REACT_LAYERS, './src/api-client', './src/services', './src/runtime'], from: './src/native' },
           ],
         },
