@@ -8,10 +8,9 @@ import { assertConflictsConfirmed, readDriverSchedule } from '../journeys/driver
 import { transitionJourney } from '../journeys/transition-journey';
 import {
   assertAnswerAllowed,
-  assertOfferJourney,
   closeOffer,
+  findAnsweredOffer,
   readAnswerJourneyId,
-  readCallerOffer,
   readPendingOffers,
   withdrawOffers,
 } from './offer-store';
@@ -19,13 +18,12 @@ import {
 export const acceptOffer: Handler<'acceptOffer'> = async (request, context) => {
   const { callerId, nowMs } = context;
   const journeyId = await readAnswerJourneyId(context, request);
-  const [offer, journey, pendingOffers, schedule] = await Promise.all([
-    readCallerOffer(context, request.offer_id),
+  const [journey, pendingOffers, schedule] = await Promise.all([
     readDocument(context, collections.journeys.doc(journeyId)),
     readPendingOffers(context, 'journey_id', journeyId),
     readDriverSchedule(context, callerId),
   ]);
-  assertOfferJourney(offer, journeyId);
+  const offer = await findAnsweredOffer(context, request.offer_id, journeyId, pendingOffers);
 
   const isRepeat = offer.state === 'accepted' && journey?.driver_id === callerId && journey.status !== 'cancelled';
   if (isRepeat) return { journey_id: journeyId };

@@ -20,7 +20,7 @@ import {
 import { enqueueOfferPushes } from '../notifications/push-outbox';
 
 /** Another driver's offer is reported as missing. */
-export async function readCallerOffer(context: CallContext, offerId: string): Promise<Offer> {
+async function readCallerOffer(context: CallContext, offerId: string): Promise<Offer> {
   const offer = await readDocument(context, collections.offers.doc(offerId));
   if (offer?.driver_id === context.callerId) return offer;
   throw createRefusal('not_found', `User ${context.callerId} has no offer ${offerId}`);
@@ -34,8 +34,16 @@ export async function readAnswerJourneyId(
   return journey_id ?? (await readCallerOffer(context, offer_id)).journey_id;
 }
 
-export function assertOfferJourney(offer: Offer, journeyId: string): void {
-  if (offer.journey_id === journeyId) return;
+/** Returns the caller's offer of `journeyId`. It needs a read only when it is not among `pendingOffers`. */
+export async function findAnsweredOffer(
+  context: CallContext,
+  offerId: string,
+  journeyId: string,
+  pendingOffers: Offer[],
+): Promise<Offer> {
+  const pendingOffer = pendingOffers.find(({ id, driver_id }) => id === offerId && driver_id === context.callerId);
+  const offer = pendingOffer ?? (await readCallerOffer(context, offerId));
+  if (offer.journey_id === journeyId) return offer;
   throw createFieldRefusal('journey_id', `Offer ${offer.id} is not for journey ${journeyId}`);
 }
 

@@ -16,6 +16,8 @@ import { ListCell } from './list-cell';
 
 // By default FlashList keeps the scroll position, which hides a row that is inserted at the top.
 const MAINTAIN_POSITION = { disabled: true };
+// FlashList's viewability timer indexes `data`, also after it has become undefined.
+const NO_ITEMS: never[] = [];
 
 type ForwardedProps =
   | 'renderItem'
@@ -81,7 +83,7 @@ export function LiveList<Item>(props: LiveListProps<Item>) {
       <FlashList
         {...listProps}
         ref={listRef}
-        data={items}
+        data={items ?? NO_ITEMS}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={MAINTAIN_POSITION}
