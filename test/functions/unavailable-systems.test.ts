@@ -89,6 +89,14 @@ describe('with a passenger channel that is down', () => {
     expect(channel.requests).toEqual([]);
   });
 
+  test('a job that fails its schema is not retried', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const jobPath = await createOutboxJob();
+    await writeDocument(jobPath, { event: { type: 'unknown' } });
+
+    await expect(runTrigger('deliverPassengerEvent', await readSnapshot(jobPath))).resolves.toBeUndefined();
+  });
+
   test('a delayed trigger does not send a position that has been replaced', async () => {
     const { driver, journey } = await createTrip(owner);
     await driver.call('ingestPoints', { points: [buildPoint(journey)] });

@@ -1,6 +1,5 @@
-import { decodeDocument } from '@landau/domain';
+import { parseDocument } from '@landau/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import * as v from 'valibot';
 
 import type { Adapters } from '../adapters/adapters';
 import { deliverMessage } from '../contact/message-delivery';
@@ -21,7 +20,8 @@ export async function deliverPassengerEvent(
   { sendPassengerEvent }: Adapters,
 ): Promise<void> {
   if (!snapshot || !sendPassengerEvent) return;
-  const job = v.parse(PassengerEventJobSchema, decodeDocument(snapshot));
+  const job = parseDocument(PassengerEventJobSchema, snapshot);
+  if (!job) return;
 
   const sendEvent = async () => {
     const [identity, fields] = await Promise.all([readPassengerIdentity(job.journey_id), readEventFields(job)]);
