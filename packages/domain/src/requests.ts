@@ -57,6 +57,8 @@ export const REQUEST_SCHEMAS = {
     request_id: IdSchema,
     occurred_at: EpochMsSchema,
     sent_at: SentAtSchema,
+    /** The `updated_at` of the journey that the phone showed at `occurred_at`. */
+    journey_updated_at: v.nullish(EpochMsSchema),
     declaration: v.nullish(v.object({ rested: v.boolean(), unimpaired: v.boolean(), fit: v.boolean() })),
   }),
   // The handler parses each point separately, so that one malformed point does not fail its batch.
