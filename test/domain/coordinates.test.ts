@@ -59,6 +59,14 @@ test.each([
   'https://maps.apple.com/?address=Hounslow&sll=51.5,-0.5&ll=51.47,-0.4543&q=Terminal%202',
   'https://www.waze.com/live-map/directions?latlng=51.5%2C-0.5&from=ll.51.1%2C-0.1&to=ll.51.47%2C-0.4543',
   'https://www.openstreetmap.org/?mlon=-0.4543&mlat=51.47#map=15/51.5/-0.5',
+  'https://www.openstreetmap.org/search?lat=51.47&lon=-0.4543&zoom=18#map=10/51.5/-0.5',
+  'https://www.openstreetmap.org/directions?to=51.47%2C-0.4543#map=10/51.5/-0.5',
+  'https://www.google.com/maps/place/51.47N+0.4543W/@51.5,-0.5,9z',
+  'https://maps.google.com/?q=51.47,0.4543W&ll=51.5,-0.5',
+  'https://maps.google.com/?q=N51.47+W0.4543&ll=51.5,-0.5',
+  'https://maps.google.com/?q=Terminal+2@51.47,-0.4543&ll=51.5,-0.5',
+  'https://maps.google.com/?daddr=Terminal+2+@51.47,-0.4543&saddr=Home@51.1,-0.1&ll=51.5,-0.5',
+  'https://maps.apple.com/?saddr=51.1%2C-0.1&daddr=51.47%20-0.4543&ll=51.5,-0.5',
   'geo:51.5,-0.5?q=51.47,-0.4543(Terminal+2)',
 ])('the pin wins over the centre of the view in %s', (link) => {
   expect(parseCoordinates(link)).toEqual(HEATHROW);
@@ -68,6 +76,7 @@ test.each([
   'https://www.google.co.uk/maps/@51.47,-0.4543,15z',
   'https://www.google.com/maps/place/10+Bath+Rd/@51.47,-0.4543,15z/data=%E2%8',
   'https://ul.waze.com/ul?ll=51.47%2C-0.4543&navigate=yes',
+  'https://www.waze.com/live-map/directions?latlng=51.47%2C-0.4543',
   'waze://?ll=51.47,-0.4543',
   'https://www.openstreetmap.org/way/123#map=15/51.4700/-0.4543&layers=N',
   'GEO:51.47,-0.4543,25;u=35',
@@ -76,6 +85,15 @@ test.each([
   '<https://maps.google.com/?q=51.47,-0.4543>',
 ])('parseCoordinates reads the only position in %j', (link) => {
   expect(parseCoordinates(link)).toEqual(HEATHROW);
+});
+
+test.each([
+  'geo:51.4779,-5.0E-4',
+  'https://maps.google.com/?q=51.4779,-5.0E-4',
+  'https://www.google.com/maps/place/Observatory/data=!8m2!3d51.4779!4d-5.0E-4!16z',
+  'https://www.openstreetmap.org/?mlat=51.4779&mlon=-5e-04',
+])('parseCoordinates reads the exponent of a longitude near the prime meridian in %s', (link) => {
+  expect(parseCoordinates(link)).toEqual({ lat: 51.4779, lng: -0.0005 });
 });
 
 test.each([
@@ -100,6 +118,11 @@ test.each([
   'https://maps.apple.com/?q=Heathrow&sll=51.5,-0.5',
   'https://www.google.com/maps/dir/Heathrow/Gatwick/@51.3,-0.3,10z',
   'https://www.openstreetmap.org/directions?route=51.47%2C-0.45%3B51.16%2C-0.17#map=10/51.3/-0.3',
+  'https://maps.google.com/maps?saddr=Heathrow&daddr=Gatwick&ll=51.3,-0.3',
+  'https://www.waze.com/live-map/directions?latlng=51.3%2C-0.3&to=place.w.123',
+  'https://www.google.com/maps/search/hotels/@51.3,-0.3,11z',
+  'https://maps.apple.com/search?query=Savoy&center=51.3,-0.3&span=1,1',
+  'https://maps.google.com/?q=50+N+100+W,+Provo',
   'geo:0,0?q=10+Downing+Street',
 ])('parseCoordinates returns null for %j', (text) => {
   expect(parseCoordinates(text)).toBeNull();

@@ -1,21 +1,33 @@
 const LINK = /\b(?:geo:|[a-z]+:\/\/|[a-z]+\.[a-z]{2,}[/?:])/i;
 
-/** Where links keep a position, in order of precedence. The groups of a match are a pair, or its two halves. */
-const POSITION_PATTERNS = [
-  // The pin. In a Google Maps link, places that were opened earlier precede it.
+/** A query can also be an address such as `50 N 100 W`, so a pair in one needs a decimal point or a degree sign. */
+const QUERY_PAIR =
+  /-?\d+\.\d+[, ]+[-\d.]+[EW]?|(?:[\d.]+°|\d+\.\d+ ?[NS])[^&/]*?[EW]|[NS][\d ]+\.\d+[, ]+[EW][\d ]+\.\d+/.source;
+
+/** Where links keep their pin, in order of precedence. The groups of a match are a pair, or its two halves. */
+const PIN_PATTERNS = [
+  // In a Google Maps link, places that were opened earlier precede the pin.
   /^.*!3d([-\d.]+)!4d([-\d.]+)/,
   /^(?=.*[?&]mlat=([-\d.]+))(?=.*[?&]mlon=([-\d.]+))/,
-  /[?&](?:coordinate=|marker=|to=ll\.)([-\d.]+, ?[-\d.]+)/,
-  /[?&](?:daddr|destination)=([-\d.]+, ?[-\d.]+)/,
-  /(?:[?&:](?:q|query)=(?:loc:)?|\/maps\/(?:place|search)\/) ?(-?\d+\.\d+[, ]+[-\d.]+|[\d.]+°[^&/]*?[EW])/,
-
-  // The centre of the view. That of a route is somewhere between its ends, and `geo:0,0` stands for no position.
-  /[?&](?:ll|latlng|center|viewpoint)=([-\d.]+, ?[-\d.]+)/,
-  /^(?!.*\/maps\/dir\/).*@([-\d.]+,[-\d.]+)/,
-  /^(?!.*\/directions\?).*[#&]map=[\d.]+\/([-\d.]+)\/([-\d.]+)/,
+  /[?&](?:coordinate=|marker=|to=(?:ll\.)?|(?:daddr|q)=[^&]*@)([-\d.]+, ?[-\d.]+)/,
+  new RegExp(`[?&](?:daddr|destination)=(${QUERY_PAIR})`),
+  new RegExp(`(?:[?&:](?:q|query)=(?:loc:)?|/maps/(?:place|search)/) ?(${QUERY_PAIR})`),
   /^(?=.*[?&]lat=([-\d.]+))(?=.*[?&](?:lon|lng)=([-\d.]+))/,
+];
+
+const VIEW_CENTER_PATTERNS = [
+  /[?&](?:ll|latlng|center|viewpoint)=([-\d.]+, ?[-\d.]+)/,
+  /@([-\d.]+,[-\d.]+)/,
+  /[#&]map=[\d.]+\/([-\d.]+)\/([-\d.]+)/,
+  // `geo:0,0` stands for no position.
   /\bgeo:(?![0.]+,[0.]+(?![\d.]))([-\d.]+, ?[-\d.]+)/i,
 ];
+
+/** The view of a route is centred between its ends, and that of a search among its results. */
+const ROUTE_OR_SEARCH = /\/maps\/(?:dir|search)\/|[?&](?:daddr|destination|route|to|query)=/;
+
+/** Java, and so an Android app, formats a longitude near the prime meridian as `5.0E-4`. */
+const NEGATIVE_EXPONENT_NUMBER = /\d(?:\.\d+)?e-\d+/gi;
 
 export function hasLink(text: string): boolean {
   return LINK.test(text);
@@ -26,11 +38,13 @@ function decodeLink(link: string): string {
   return link
     .replace(/%C2%B0/gi, '°')
     .replace(/%([2-7][\da-f])/gi, (_escape, hexCode: string) => String.fromCharCode(parseInt(hexCode, 16)))
+    .replace(NEGATIVE_EXPONENT_NUMBER, (numberText) => Number(numberText).toFixed(8))
     .replaceAll('+', ' ');
 }
 
 /** Lists the texts that can be the position in a Google Maps, Apple Maps, Waze, OpenStreetMap or `geo:` link. */
 export function listLinkPositions(link: string): string[] {
   const decodedLink = decodeLink(link);
-  return POSITION_PATTERNS.flatMap((pattern) => pattern.exec(decodedLink)?.slice(1).join(', ') ?? []);
+  const patterns = ROUTE_OR_SEARCH.test(decodedLink) ? PIN_PATTERNS : [...PIN_PATTERNS, ...VIEW_CENTER_PATTERNS];
+  return patterns.flatMap((pattern) => pattern.exec(decodedLink)?.slice(1).join(', ') ?? []);
 }
