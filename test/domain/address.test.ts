@@ -28,6 +28,8 @@ test.each([
   ['c/o Ms Okafor, 3 High Street', '3 High Street'],
   ['Heathrow, Terminal 2', 'Heathrow, Terminal 2'],
   ['Heathrow Airport, Term 4, TW6 3XA', 'Heathrow Airport, Term 4'],
+  ['Gatwick, North', 'Gatwick, North'],
+  ['Gatwick Airport, South, RH6 0NP', 'Gatwick Airport, South'],
   ['heathrow,t5', 'heathrow, t5'],
   ['Heathrow T5, Wallis Road', 'Heathrow T5'],
   ['Gatwick Airport, Crawley, North Terminal, RH6 0PJ', 'Gatwick Airport, North Terminal'],

@@ -26,10 +26,10 @@ const HOUSE_NUMBER_PART = /^(?:(?:no|nr|n[º°]|д)\.? ?)?\d{1,4}[a-z]?(?: ?[-�
 const STREET_OR_BUILDING =
   /\d|^(?:the|h[oô]tel|rue|avenue|place|via|piazza|calle|plaza|rua) |(?:stra(?:ss|ß)e|platz|straat)$| (?:street|st|road|rd|avenue|ave|lane|ln|drive|way|close|place|pl|square|sq|crescent|terrace|gardens|mews|row|walk|boulevard|blvd|house|court|hall|building|tower|mansions|lodge|cottage|farm|wharf|hotel|airport|station|hospital|college|school|club|stadium|centre|center)\.?$/i;
 
-const TERMINAL = /\bterminal|\b(?:t|term\.? ?)\d[a-z]?\b/i;
+const TERMINAL = /\bterminal|\b(?:t|term\.? ?)\d[a-z]?\b|^(?:north|south)$/i;
 /** A terminal that does not name its airport. */
 const TERMINAL_ALONE =
-  /^(?:(?:north|south|east|west|main|domestic|international|cruise) terminal|terminal ?\S+|t\d[a-z]?)(?: arrivals| departures)?$/i;
+  /^(?:(?:north|south|east|west|main|domestic|international|cruise) terminal|north|south|terminal ?\S+|t\d[a-z]?)(?: arrivals| departures)?$/i;
 
 export interface AddressParts {
   /** The building, terminal or street, for a list row or a push. */
