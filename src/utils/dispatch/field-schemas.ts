@@ -11,6 +11,9 @@ import { parsePickupTime, type PickupTimeContext, type PickupTimeInput } from '.
 
 const EXAMPLE_FARE_MINOR = 125_000;
 
+/** A flight number followed by other text, as in `BA178 T5`. Removing the spaces would join the two. */
+const FLIGHT_NUMBER_WITH_NOTE = /\w\w ?\d+[a-z]? (?:\d|\w\w)/i;
+
 type ParseResult<Value> = { value: Value } | { message: string };
 
 function createParserSchema<Input, Output>(parseInput: (input: Input) => ParseResult<Output>) {
@@ -71,7 +74,8 @@ export function createDistanceConfirmationSchema(distanceKm: number | null) {
 
 export const FlightNumberInputSchema = createParserSchema((text: string): ParseResult<string | null> => {
   const result = v.safeParse(FlightNumberSchema, text);
-  return result.success ? { value: result.output } : { message: translate('journeyForm.errors.flightNumber') };
+  const isValid = result.success && !FLIGHT_NUMBER_WITH_NOTE.test(normalizeTypedText(text));
+  return isValid ? { value: result.output } : { message: translate('journeyForm.errors.flightNumber') };
 });
 
 export function createPickupTimeInputSchema(context: PickupTimeContext) {

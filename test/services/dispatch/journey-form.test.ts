@@ -47,6 +47,14 @@ test('an emptied flight number and sign name are sent as null', () => {
   expect(edit).toStrictEqual({ flight_number: null, sign_name: null });
 });
 
+test.each([
+  ['u2 8012', 'U28012'],
+  ['EZY 8012 A', 'EZY8012A'],
+  ['BA 178 / B6 20', 'BA178/B620'],
+])('the flight number %j is sent as %j', (text, expected) => {
+  expect(editJourney({ flight_number: text }).edit).toStrictEqual({ flight_number: expected });
+});
+
 test('an address keeps its position when only its letter case and punctuation change', () => {
   const position = { coordinates: { lat: 51.5104, lng: -0.1208 }, address: 'The Savoy, Strand, London' };
 
@@ -88,6 +96,9 @@ test.each([
   ['passengers', '0', /whole number from 1 to 99/],
   ['duration_minutes', '', /whole number from 5 to 1440/],
   ['flight_number', 'BA178 (T5)', /only the flight number/],
+  ['flight_number', 'BA178 T5', /only the flight number/],
+  ['flight_number', 'BA 17 14', /only the flight number/],
+  ['flight_number', 'ba2 from JFK', /only the flight number/],
   ['fare_minor', '-5', /can’t be negative/],
   ['fare_minor', 'abc', /as a number/],
   ['fare_minor', '', /Enter the fare\./],
