@@ -1,10 +1,11 @@
 import { listFieldChanges } from '@landau/domain';
 
 import { useFormatter } from '@/context/formatter-context';
+import { useJourneyActivity } from '@/hooks/dispatch/use-dispatch-journey';
 import { useDriverNames } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
 import type { JourneyWithContact } from '@/utils/dispatch/journey-form';
-import { formatStatus } from '@/utils/text/journey';
+import { formatDispatchStatus } from '@/utils/text/dispatch';
 import { describeChanges } from '@/utils/text/notice';
 
 import { LabelledValue } from '../common/labelled-value';
@@ -20,6 +21,7 @@ interface VersionConflictSheetProps {
 /** Shows what has changed since the form opened, before the owner's edit is applied on top. */
 export function VersionConflictSheet({ original, current, onConfirm, onClose }: VersionConflictSheetProps) {
   const getDriverName = useDriverNames();
+  const statusText = formatDispatchStatus(current.status, useJourneyActivity(current).entry.openOfferCount);
   const changes = describeChanges(listFieldChanges(original, current), current.currency, useFormatter());
 
   return (
@@ -30,7 +32,7 @@ export function VersionConflictSheet({ original, current, onConfirm, onClose }: 
       onConfirm={() => onConfirm(current.version)}
       onClose={onClose}
     >
-      <LabelledValue label={translate('journeyForm.changed.status')} value={formatStatus(current.status)} />
+      <LabelledValue label={translate('journeyForm.changed.status')} value={statusText} />
       {current.driver_id !== null && (
         <LabelledValue label={translate('journeyForm.changed.driver')} value={getDriverName(current.driver_id)} />
       )}

@@ -1,4 +1,4 @@
-import { getJourneyDetails, isActiveStatus } from '@landau/domain';
+import { isActiveStatus } from '@landau/domain';
 import { useState } from 'react';
 
 import { Screen } from '@/components/common/screen';
@@ -22,15 +22,14 @@ export function EditJourneyScreen({ navigation, route }: RootScreenProps<'EditJo
   if (!original && result.data) setOriginal(result.data);
 
   function handleSaved({ fields, version }: SaveResult, shouldReassign: boolean): void {
-    const isRunning = result.data && isActiveStatus(result.data.status);
-    const title = translate(isRunning ? 'journeyForm.savedWhileRunning' : 'journeyForm.saved');
-    const body = formatTimeAndPickup(getJourneyDetails(fields), formatter);
-    if (version !== null) showToast({ tone: 'success', title, body });
-    if (!shouldReassign || !original || !result.data) return navigation.goBack();
+    if (!original || !result.data) return navigation.goBack();
 
     // The journey's listener can lag behind the response.
     const journey = { ...applyFormFields(result.data, original, fields), version: version ?? result.data.version };
-    navigation.replace('AssignJourney', { journey });
+    const title = translate(isActiveStatus(journey.status) ? 'journeyForm.savedWhileRunning' : 'journeyForm.saved');
+    if (version !== null) showToast({ tone: 'success', title, body: formatTimeAndPickup(journey, formatter) });
+    if (shouldReassign) navigation.replace('AssignJourney', { journey });
+    else navigation.goBack();
   }
 
   return (

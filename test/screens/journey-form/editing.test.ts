@@ -39,17 +39,40 @@ describe('the map position', () => {
   });
 });
 
-test("a concurrent edit is shown, and only the owner's fields are then sent on its version", async () => {
-  const { server, journey } = await launchOnEditForm();
-  await fillForm({ Notes: 'Child seat' });
-  act(() => server.updateDocument(`journeys/${journey.id}`, { fare_minor: 14_000, version: 3 }));
-  server.callables.updateJourney.mockRejectedValueOnce(createRefusal('version_conflict'));
-  await pressButton('Save changes');
-  await screen.findByText('£140.00 (was £125.00)');
+describe('a concurrent change', () => {
+  async function saveNotesAfterChange(changedFields) {
+    const { server, journey } = await launchOnEditForm();
+    await fillForm({ Notes: 'Child seat' });
+    act(() => server.updateDocument(`journeys/${journey.id}`, { ...changedFields, version: 3 }));
+    server.callables.updateJourney.mockRejectedValueOnce(createRefusal('version_conflict'));
+    await pressButton('Save changes');
+    await screen.findByRole('heading', { name: 'This journey has changed' });
+    return server;
+  }
 
-  const { version, journey_fields } = await captureRequest(server.callables.updateJourney, 'Save my changes');
+  test("is shown, and only the owner's fields are then sent on its version", async () => {
+    const server = await saveNotesAfterChange({ fare_minor: 14_000 });
+    await screen.findByText('£140.00 (was £125.00)');
 
-  expect({ version, journey_fields }).toEqual({ version: 3, journey_fields: { notes: 'Child seat' } });
+    const { version, journey_fields } = await captureRequest(server.callables.updateJourney, 'Save my changes');
+
+    expect({ version, journey_fields }).toEqual({ version: 3, journey_fields: { notes: 'Child seat' } });
+  });
+
+  test('that removed the driver reads "Unassigned"', async () => {
+    await saveNotesAfterChange({ status: 'offered', driver_id: null });
+
+    expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
+    expect(screen.queryByText('Offered')).toBeNull();
+  });
+
+  test('of the pickup time is in the toast of the save', async () => {
+    await saveNotesAfterChange({ pickup_time: getOperatorTime(0, '16:40') });
+
+    await pressButton('Save my changes');
+
+    expect(await screen.findByLabelText(/^Changes saved.*16:40/)).toBeOnTheScreen();
+  });
 });
 
 test("a duration that conflicts with the driver's next journey is saved after confirmation", async () => {
@@ -95,6 +118,15 @@ describe('a running trip', () => {
 
     expect(update.journey_fields).toEqual({ pickup_time: getOperatorTime(21, '10:25') });
     expect(reassignment).toMatchObject({ driver_id: journey.driver_id, version: journey.version + 1 });
+  });
+
+  test('with a reassignment request is not said to stop when its driver is kept', async () => {
+    await launchOnEditForm({
+      status: 'en_route_pickup',
+      reassignment_request: { reason: 'Flat tyre', requested_at: 0 },
+    });
+
+    expect(await screen.findByText(/^A new pickup time won’t stop it/)).not.toHaveTextContent(/same driver/);
   });
 
   test('is mentioned from its start until the passenger is on board', async () => {
