@@ -18,13 +18,16 @@ import { getErrorText } from '@/utils/text/error';
 export function AssignJourneyScreen({ route }: RootScreenProps<'AssignJourney'>) {
   const { journey } = route.params;
   const getDriverName = useDriverNames();
-  const currentDriver = useProfilesById().get(journey.driver_id);
+  const profilesById = useProfilesById();
+  const currentDriver = profilesById.get(journey.driver_id);
   const [selection, setSelection] = useState<{ type: ReassignmentType; driverId: string | null }>();
   const [isConfirming, setIsConfirming] = useState(false);
   const [confirmation, setConfirmation] = useState('');
   const isReassignment = journey.driver_id !== null;
   const sameDriverAction = getSameDriverAction(journey);
   const driverId = selection?.driverId ?? null;
+  // A driver who loses access leaves the list.
+  const isSelectionValid = selection !== undefined && profilesById.get(driverId)?.authorised !== false;
   const assignment = useAssignment(journey, driverId, confirmation);
 
   function getChoiceProps(type: ReassignmentType, choiceDriverId: string | null) {
@@ -80,7 +83,7 @@ export function AssignJourneyScreen({ route }: RootScreenProps<'AssignJourney'>)
             : translate('dispatch.assign.confirm', { name: getDriverName(driverId) })
         }
         errorText={isRefusal(assignment.error, 'schedule_conflict') ? null : getErrorText(assignment.error)}
-        disabledReason={selection ? null : translate('dispatch.assign.chooseDriver')}
+        disabledReason={isSelectionValid ? null : translate('dispatch.assign.chooseDriver')}
         isPending={assignment.isPending}
         onPress={isReassignment ? openConfirmation : sendRequest}
       />

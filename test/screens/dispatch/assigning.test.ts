@@ -51,6 +51,17 @@ describe('assigning', () => {
     expect(server.callables.assignJourney.mock.calls).toMatchObject([[{ driver_id: 'daniel', version: 2 }]]);
   });
 
+  test('a selected driver who loses access cannot be assigned', async () => {
+    const { server } = await launchOnJourney(buildDraft());
+    await pressButton('Assign');
+    await selectDriver('radio', DRIVERS.daniel);
+
+    server.updateDocument('profiles/daniel', { authorised: false });
+
+    expect(await screen.findByText('Choose a driver')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Assign to Daniel/ })).toBeDisabled();
+  });
+
   test.each([
     ['14:30', 'This overlaps the 14:30 journey of Daniel Mensah', 'They overlap'],
     ['12:15', 'Daniel Mensah could be late for this pickup', '45 min for a drive of about 1 h'],
