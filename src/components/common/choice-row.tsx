@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 
 import { Icon } from './icon';
@@ -12,22 +13,25 @@ const ICONS = {
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
 } as const;
 
-interface ChoiceRowProps {
+export interface ChoiceRowProps {
   type: keyof typeof ICONS;
   label: string;
-  description?: string;
+  /** The heading above the row, which a screen reader repeats after `label`. */
+  groupLabel?: string;
+  details?: { text: string; color?: ColorName }[];
   isChecked: boolean;
   onPress(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ChoiceRow({ type, label, description, isChecked, onPress }: ChoiceRowProps) {
+export function ChoiceRow({ type, label, groupLabel, details = [], isChecked, onPress, style }: ChoiceRowProps) {
   return (
     <Touchable
       role={type}
-      aria-label={description ? `${label}. ${description}` : label}
+      aria-label={[label, groupLabel, ...details.map(({ text }) => text)].filter(Boolean).join('. ')}
       aria-checked={isChecked}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, style]}
     >
       <Icon
         name={ICONS[type][isChecked ? 'checked' : 'unchecked']}
@@ -36,11 +40,11 @@ export function ChoiceRow({ type, label, description, isChecked, onPress }: Choi
       />
       <RowContent>
         <Text>{label}</Text>
-        {description ? (
-          <Text variant="small" color="secondaryText">
-            {description}
+        {details.map(({ text, color = 'secondaryText' }, index) => (
+          <Text key={index} variant="small" color={color}>
+            {text}
           </Text>
-        ) : null}
+        ))}
       </RowContent>
     </Touchable>
   );

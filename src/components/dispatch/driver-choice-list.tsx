@@ -9,12 +9,12 @@ import { translate } from '@/locales/translate';
 import type { DriverChoiceRow } from '@/utils/dispatch/driver-rows';
 import { formatRoute } from '@/utils/text/journey';
 
+import type { ChoiceRowProps } from '../common/choice-row';
 import { Hint } from '../common/hint';
 import { LiveList } from '../common/live-list';
 import { WrappingRow } from '../common/row';
 import { SectionHeading } from '../common/section-heading';
 import { Text } from '../common/text';
-import type { DriverChoiceProps } from './driver-choice';
 import { ListHeader } from './list-header';
 import { getNoMatchState, SearchField } from './search-field';
 
@@ -33,13 +33,15 @@ function CandidateSummary({ journey }: { journey: Journey }) {
   );
 }
 
+type DriverRowContent = Required<Pick<ChoiceRowProps, 'label' | 'groupLabel' | 'details'>>;
+
 interface DriverChoiceListProps {
   journey: Journey;
   /** Options that precede the drivers while the search is empty. */
   otherChoices?: ReactNode;
   /** Renders a control beside the heading of the free drivers. */
   renderFreeAction?(freeDrivers: Profile[]): ReactNode;
-  renderDriver(driver: Profile, content: Pick<DriverChoiceProps, 'label' | 'groupLabel' | 'details'>): ReactElement;
+  renderDriver(driver: Profile, content: DriverRowContent): ReactElement;
 }
 
 /** The drivers to whom `journey` can go, each with their schedule verdict. */
@@ -59,7 +61,7 @@ export function DriverChoiceList({ journey, otherChoices, renderFreeAction, rend
     }
 
     const { driver } = row;
-    const details: DriverChoiceProps['details'] = isNameShared(driver) ? [{ text: driver.email }] : [];
+    const details: DriverRowContent['details'] = isNameShared(driver) ? [{ text: driver.email }] : [];
     if (availability !== 'unchecked') {
       details.push({ text: getVerdictText(driver.id), color: availability === 'busy' ? 'warning' : 'secondaryText' });
     }

@@ -26,7 +26,3 @@ export async function confirmSheet(title, buttonName) {
   await screen.findByRole('heading', { name: title });
   await pressButton(buttonName);
 }
-
-export async function fillForm(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) await typeText(label, text);
-}

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
+import { fillForm } from '../../screens/journey-form/form-actions';
 import { findRow, pressButton, pressControl, typeText } from '../../support/app';
 import {
   advanceJourney,
@@ -13,7 +14,7 @@ import {
   queryDocuments,
   readJourney,
 } from '../../support/backend';
-import { confirmSheet, fillForm, launchDispatch, launchOnJourney, selectDriver } from './fixtures';
+import { confirmSheet, launchDispatch, launchOnJourney, selectDriver } from './fixtures';
 
 let owner;
 let driver;
