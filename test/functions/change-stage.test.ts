@@ -125,9 +125,11 @@ describe('when dispatch postpones a pickup that was 70 minutes away', () => {
       const journey_fields = { pickup_time: journey.pickup_time + delayMs };
       ({ version } = await dispatchJourney(owner, 'updateJourney', journey, { version, journey_fields }));
     }
-    return (tapOrder) =>
+    const { updated_at } = await readDocument(`journeys/${journey.id}`);
+    return (tapOrder, connection) =>
       changeStage(driver, journey, 'en_route_pickup', {
         version,
+        journey_updated_at: { offline: journey.updated_at, online: updated_at }[connection],
         occurred_at: tapOrder === 'before' ? journey.updated_at + 1 : Date.now(),
       });
   }
@@ -148,6 +150,19 @@ describe('when dispatch postpones a pickup that was 70 minutes away', () => {
     const startTrip = await postponePickup(30 * MINUTE_MS);
 
     await expectRefusal(startTrip('after'), 'start_window_not_open');
+    await expectRefusal(startTrip('after', 'online'), 'start_window_not_open');
+  });
+
+  test('a later tap on a phone that was already offline is judged by the pickup time that it showed', async () => {
+    const startTrip = await postponePickup(30 * MINUTE_MS);
+
+    await expect(startTrip('after', 'offline')).resolves.toEqual({ version: 4 });
+  });
+
+  test('a tap on a phone that was already offline is refused once the pickup is over 12 hours later', async () => {
+    const startTrip = await postponePickup(12 * HOUR_MS + MINUTE_MS);
+
+    await expectRefusal(startTrip('after', 'offline'), 'start_window_not_open');
   });
 });
 

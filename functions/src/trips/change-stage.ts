@@ -31,13 +31,12 @@ function clampTapTime(journey: StoredJourney, timeMs: number, nowMs: number): nu
   return Math.max(runningInterval?.started_at ?? 0, Math.min(timeMs, nowMs));
 }
 
-/** The driver's change notices are the record of earlier pickup times. Only an early start needs them. */
-async function readPickupTimeAtStart(context: CallContext, journey: Journey, startTimeMs: number): Promise<number> {
-  if (startTimeMs >= getEarliestStartTime(journey)) return journey.pickup_time;
+/** The driver's change notices are the record of earlier pickup times. */
+async function readPickupTimeAtStart(context: CallContext, journey: Journey, knownAtMs: number): Promise<number> {
   const query = collections.changeNotices
     .where('journey_id', '==', journey.id)
     .where('driver_id', '==', context.callerId);
-  return getPickupTimeAtStart(journey, await queryDocuments(context, query), startTimeMs);
+  return getPickupTimeAtStart(journey, await queryDocuments(context, query), knownAtMs);
 }
 
 function createEarning(context: TransactionContext, journey: Journey, completedAtMs: number): void {
@@ -73,7 +72,10 @@ export const changeStage: Handler<'changeStage'> = async (request, context) => {
   const isStart = journey.status === 'assigned';
   const hasActiveTrip = isStart && (await readSchedule(context, callerId)).some(({ status }) => isActiveStatus(status));
   const occurredAtMs = clampTapTime(journey, request.occurred_at, nowMs);
-  const pickup_time = isStart ? await readPickupTimeAtStart(context, journey, occurredAtMs) : journey.pickup_time;
+  const isEarlyStart = isStart && occurredAtMs < getEarliestStartTime(journey);
+  // A phone that was already offline knows of no postponement after `journey_updated_at`.
+  const knownAtMs = request.journey_updated_at ?? occurredAtMs;
+  const pickup_time = isEarlyStart ? await readPickupTimeAtStart(context, journey, knownAtMs) : journey.pickup_time;
   const reason = getStageRefusalReason(
     { ...journey, pickup_time },
     { toStatus, declaration, occurredAtMs, hasActiveTrip },

@@ -38,16 +38,16 @@ export function getEarliestStartTime(journey: Pick<Journey, 'pickup_time'>): num
 }
 
 /**
- * Returns the pickup time by which a start at `startTimeMs` is judged: the one that was in force then, according to
- * the driver's `notices`, or the current one if that is over 12 hours later.
+ * Returns the pickup time by which a start is judged: the one that was in force at `knownAtMs`, according to the
+ * driver's `notices`, or the current one if that is over 12 hours later.
  */
 export function getPickupTimeAtStart(
   journey: Pick<Journey, 'pickup_time'>,
   notices: readonly ChangeNotice[],
-  startTimeMs: number,
+  knownAtMs: number,
 ): number {
   const [nextNotice] = notices
-    .filter((notice) => notice.created_at >= startTimeMs)
+    .filter((notice) => notice.created_at > knownAtMs)
     .sort((first, second) => first.created_at - second.created_at);
   if (!nextNotice) return journey.pickup_time;
 

@@ -59,6 +59,7 @@ export function createStageQueue({ userId, storage, clock, store, signal }: Trip
           to_status: toStatus,
           version: currentJourney.version,
           occurred_at: occurredAtMs,
+          journey_updated_at: journey.updated_at,
           declaration,
           route: { pickup_address: journey.pickup_address, dest_address: journey.dest_address },
         };

@@ -9,6 +9,7 @@ const StageChangeSchema = v.object({
   /** The version of the journey that this change applies to. */
   version: v.number(),
   occurred_at: v.number(),
+  journey_updated_at: v.optional(v.number()),
   declaration: v.nullable(v.object({ rested: v.boolean(), unimpaired: v.boolean(), fit: v.boolean() })),
   /** Names the journey after the driver has lost access to it. */
   route: v.pick(JourneySummarySchema, ['pickup_address', 'dest_address']),

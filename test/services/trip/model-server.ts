@@ -28,7 +28,8 @@ export function createModelServer(getTime) {
 
   function addJourney(id) {
     const route = { pickup_address: 'Belgravia', dest_address: 'City Airport' };
-    journeys.set(id, { id, driver_id: DRIVER_ID, status: 'assigned', version: 2, pickup_time: getTime(), ...route });
+    const times = { pickup_time: getTime(), updated_at: getTime() };
+    journeys.set(id, { id, driver_id: DRIVER_ID, status: 'assigned', version: 2, ...times, ...route });
     intervals.set(id, []);
   }
 
@@ -38,7 +39,7 @@ export function createModelServer(getTime) {
 
   function updateJourney(id, fields, timeMs = getTime()) {
     const wasDriving = isDriving(id);
-    journeys.set(id, { ...journeys.get(id), ...fields, version: journeys.get(id).version + 1 });
+    journeys.set(id, { ...journeys.get(id), ...fields, version: journeys.get(id).version + 1, updated_at: getTime() });
     if (wasDriving === isDriving(id)) return;
     if (wasDriving) intervals.get(id).at(-1).ended_at = timeMs;
     else intervals.get(id).push({ driver_id: DRIVER_ID, started_at: timeMs, ended_at: null });

@@ -220,3 +220,17 @@ test('a queue that was stored with isPaused is sent', async () => {
 
   expect(fixture.server.getJourney('first').status).toBe('completed');
 });
+
+test('a start that is sent through a conflict keeps the updated_at of the journey at its tap', async () => {
+  const fixture = await createTripFixture();
+  const { updated_at } = fixture.server.getJourney('first');
+  fixture.server.connection = 'offline';
+  fixture.timeMs += 1;
+  fixture.server.updateJourney('first', { notes: 'Edited' });
+  await fixture.changeStages('first', ['en_route_pickup']);
+
+  await fixture.deliverSnapshot();
+  await fixture.reconnect();
+
+  expect(fixture.server.events).toMatchObject([{ version: 3, journey_updated_at: updated_at }]);
+});
