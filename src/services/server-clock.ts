@@ -9,6 +9,7 @@ export type ServerClock = ReturnType<typeof createServerClock>;
 
 export function createServerClock(storage: KeyValueStorage, getDeviceTime: () => number) {
   const storedOffset = createStoredValue(storage, getDeviceKey('clock-offset'), v.number());
+  const storedTime = createStoredValue(storage, getDeviceKey('clock-time'), v.number());
   const listeners = new Set<() => void>();
   const correctionListeners = new Set<(correctionMs: number) => void>();
   let offsetMs = 0;
@@ -30,10 +31,21 @@ export function createServerClock(storage: KeyValueStorage, getDeviceTime: () =>
     return (lastDeviceTimeMs = deviceTimeMs);
   }
 
+  const getTime = () => Math.floor(readDeviceTime() + offsetMs);
+  const storeTime = () => storedTime.write(getTime()).catch(console.error);
+
+  async function readOffset(): Promise<void> {
+    offsetMs = (await storedOffset.read()) ?? 0;
+    const backwardsStepMs = ((await storedTime.read()) ?? 0) - getTime();
+    if (backwardsStepMs > 0) adjustOffset(backwardsStepMs);
+  }
+
   return {
     /** Reads the stored offset. Only the first call does any work. */
-    loadOffset: () => (loadPromise ??= storedOffset.read().then((value = 0) => void (offsetMs = value), console.error)),
-    getTime: () => Math.floor(readDeviceTime() + offsetMs),
+    loadOffset: () => (loadPromise ??= readOffset().catch(console.error)),
+    getTime,
+    /** Makes the current time the earliest of the next process, whose device clock may have been set back. */
+    storeTime,
     getOffset(): number {
       readDeviceTime();
       return offsetMs;
@@ -49,6 +61,7 @@ export function createServerClock(storage: KeyValueStorage, getDeviceTime: () =>
       if (correctionMs === 0) return;
 
       adjustOffset(correctionMs);
+      void storeTime();
       correctionListeners.forEach((listener) => listener(correctionMs));
       notifySubscribers();
     },

@@ -61,3 +61,13 @@ test('setting the device clock back does not move the time back', () => {
 
   expect(clock.getTime()).toBe(timeMs);
 });
+
+test('a restart does not undo a backwards correction by the server', async () => {
+  await clock.storeTime();
+  await synchronizeClock(400_000, 0);
+  const restartedClock = createServerClock(storage, () => deviceTimeMs);
+
+  await restartedClock.loadOffset();
+
+  expect(restartedClock.getTime()).toBe(400_000);
+});

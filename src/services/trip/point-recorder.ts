@@ -57,5 +57,6 @@ export function createPointRecorder({ userId, storage, clock }: TripContext, poi
     if (!lastPoint) return;
     await pointQueue.appendPoints(points);
     await storedLastPoint.write(lastPoint).catch(console.error);
+    await clock.storeTime();
   };
 }

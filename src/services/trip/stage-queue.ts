@@ -64,6 +64,7 @@ export function createStageQueue({ userId, storage, clock, store, signal }: Trip
           route: { pickup_address: journey.pickup_address, dest_address: journey.dest_address },
         };
         await writeState(appendChange(state, journey, change));
+        await clock.storeTime();
         return null;
       }),
   };

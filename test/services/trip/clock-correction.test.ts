@@ -59,3 +59,24 @@ test('a slow clock that is corrected between two headless launches loses no poin
 
   expect(fixture.getPointTimes()).toEqual(fixTimes);
 });
+
+describe.each(['online', 'offline'])(
+  'a fast clock that is set back between two headless launches, %s,',
+  (connection) => {
+    test.each([0, 30])('after %i fixes, leaves every point and tap its true time', async (fixCount) => {
+      const fixture = await createStartedTripFixture({ clockErrorMs: 3 * MINUTE_MS });
+      fixture.server.connection = connection;
+      const fixTimes = await emitSingleFixes(fixture, fixCount);
+
+      fixture.restartProcess();
+      await correctDeviceClock(fixture);
+      fixture.restartProcess();
+      fixTimes.push(...(await emitSingleFixes(fixture, 5)));
+      await fixture.changeStages('first', TRIP_STAGES.slice(1));
+      await fixture.reconnect();
+
+      expect(fixture.getPointTimes()).toEqual(fixTimes);
+      expect(fixture.server.events.at(-1).occurred_at).toBe(fixture.timeMs);
+    });
+  },
+);
