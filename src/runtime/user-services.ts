@@ -51,7 +51,7 @@ export function createUserServices(services: CoreServices, { userId, signal, onA
     trip,
     offlineCache: createOfflineCache(context, connection),
     offerAnswers: createOfferAnswers(context),
-    messageOutbox: createMessageOutbox(context),
+    messageOutbox: createMessageOutbox(context, connection),
     readMessageIdsStore: createPersistedStore(context, 'trip/read-message-ids', v.array(v.string()), []),
     pushRegistration: createPushRegistration(context),
     reminders: createReminderScheduler(context, pendingWrites, trip),

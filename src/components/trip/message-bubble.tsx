@@ -50,7 +50,7 @@ export function MessageBubble({ message, senderName, isNameVisible = false }: Me
 
 export function OutgoingBubble({ message, canRetry }: { message: OutgoingMessage; canRetry: boolean }) {
   const { retryMessage, discardMessage } = useFailedMessageActions();
-  const { body, sent_at, status } = message;
+  const { body, sent_at, status, isOutcomeUnknown } = message;
 
   return (
     <View>
@@ -60,7 +60,7 @@ export function OutgoingBubble({ message, canRetry }: { message: OutgoingMessage
       />
       {status === 'failed' && (
         <WrappingRow style={styles.actions}>
-          <ErrorHint text={translate('contact.messages.notSent')} />
+          <ErrorHint text={translate(`contact.messages.${isOutcomeUnknown ? 'unconfirmed' : 'notSent'}`)} />
           <Button
             label={translate('contact.messages.discard')}
             accessibilityLabel={translate('contact.messages.discardLabel', { body })}

@@ -9,6 +9,7 @@ import { useIsOffline } from '@/hooks/use-connection';
 import { translate } from '@/locales/translate';
 import { isTripStartPending } from '@/services/trip/stage-state';
 import { getErrorText } from '@/utils/text/error';
+import { formatFailedMessageCount } from '@/utils/text/message';
 
 import { Button, ButtonRow } from '../common/button';
 import { CallDispatchButton } from '../common/call-dispatch-button';
@@ -28,9 +29,9 @@ function useContactStatus(journey: Journey): 'beforeStart' | 'offline' | 'startU
 export function PassengerContact({ journey, children }: PropsWithChildren<{ journey: Journey }>) {
   const contactStatus = useContactStatus(journey);
   const passengerCall = usePassengerCall(journey.id);
-  const failedCount = useOutgoingMessages().filter(
+  const failedMessages = useOutgoingMessages().filter(
     ({ journey_id, status }) => journey_id === journey.id && status === 'failed',
-  ).length;
+  );
 
   return (
     <>
@@ -58,8 +59,8 @@ export function PassengerContact({ journey, children }: PropsWithChildren<{ jour
       </ButtonRow>
       <DisabledReason text={contactStatus === 'open' ? null : translate(`contact.${contactStatus}`)} />
       <ErrorHint text={getErrorText(passengerCall.error) ?? passengerCall.data} />
-      {failedCount > 0 && (
-        <Hint icon="alert-circle" color="error" text={translate('contact.unsent.count', { count: failedCount })} />
+      {failedMessages.length > 0 && (
+        <Hint icon="alert-circle" color="error" text={formatFailedMessageCount(failedMessages)} />
       )}
     </>
   );

@@ -11,6 +11,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { translate } from '@/locales/translate';
 import type { OutgoingMessage } from '@/services/trip/message-outbox';
 import { formatRoute } from '@/utils/text/journey';
+import { formatFailedMessageCount } from '@/utils/text/message';
 
 import { Button, ButtonRow } from '../common/button';
 import { CallDispatchButton } from '../common/call-dispatch-button';
@@ -47,7 +48,7 @@ function UnsentMessages({ messages }: { messages: OutgoingMessage[] }) {
   const { colors } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  const title = translate('contact.unsent.count', { count: messages.length });
+  const title = formatFailedMessageCount(messages);
   useAnnouncement(title);
 
   return (

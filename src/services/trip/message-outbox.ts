@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { RefusalError } from '@/api-client/errors';
 
+import type { ConnectionMonitor } from '../connection-monitor';
 import { createPersistedStore } from '../persisted-store';
 import type { UserContext } from '../user-context';
 
@@ -18,6 +19,8 @@ const OutgoingMessageSchema = v.object({
   /** `sent` lasts from the response until the thread's listener has the message. */
   status: v.picklist(['sending', 'sent', 'failed']),
   refusalReason: v.optional(RefusalSchema.entries.reason),
+  /** The last request got no response, so the server may have the message. */
+  isOutcomeUnknown: v.optional(v.boolean()),
 });
 export type OutgoingMessage = v.InferOutput<typeof OutgoingMessageSchema>;
 
@@ -25,12 +28,12 @@ export type OutgoingMessage = v.InferOutput<typeof OutgoingMessageSchema>;
 const StoredMessageSchema = v.pipe(
   OutgoingMessageSchema,
   v.transform((message): OutgoingMessage =>
-    message.status === 'sending' ? { ...message, status: 'failed' } : message,
+    message.status === 'sending' ? { ...message, status: 'failed', isOutcomeUnknown: true } : message,
   ),
 );
 
 /** Keeps the driver's messages until the server has them. Only the driver repeats one, since its text can go stale. */
-export function createMessageOutbox(context: UserContext) {
+export function createMessageOutbox(context: UserContext, connection: ConnectionMonitor) {
   const { callFunction, clock } = context;
   const store = createPersistedStore(context, 'trip/messages', v.array(StoredMessageSchema), []);
 
@@ -40,15 +43,16 @@ export function createMessageOutbox(context: UserContext) {
     );
 
   async function sendMessage({ id, journey_id, body }: OutgoingMessage): Promise<void> {
+    // With no request, the message is known not to have been sent.
+    if (connection.store.getState().status === 'offline') return updateMessage(id, { status: 'failed' });
+
     await updateMessage(id, { status: 'sending', refusalReason: undefined });
     try {
       await callFunction('sendPassengerMessage', { message_id: id, journey_id, body });
       await updateMessage(id, { status: 'sent' });
     } catch (error) {
-      await updateMessage(id, {
-        status: 'failed',
-        refusalReason: error instanceof RefusalError ? error.reason : undefined,
-      });
+      const refusalReason = error instanceof RefusalError ? error.reason : undefined;
+      await updateMessage(id, { status: 'failed', refusalReason, isOutcomeUnknown: refusalReason === undefined });
     }
   }
 

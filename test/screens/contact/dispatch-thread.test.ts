@@ -30,7 +30,7 @@ test("a driver's message has their name, and says when it was dropped", async ()
     buildMessage({ sender: 'driver', driver_id: 'driver', body: 'I am outside', delivery_status: 'dropped' }),
   ]);
 
-  expect(await screen.findByLabelText('Anita Rao: I am outside, 09:00 · Not sent')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Anita Rao: I am outside, 09:00 · May not have arrived')).toBeOnTheScreen();
 });
 
 test('a long thread shows its earlier messages on request', async () => {

@@ -18,7 +18,11 @@ test('a message reads "Sending…" until the passenger channel has accepted it',
 });
 
 test.each([
-  ['a message that the server dropped', { sender: 'driver', delivery_status: 'dropped' }, 'You: Hi, 09:00 · Not sent'],
+  [
+    'a message that the server dropped',
+    { sender: 'driver', delivery_status: 'dropped' },
+    'You: Hi, 09:00 · May not have arrived',
+  ],
   ["a previous driver's message", { sender: 'driver', driver_id: 'other' }, 'Previous driver: Hi, 09:00'],
   ['a reply to a previous driver', { driver_id: 'other' }, 'Amara: Hi, 09:00'],
   ['a reply of an earlier day', { sent_at: NOW_MS - DAY_MS }, 'Amara: Hi, Yesterday, 09:00'],

@@ -22,6 +22,18 @@ async function launchWithFailedMessage(options) {
   return scenario;
 }
 
+async function launchWithLostResponse() {
+  const { phone, server } = await launchOnThread();
+  server.callables.sendPassengerMessage.mockImplementation(async (request) => {
+    phone.setAirplaneMode(true);
+    storeDriverMessage(server, request);
+    throw new ConnectionError('Response lost');
+  });
+  await sendMessage('I am outside');
+  await screen.findByText('May not have arrived');
+  return { phone, server };
+}
+
 function waitForEmptyOutbox(phone) {
   return waitFor(() => expect(getStoredValue(phone, 'trip/messages')).toEqual([]));
 }
@@ -114,14 +126,7 @@ describe('after the trip has ended', () => {
   });
 
   test('a message whose response was lost is not reported as unsent', async () => {
-    const { phone, server } = await launchOnThread();
-    server.callables.sendPassengerMessage.mockImplementation(async (request) => {
-      phone.setAirplaneMode(true);
-      storeDriverMessage(server, request);
-      throw new ConnectionError('Response lost');
-    });
-    await sendMessage('I am outside');
-    await screen.findByText('Not sent');
+    const { phone, server } = await launchWithLostResponse();
     await phone.killApp();
     updateJourney(server, { status: 'completed' });
 
@@ -129,6 +134,16 @@ describe('after the trip has ended', () => {
     await restartApp(phone);
 
     await waitForEmptyOutbox(phone);
+  });
+
+  test('a message whose response was lost is not reported as unsent when the rules deny its thread', async () => {
+    const { phone, server } = await launchWithLostResponse();
+    updateJourney(server, { status: 'assigned', driver_id: 'other' });
+    server.failListeners('messages', 'permission-denied');
+
+    phone.setAirplaneMode(false);
+
+    expect(await screen.findByRole('button', { name: '1 message may not have arrived' })).toBeOnTheScreen();
   });
 
   test('a confirmed message leaves the outbox when the rules deny its thread', async () => {

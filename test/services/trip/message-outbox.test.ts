@@ -7,13 +7,14 @@ import { buildJourney } from '../../support/documents';
 import { createMemoryStorage } from '../../support/fake-platform';
 
 function createOutbox(storage, call) {
-  return createMessageOutbox({
+  const context = {
     userId: 'driver-1',
     storage,
     clock: { getTime: () => 1000 },
     callFunction: call,
     signal: new AbortController().signal,
-  });
+  };
+  return createMessageOutbox(context, { store: { getState: () => ({ status: 'online' }) } });
 }
 
 const sendHangingRequest = () => new Promise(() => {});
@@ -30,7 +31,7 @@ test('a retry repeats the id of the failed request', async () => {
   expect(outbox.store.getState()).toMatchObject([{ status: 'sent' }]);
 });
 
-test('a message that was in flight at a restart reads as failed, and is not sent again', async () => {
+test('a message that was in flight at a restart has an unknown outcome, and is not sent again', async () => {
   const storage = createMemoryStorage();
   await createOutbox(storage, sendHangingRequest).addMessage(buildJourney(), 'I am outside');
   const call = jest.fn();
@@ -38,7 +39,7 @@ test('a message that was in flight at a restart reads as failed, and is not sent
 
   await outbox.store.loadState();
 
-  expect(outbox.store.getState()).toMatchObject([{ body: 'I am outside', status: 'failed' }]);
+  expect(outbox.store.getState()).toMatchObject([{ body: 'I am outside', status: 'failed', isOutcomeUnknown: true }]);
   expect(call).not.toHaveBeenCalled();
 });
 
