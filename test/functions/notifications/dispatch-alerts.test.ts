@@ -51,7 +51,8 @@ test.each([
 
   await runScheduledFunction('sendDispatchAlerts');
 
-  expect((await waitForPush(ownerToken, { type: 'dispatch', journey_id: journey.id })).title).toBe(title);
+  // Another file's run can push a different alert first, while the journey is still a draft.
+  await waitForPush(ownerToken, { type: 'dispatch', journey_id: journey.id }, title);
   expect(await countAlertsAfterRun(journey, alert)).toBe(1);
 });
 

@@ -59,5 +59,6 @@ test("an invalid journey and an invalid owner's profile do not stop another owne
 
   await runScheduledFunction('sendDispatchAlerts');
 
-  expect((await waitForPush(token, { journey_id: journey.id })).title).toBe("Driver hasn't started this trip");
+  const push = await waitForPush(token, { journey_id: journey.id }, "Driver hasn't started this trip");
+  expect(push.data.type).toBe('dispatch');
 });

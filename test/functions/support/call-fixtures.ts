@@ -62,9 +62,10 @@ export async function registerPushToken(user, platform = 'ios') {
   return token;
 }
 
-/** Waits for a push to `token` whose data has every field of `target`. */
-export function waitForPush(token, target) {
-  const isMatch = ({ data }) => Object.entries(target).every(([field, value]) => data[field] === value);
+/** Waits for a push to `token` whose data has every field of `target`, and that has `expectedTitle` if given. */
+export function waitForPush(token, target, expectedTitle) {
+  const isMatch = ({ data, title }) =>
+    title === (expectedTitle ?? title) && Object.entries(target).every(([field, value]) => data[field] === value);
   return waitUntil(async () => (await readPushes(token)).find(isMatch));
 }
 
