@@ -7,6 +7,7 @@ import { formatConflict } from '@/utils/text/schedule';
 import { Button } from '../common/button';
 import { DisabledReason, Hint } from '../common/hint';
 import { Sheet } from '../common/sheet';
+import { ARRIVAL_GUARD_MS, TapGuard } from '../common/tap-guard';
 import { Text } from '../common/text';
 import { Timeline } from '../schedule/timeline';
 
@@ -37,12 +38,14 @@ export function ConflictSheet({ decision }: { decision: OfferDecision }) {
         {translate('schedule.estimateNote')}
       </Text>
       <DisabledReason text={isOffline ? translate('offers.offline') : null} />
-      <Button
-        label={translate('schedule.acceptAnyway')}
-        variant="outline"
-        isDisabled={isOffline}
-        onPress={decision.confirmAccept}
-      />
+      <TapGuard durationMs={ARRIVAL_GUARD_MS} contentKey={conflictIds.join()}>
+        <Button
+          label={translate('schedule.acceptAnyway')}
+          variant="outline"
+          isDisabled={isOffline}
+          onPress={decision.confirmAccept}
+        />
+      </TapGuard>
       <Button label={translate('schedule.goBack')} onPress={decision.closeSheet} />
     </Sheet>
   );

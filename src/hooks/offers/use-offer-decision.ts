@@ -5,10 +5,11 @@ import {
   type Offer,
   type OfferUnavailableReason,
 } from '@landau/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useRuntime } from '@/context/runtime-context';
-import { isAnswerResult, type AnswerInput, type OfferAnswer } from '@/services/offer-answers';
+import type { AnswerInput, OfferAnswer } from '@/services/offer-answers';
 
 import { useDriverSchedule } from '../jobs/use-driver-schedule';
 import { useStorageRequest } from '../trip/use-storage-request';
@@ -31,6 +32,7 @@ function getOfferStatus(answer: OfferAnswer | undefined, reason: OfferUnavailabl
 /** The state and the actions of Offer detail. */
 export function useOfferDecision(offer: Offer) {
   const { offerAnswers } = useRuntime();
+  const isFocused = useIsFocused();
   const schedule = useDriverSchedule();
   const answer = useOfferAnswer(offer.id);
   const unavailableReason = useClockValue((nowMs) => getOfferUnavailableReason(offer, nowMs));
@@ -44,7 +46,8 @@ export function useOfferDecision(offer: Offer) {
   const advice = getScheduleAdvice(entry, schedule.journeys, schedule.parameters);
 
   // The server can find a conflict that the app cannot, such as a journey whose completion is still queued.
-  const refusedIds = answer && isAnswerResult(answer) && !answer.is_seen ? (answer.conflict_ids ?? []) : [];
+  // A sheet covers whichever screen is open, so the refusal waits until this one is focused.
+  const refusedIds = isFocused && !answer?.is_seen ? (answer?.conflict_ids ?? []) : [];
   const conflictIds = [...new Set([...advice.conflicts.map(({ id }) => id), ...refusedIds])];
   if (requestedSheet === 'conflict' && conflictIds.length === 0) setRequestedSheet(null);
 
@@ -52,7 +55,9 @@ export function useOfferDecision(offer: Offer) {
   const discardOutdatedRefusal = useEffectEvent(() => {
     if (refusedIds.length > 0 && advice.conflicts.length === 0) offerAnswers.markResultSeen(offer.id);
   });
-  useEffect(() => discardOutdatedRefusal(), [schedule.journeys]);
+  // A restarted listener delivers equal journeys as new objects.
+  const scheduleKey = schedule.journeys.map(({ id, version }) => `${id}/${version}`).join();
+  useEffect(() => discardOutdatedRefusal(), [scheduleKey]);
 
   function submitAnswer(input: AnswerInput): void {
     setRequestedSheet(null);

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@landau/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { THEME_COLORS } from '@/constants/colors';
 
@@ -12,6 +12,7 @@ import {
   findRow,
   getOperatorTime,
   getRowLabels,
+  getRuntime,
   launchOnData,
   NOW_MS,
   pressButton,
@@ -155,6 +156,17 @@ describe('Accept on a conflicting offer', () => {
     expect(await screen.findByRole('heading', { name: 'Overlaps your 08:00 journey' })).toBeOnTheScreen();
   });
 
+  test('ignores "Accept anyway" just as a second conflict appears', async () => {
+    await advanceTime(2000);
+
+    server.setDocuments({ journeys: [buildJourney({ pickup_time: getOperatorTime(1, '10:15') })] });
+    await screen.findByText('You could be late for your 10:15 pickup');
+    fireEvent.press(screen.getByRole('button', { name: 'Accept anyway' }));
+    await advanceTime(2000);
+
+    expect(server.callables.acceptOffer).not.toHaveBeenCalled();
+  });
+
   test('closes when dispatch moves the other journey away', async () => {
     server.updateDocument('journeys/drop', { pickup_time: getOperatorTime(1, '05:00') });
 
@@ -164,10 +176,10 @@ describe('Accept on a conflicting offer', () => {
 });
 
 describe('a conflict that only the server finds', () => {
-  let server;
+  let phone, server;
 
   beforeEach(async () => {
-    ({ server } = await launchOnOffer({
+    ({ phone, server } = await launchOnOffer({
       journeys: [buildHeathrowDrop()],
       fields: buildFields('08:30', PLACES.unmapped),
     }));
@@ -190,11 +202,59 @@ describe('a conflict that only the server finds', () => {
     );
   });
 
+  test('stays when the listeners restart with the same journeys', async () => {
+    await acceptWithRefusal(['drop']);
+
+    getRuntime(phone).listeners.restartListeners();
+    await advanceTime(1000);
+
+    expect(screen.getByText('Accept anyway')).toBeOnTheScreen();
+  });
+
   test('lapses when dispatch moves that journey', async () => {
     await acceptWithRefusal(['drop']);
 
-    server.updateDocument('journeys/drop', { pickup_time: getOperatorTime(3, '07:00') });
+    server.updateDocument('journeys/drop', { pickup_time: getOperatorTime(3, '07:00'), version: 9 });
 
     expect(await screen.findByText('No conflict with your other journeys')).toBeOnTheScreen();
+  });
+});
+
+describe('a conflict refusal that arrives while another offer covers its own', () => {
+  const REFUSAL_TITLE = 'Not accepted: too close to another journey';
+  let server;
+
+  beforeEach(async () => {
+    const otherOffer = buildOffer({ pickup_address: 'The Shard', pickup_time: getOperatorTime(3, '10:00') });
+    const { phone } = await launchOnOffer({
+      journeys: [buildHeathrowDrop()],
+      fields: buildFields('08:30', PLACES.unmapped),
+      otherOffers: [otherOffer],
+    });
+    ({ server } = phone);
+    let rejectRequest;
+    server.callables.acceptOffer.mockReturnValueOnce(new Promise((_resolve, reject) => (rejectRequest = reject)));
+    await pressButton('Accept');
+    phone.push.emitNotificationPress({ type: 'offer', offer_id: otherOffer.id });
+    await screen.findByLabelText('Pickup: The Shard');
+    rejectRequest(createRefusal('schedule_conflict', { journey_ids: ['drop'] }));
+    await advanceTime(1000);
+  });
+
+  test('has a toast, and no confirmation over the other offer', () => {
+    expect(screen.queryAllByText('Accept anyway').length).toBe(0);
+    expect(screen.getByText(REFUSAL_TITLE)).toBeOnTheScreen();
+  });
+
+  test('is confirmed on its own screen', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('Accept anyway')).toBeOnTheScreen();
+  });
+
+  test('stays under Offers when the other offer is accepted', async () => {
+    await pressButton('Accept');
+
+    expect(await screen.findByLabelText(new RegExp(`^Got it: ${REFUSAL_TITLE}`))).toBeOnTheScreen();
   });
 });
