@@ -58,11 +58,21 @@ describe('an accept with no response', () => {
   test('ends on its own screen as still open, which leaves no result under Offers', async () => {
     await restoreNetworkLate();
     await screen.findByText('This offer is still open');
+    await advanceTime(2 * SECOND_MS);
 
     await pressButton('Back');
 
     await findRow(/The Savoy/);
     expect(screen.queryByText('Your answer didn’t arrive')).toBeNull();
+  });
+
+  test('leaves its result under Offers when Back is pressed just as it appears', async () => {
+    await restoreNetworkLate();
+    await screen.findByText('This offer is still open');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText(`${LOST_ANSWER_LABEL}, This offer is still open`)).toBeOnTheScreen();
   });
 
   test('names its journey when it succeeds while another offer is open', async () => {
