@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
+import { useRuntime } from '@/context/runtime-context';
 import { useToastScene, type ToastSubject } from '@/context/toast-context';
 import { announceToast, showToast, type ToastContent } from '@/utils/toast';
 
@@ -39,17 +40,14 @@ export function useSubjectsInView(isInView: (subject: ToastSubject) => boolean):
 /** Returns a function that shows a toast, or only announces it when all its `subjects` are already in view. */
 export function useSubjectToast(): (subjects: ToastSubject[], content: ToastContent) => void {
   const { visibilityChecks } = useToastScene();
-  const [request, setRequest] = useState<{ subjects: ToastSubject[]; content: ToastContent }>();
+  const { signal } = useRuntime();
+  const isInView = (subject: ToastSubject) => [...visibilityChecks].some((check) => check(subject));
 
-  useEffect(() => {
-    if (!request) return;
-    const isInView = (subject: ToastSubject) => [...visibilityChecks].some((check) => check(subject));
-    const timeout = setTimeout(() => {
-      if (request.subjects.every(isInView)) announceToast(request.content);
-      else showToast(request.content);
+  return (subjects, content) => {
+    setTimeout(() => {
+      if (signal.aborted) return;
+      if (subjects.every(isInView)) announceToast(content);
+      else showToast(content);
     }, LAYOUT_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [request, visibilityChecks]);
-
-  return (subjects, content) => setRequest({ subjects, content });
+  };
 }

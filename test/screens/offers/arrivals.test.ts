@@ -86,6 +86,16 @@ test('the toast of a replacement says what changed', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the toast of a replacement is shown although an offer in view follows at once', async () => {
+  const { server } = await launchOnData();
+
+  sendOffer(server, { fare_minor: 9_500, changes: [{ field: 'fare_minor', old_value: 12_000, new_value: 9_500 }] });
+  await findRow();
+  sendOffer(server);
+
+  expect(await screen.findByLabelText(/^Offer changed: £95.00/)).toBeOnTheScreen();
+});
+
 test('offers that arrive together share a toast that opens Offers', async () => {
   const { server } = await launchOnData();
   await openTab('Settings');
