@@ -22,3 +22,7 @@ export function showToast(content: ToastContent): void {
   Toast.show({ type: 'info', props: content });
   announceToast(content);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -11,7 +11,7 @@ import { useIsMotionReduced } from '@/context/reduced-motion-context';
 import { useTheme } from '@/context/theme-context';
 import { ToastContext, type ToastScene } from '@/context/toast-context';
 import { translate } from '@/locales/translate';
-import { getToastLabel, type ToastContent } from '@/utils/toast';
+import { getToastLabel, hideToast, type ToastContent } from '@/utils/toast';
 
 import { BANNER_TONES } from './banner';
 import { Icon } from './icon';
@@ -29,7 +29,7 @@ function ToastCard({ content }: { content: ToastContent }) {
   const label = getToastLabel(content);
 
   function handlePress(): void {
-    Toast.hide();
+    hideToast();
     content.onPress?.();
   }
 

@@ -14,6 +14,7 @@ import { useJourney } from '@/hooks/trip/use-journey';
 import { useSubjectsInView } from '@/hooks/use-toast';
 import { translate } from '@/locales/translate';
 import type { RootScreenProps } from '@/navigation/routes';
+import { hideToast } from '@/utils/toast';
 
 /** Leaves the ends of the screen to the system bars and the close button. */
 const SIGN_LENGTH_RATIO = 0.78;
@@ -47,6 +48,7 @@ export function NameSignScreen({ navigation, route }: RootScreenProps<'NameSign'
   useFocusEffect(useServices().systemUi.keepScreenAwake);
   // The sign faces the public, so no toast shows another journey's fare or address over it.
   useSubjectsInView(() => true);
+  useFocusEffect(hideToast);
   // The journey's own screen says why there is no longer a sign to show.
   useEffect(() => {
     if (name === null && navigation.isFocused()) navigation.goBack();

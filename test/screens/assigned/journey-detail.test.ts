@@ -5,6 +5,7 @@ import { ConnectionError } from '@/api-client/errors';
 import {
   buildJourney,
   buildNotice,
+  buildOffer,
   getOperatorTime,
   launchOnData,
   NOW_MS,
@@ -79,6 +80,17 @@ describe('the name sign', () => {
     await pressButton('Close');
 
     await waitFor(() => expect(allowSleep).toHaveBeenCalled());
+  });
+
+  test("hides an open toast, which has another journey's fare", async () => {
+    const { phone } = await launchOnJourney(fields);
+    phone.server.setDocuments({ offers: [buildOffer()] });
+    await screen.findByText(/^New offer/);
+
+    await pressButton('Name sign');
+    await screen.findByRole('heading', { name: 'Ms Okafor' });
+
+    expect(screen.queryAllByText(/^New offer/).length).toBe(0);
   });
 
   test('closes when the journey is cancelled', async () => {
