@@ -21,13 +21,13 @@ const NOTICE_STYLES: Record<JourneyNoticeType, Pick<AcknowledgeableCardProps, 'i
 
 interface NoticeCardProps {
   notice: JourneyNotice;
-  /** The card's position in a list of notices. */
-  index?: number;
+  /** The notices listed above this one. A change to any of them moves the card. */
+  precedingNotices?: JourneyNotice[];
   /** The card is on its journey's own screen. */
   isJourneyOpen?: boolean;
 }
 
-export function NoticeCard({ notice, index = 0, isJourneyOpen = false }: NoticeCardProps) {
+export function NoticeCard({ notice, precedingNotices = [], isJourneyOpen = false }: NoticeCardProps) {
   const { journeyId, type, summary, changes, noticeIds } = notice;
   const navigation = useNavigation();
   const { formatDateTime } = useFormatter();
@@ -36,7 +36,7 @@ export function NoticeCard({ notice, index = 0, isJourneyOpen = false }: NoticeC
   return (
     <AcknowledgeableCard
       {...NOTICE_STYLES[type]}
-      contentKey={`${noticeIds.at(-1)}/${index}`}
+      contentKey={[...precedingNotices, notice].map((listedNotice) => listedNotice.noticeIds.at(-1)).join()}
       title={translate(`notices.titles.${type}`)}
       description={`${formatDateTime(summary.pickup_time)}\n${formatRoute(summary)}`}
       onOpen={isJourneyOpen ? undefined : () => navigation.navigate('Journey', { journeyId }, { pop: true })}

@@ -16,7 +16,7 @@ export function ChangesScreen() {
         error={error}
         keyExtractor={(notice) => notice.journeyId}
         listSubjects={(notice) => [`notice/${notice.journeyId}`]}
-        renderItem={({ item, index }) => <NoticeCard notice={item} index={index} />}
+        renderItem={({ item, index }) => <NoticeCard notice={item} precedingNotices={notices?.slice(0, index)} />}
         emptyState={{
           icon: 'checkmark-done-outline',
           title: translate('notices.empty'),

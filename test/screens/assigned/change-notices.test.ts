@@ -162,6 +162,18 @@ describe('notices of several journeys', () => {
 
     expect(listAcknowledgedIds()).toHaveLength(1);
   });
+
+  test('ignore "Got it" on a card that moves because the card above it changes', async () => {
+    await commitChange({ fare_minor: 9_500, passengers: 3 });
+    await advanceTime(2000);
+
+    await cancelJourney();
+    await findAcknowledgeButton('Journey cancelled, Sun 10 Jan');
+    fireEvent.press(await findAcknowledgeButton('Journey cancelled, Mon 11 Jan'));
+    await advanceTime(2000);
+
+    expect(listAcknowledgedIds()).toEqual([]);
+  });
 });
 
 test('a notice in view gives a haptic and no toast', async () => {
