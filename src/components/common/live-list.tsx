@@ -26,6 +26,7 @@ type ForwardedProps =
   | 'onEndReached'
   | 'ListHeaderComponent'
   | 'onScrollBeginDrag'
+  | 'viewabilityConfig'
   | 'onViewableItemsChanged';
 
 interface LiveListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProps> {

@@ -14,15 +14,16 @@ import { GapLine } from '../schedule/gap-line';
 
 /** A day of Assigned, with its span, count and total. */
 export function AgendaDayHeading({ journeys }: { journeys: [Journey, ...Journey[]] }) {
-  const { formatDay, formatTime, formatMoney } = useFormatter();
+  const { formatDay, formatTime, formatEndTime, formatMoney } = useFormatter();
   const [firstJourney] = journeys;
+  const lastJourney = journeys.reduce((last, journey) => (getEndTime(journey) > getEndTime(last) ? journey : last));
   const totalsByCurrency = new Map<string, number>();
   for (const { currency, fare_minor } of journeys)
     totalsByCurrency.set(currency, (totalsByCurrency.get(currency) ?? 0) + fare_minor);
 
   const detail = translate('jobs.assigned.daySummary', {
     start: formatTime(firstJourney.pickup_time),
-    end: formatTime(Math.max(...journeys.map(getEndTime))),
+    end: formatEndTime(lastJourney),
     count: journeys.length,
     total: [...totalsByCurrency].map(([currency, totalMinor]) => formatMoney(totalMinor, currency)).join(' + '),
   });

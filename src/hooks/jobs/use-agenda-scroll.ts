@@ -4,13 +4,23 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsMotionReduced } from '@/context/reduced-motion-context';
 import type { AssignedRow } from '@/utils/assigned-rows';
 
+/** A row of which only the bottom edge shows does not select its day. */
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 20 };
+
 /** Scrolls Assigned to a day or to the journey of `target`, and reports the day that it shows. */
 export function useAgendaScroll(rows: AssignedRow[] = [], target: { journeyId?: string } | undefined) {
   const listRef = useRef<FlashListRef<AssignedRow>>(null);
   const isMotionReduced = useIsMotionReduced();
-  const [topDate, setTopDate] = useState<string>();
-  // The last days cannot reach the top of the list, so a chosen day stays selected until the driver scrolls.
+  const [topIndex, setTopIndex] = useState(0);
+  // The last days cannot reach the top of the list, so a chosen day stays selected until the rows move.
   const [chosenDate, setChosenDate] = useState<string>();
+  const layoutKey = rows.map(({ key }) => key).join();
+  const [previousLayoutKey, setPreviousLayoutKey] = useState(layoutKey);
+  if (layoutKey !== previousLayoutKey) {
+    setPreviousLayoutKey(layoutKey);
+    setChosenDate(undefined);
+  }
+
   const targetIndex = rows.findIndex((row) => row.type === 'journey' && row.journey.id === target?.journeyId);
   const hasTargetRow = targetIndex !== -1;
 
@@ -24,7 +34,7 @@ export function useAgendaScroll(rows: AssignedRow[] = [], target: { journeyId?: 
   }, [target, hasTargetRow]);
 
   return {
-    selectedDate: chosenDate ?? topDate ?? rows.find(({ date }) => date)?.date,
+    selectedDate: chosenDate ?? rows.slice(topIndex).find(({ date }) => date)?.date,
     scrollToDate(date: string) {
       setChosenDate(date);
       void listRef.current?.scrollToIndex({
@@ -34,9 +44,10 @@ export function useAgendaScroll(rows: AssignedRow[] = [], target: { journeyId?: 
     },
     listProps: {
       ref: listRef,
+      viewabilityConfig: VIEWABILITY_CONFIG,
       onScrollBeginDrag: () => setChosenDate(undefined),
       onViewableItemsChanged: ({ viewableItems }: { viewableItems: ViewToken<AssignedRow>[] }) =>
-        setTopDate(viewableItems.find(({ item }) => item?.date)?.item.date),
+        setTopIndex(viewableItems[0]?.index ?? 0),
     },
   };
 }

@@ -22,8 +22,9 @@ const buildTomorrow = () => [
 ];
 
 async function openAssigned(journeys) {
-  await launchOnData({ journeys });
+  const phone = await launchOnData({ journeys });
   await openTab('Assigned');
+  return phone;
 }
 
 test('an empty list says "No assigned journeys"', async () => {
@@ -39,6 +40,12 @@ test('each day has a heading with its span, count and total', async () => {
     /11:15–17:00 · 2 journeys · £215.00/,
   );
   expect(screen.getByText('09:10–10:10 · 1 journey · £95.00')).toBeOnTheScreen();
+});
+
+test('the span of a day with a 24-hour hire names the day on which it ends', async () => {
+  await openAssigned([buildJourneyAt(1, '11:15', { duration_minutes: 24 * 60 })]);
+
+  expect(await screen.findByText(/^11:15–Sun 10 Jan, 11:15 · 1 journey/)).toBeOnTheScreen();
 });
 
 test('the drive and the time to leave are between journeys, also across midnight but not across a rest', async () => {
@@ -90,6 +97,29 @@ describe('the strip of days', () => {
 
     expect(await findRow(/Sat 16 Jan, 11:00/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Saturday 16 January, 3 journeys')).toBeSelected();
+  });
+
+  describe('after a jump', () => {
+    const FIRST_DAY = { name: 'Saturday 9 January, 2 journeys', selected: true };
+    let server;
+
+    beforeEach(async () => {
+      ({ server } = await openAssigned([...buildTomorrow(), buildJourneyAt(3, '10:00', { id: 'monday' })]));
+      await pressButton('Monday 11 January, 1 journey');
+    });
+
+    test('selects the first day when a sort returns the list to its top', async () => {
+      await selectSort('Fare');
+      await selectSort('Pickup time');
+
+      expect(await screen.findByRole('button', FIRST_DAY)).toBeOnTheScreen();
+    });
+
+    test('selects the day in view when the chosen day loses its last journey', async () => {
+      server.updateDocument('journeys/monday', { status: 'cancelled' });
+
+      expect(await screen.findByRole('button', FIRST_DAY)).toBeOnTheScreen();
+    });
   });
 });
 
