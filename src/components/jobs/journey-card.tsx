@@ -1,4 +1,4 @@
-import type { JourneyStatus, JourneySummary } from '@landau/domain';
+import { getEndTime, type JourneyStatus, type JourneySummary } from '@landau/domain';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -42,11 +42,15 @@ interface JourneyCardProps {
   onPress(): void;
 }
 
-/** The compact list row of a journey. Its times are in a column, or on a line of their own in a narrow layout. */
+/**
+ * The compact list row of a journey. Its times are in a column, or on a line of their own in a narrow layout and when
+ * the end time has a day.
+ */
 export function JourneyCard(props: JourneyCardProps) {
   const { summary, title, titleHint, status, hints = [], hasDayHeading = false, onPress } = props;
   const formatter = useFormatter();
-  const isNarrow = useIsLayoutNarrow();
+  const endText = formatter.formatEndTime(summary);
+  const isStacked = useIsLayoutNarrow() || endText !== formatter.formatTime(getEndTime(summary));
   const timeColumnWidth = useTimeColumnWidth('heading');
   const isCancelled = summary.status === 'cancelled';
   const labelParts = [
@@ -68,14 +72,14 @@ export function JourneyCard(props: JourneyCardProps) {
           {titleHint && <Hint {...titleHint} />}
         </WrappingRow>
       )}
-      <View style={[styles.body, !isNarrow && styles.columns]}>
-        <View style={isNarrow ? styles.timeLine : { width: timeColumnWidth }}>
+      <View style={[styles.body, !isStacked && styles.columns]}>
+        <View style={isStacked ? styles.timeLine : { width: timeColumnWidth }}>
           <Text variant="heading">{formatter.formatTime(summary.pickup_time)}</Text>
           <Text variant="small" color="secondaryText">
-            {`${isNarrow ? '–' : ''}${formatter.formatEndTime(summary)}`}
+            {`${isStacked ? '–' : ''}${endText}`}
           </Text>
         </View>
-        <View style={[styles.details, !isNarrow && styles.detailColumn]}>
+        <View style={[styles.details, !isStacked && styles.detailColumn]}>
           <ShortRoute summary={summary} />
           <WrappingRow>
             <Text variant="small" color="secondaryText">
