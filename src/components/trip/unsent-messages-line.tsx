@@ -1,8 +1,6 @@
 import { isActiveStatus } from '@landau/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/layout';
 import { useFormatter } from '@/context/formatter-context';
 import { useTheme } from '@/context/theme-context';
 import { useAssignedJourneys } from '@/hooks/jobs/use-assigned-journeys';
@@ -16,10 +14,9 @@ import { formatFailedMessageCount } from '@/utils/text/message';
 import { Button, ButtonRow } from '../common/button';
 import { CallDispatchButton } from '../common/call-dispatch-button';
 import { Card } from '../common/card';
-import { Icon } from '../common/icon';
 import { Sheet } from '../common/sheet';
 import { Text } from '../common/text';
-import { Touchable } from '../common/touchable';
+import { WarningLine } from '../common/warning-line';
 
 function UnsentMessageCard({ message }: { message: OutgoingMessage }) {
   const { colors } = useTheme();
@@ -45,7 +42,6 @@ function UnsentMessageCard({ message }: { message: OutgoingMessage }) {
 }
 
 function UnsentMessages({ messages }: { messages: OutgoingMessage[] }) {
-  const { colors } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
   const title = formatFailedMessageCount(messages);
@@ -53,17 +49,7 @@ function UnsentMessages({ messages }: { messages: OutgoingMessage[] }) {
 
   return (
     <>
-      <Touchable
-        aria-label={title}
-        onPress={() => setIsSheetOpen(true)}
-        style={[styles.line, { backgroundColor: colors.warningBackground }]}
-      >
-        <Icon name="chatbubble" color="warning" />
-        <Text variant="small" weight="semibold" color="warning" style={styles.title}>
-          {title}
-        </Text>
-        <Icon name="chevron-forward" color="warning" />
-      </Touchable>
+      <WarningLine icon="chatbubble" title={title} onPress={() => setIsSheetOpen(true)} />
       <Sheet isOpen={isSheetOpen} title={title} description={translate('contact.unsent.help')} onClose={closeSheet}>
         {messages.map((message) => (
           <UnsentMessageCard key={message.id} message={message} />
@@ -92,15 +78,3 @@ export function UnsentMessagesLine() {
   );
   return journeys && messages.length > 0 ? <UnsentMessages messages={messages} /> : null;
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.detailCard,
-  },
-  title: { flex: 1 },
-});
