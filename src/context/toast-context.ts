@@ -1,7 +1,7 @@
 import { createRequiredContext } from './create-required-context';
 
 /** What a toast can be about. The id is the journey's. */
-export type ToastSubject = `${'offer' | 'answer' | 'notice'}/${string}`;
+export type ToastSubject = `${'offer' | 'answer' | 'notice' | 'thread'}/${string}`;
 
 /** What the focused screen tells the toast host. */
 export interface ToastScene {

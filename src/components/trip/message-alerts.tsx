@@ -7,13 +7,14 @@ import { useSchedule } from '@/hooks/jobs/use-assigned-journeys';
 import { useOutboxReconciliation, useOutgoingMessages } from '@/hooks/trip/use-message-outbox';
 import { useUnreadMessages } from '@/hooks/trip/use-message-thread';
 import { useNewItems } from '@/hooks/use-new-items';
+import { useSubjectToast } from '@/hooks/use-toast';
 import { translate } from '@/locales/translate';
-import { showToast } from '@/utils/toast';
 
 function ReplyListener({ journey }: { journey: Journey }) {
   const { haptics } = useServices();
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
+  const showSubjectToast = useSubjectToast();
 
   useNewItems(
     useUnreadMessages(journey),
@@ -21,7 +22,7 @@ function ReplyListener({ journey }: { journey: Journey }) {
     (replies) => {
       if (navigation.getState()?.routes.at(-1)?.name === 'Messages') return;
       haptics.playFeedback('success');
-      showToast({
+      showSubjectToast([`thread/${journey.id}`], {
         title: translate('contact.messages.arrived', { name: getFirstName(journey.passenger_name) }),
         body: replies.at(-1)?.body,
         onPress: () => openTarget({ type: 'message', journey_id: journey.id }),

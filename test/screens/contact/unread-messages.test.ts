@@ -33,6 +33,20 @@ test('a reply that arrives outside the thread gives a toast that opens it', asyn
   expect(await screen.findByLabelText(/^Amara: At door 4/)).toBeOnTheScreen();
 });
 
+test('a reply stays off the name sign, which faces the public, and is counted', async () => {
+  const { server } = await launchOnJourney();
+  updateJourney(server, { sign_name: 'Ms Okafor' });
+  await pressButton('Name sign');
+  await screen.findByRole('heading', { name: 'Ms Okafor' });
+
+  server.setDocuments({ messages: [buildMessage({ body: 'At door 4' })] });
+  await advanceTime(1000);
+
+  expect(screen.queryByText('At door 4')).not.toBeOnTheScreen();
+  await pressButton('Close');
+  expect(await findButton('Message, 1 unread')).toBeOnTheScreen();
+});
+
 test('a reply that arrives in the open thread gives no toast and no count', async () => {
   const { server } = await launchOnThread();
 
