@@ -1,4 +1,4 @@
-import { findScheduleConflicts, getOfferEntry, type Offer } from '@landau/domain';
+import { DAY_MS, findScheduleConflicts, getOfferEntry, type Offer } from '@landau/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
@@ -18,6 +18,9 @@ import { translate } from '@/locales/translate';
 import type { AnswerResult } from '@/services/offer-answers';
 import { buildOfferRows, type OfferListRow } from '@/utils/offer-rows';
 import { formatOtherPickup } from '@/utils/text/schedule';
+
+/** Offers further apart than the longest journey and a day's drive are not compared. */
+const OTHER_OFFER_RANGE_MS = 2 * DAY_MS;
 
 type ListRow = OfferListRow | { type: 'result'; key: string; result: AnswerResult };
 
@@ -44,10 +47,12 @@ export function OffersScreen() {
   }, [results, offers, sortField, formatter.calendar]);
 
   function formatOtherOffer(offer: Offer): string | undefined {
-    const [other] = findScheduleConflicts(getOfferEntry(offer), offerEntries, schedule.parameters);
-    return (
-      other && translate('schedule.otherOffer', { time: formatOtherPickup(offer.journey_summary, other, formatter) })
+    const entry = getOfferEntry(offer);
+    const nearEntries = offerEntries.filter(
+      ({ pickup_time }) => Math.abs(pickup_time - entry.pickup_time) < OTHER_OFFER_RANGE_MS,
     );
+    const [other] = findScheduleConflicts(entry, nearEntries, schedule.parameters);
+    return other && translate('schedule.otherOffer', { time: formatOtherPickup(entry, other, formatter) });
   }
 
   function renderRow({ item: row, index }: { item: ListRow; index: number }) {
