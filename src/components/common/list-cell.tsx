@@ -1,9 +1,12 @@
 import { useLayoutEffect, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
+
+import { DOUBLE_TAP_GUARD_MS, TapGuard } from './tap-guard';
 
 /**
- * A cell of a FlashList that drops a layout event for an `index` that it no longer has. The event can arrive after the
- * list has shrunk, as it does during fast typing in a search, and FlashList then throws "index out of bounds".
+ * A cell of a FlashList. It ignores taps for a moment after its row appears or moves. It also drops a layout event for
+ * an `index` that it no longer has: the event can arrive after the list has shrunk, as it does during fast typing in a
+ * search, and FlashList then throws "index out of bounds".
  */
 export function ListCell({ index, onLayout, ...viewProps }: ViewProps & { index: number }) {
   const currentIndexRef = useRef<number>(null);
@@ -15,5 +18,12 @@ export function ListCell({ index, onLayout, ...viewProps }: ViewProps & { index:
     };
   }, [index]);
 
-  return <View {...viewProps} onLayout={(event) => currentIndexRef.current === index && onLayout?.(event)} />;
+  return (
+    <TapGuard
+      {...viewProps}
+      durationMs={DOUBLE_TAP_GUARD_MS}
+      contentKey={String(index)}
+      onLayout={(event) => currentIndexRef.current === index && onLayout?.(event)}
+    />
+  );
 }
