@@ -1,6 +1,7 @@
 import type { ChangeNotice, FieldChange, Journey, JourneySummary } from './documents';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { isDetailField, listTermChanges, mergeFieldChanges } from './field-changes';
+import { groupByKey } from './group-by-key';
 import { isScheduledStatus } from './journey-status';
 import { LIMITS } from './limits';
 import { getEndTime } from './schedule';
@@ -77,10 +78,8 @@ export function foldChangeNotices(
   nowMs: number,
 ): JourneyNotice[] {
   const journeysById = new Map(journeys.map((journey) => [journey.id, journey]));
-  const noticesByJourneyId = new Map<string, ChangeNotice[]>();
-  for (const notice of [...notices].sort((first, second) => first.created_at - second.created_at)) {
-    noticesByJourneyId.set(notice.journey_id, [...(noticesByJourneyId.get(notice.journey_id) ?? []), notice]);
-  }
+  const sortedNotices = [...notices].sort((first, second) => first.created_at - second.created_at);
+  const noticesByJourneyId = groupByKey(sortedNotices, (notice) => notice.journey_id);
 
   function isRecent({ journeyId, summary }: JourneyNotice): boolean {
     const journey = journeysById.get(journeyId);

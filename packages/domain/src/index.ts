@@ -8,6 +8,7 @@ export * from './drive-time';
 export * from './durations';
 export * from './field-changes';
 export * from './field-schemas';
+export * from './group-by-key';
 export * from './journey-fields';
 export * from './journey-status';
 export * from './limits';

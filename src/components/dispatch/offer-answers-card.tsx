@@ -1,4 +1,4 @@
-import { isOfferOpen, type Journey, type Offer } from '@landau/domain';
+import { groupByKey, isOfferOpen, type Journey, type Offer } from '@landau/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +8,6 @@ import { useDriverNames } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
 import { isAcceptanceUndone } from '@/utils/dispatch/driver-documents';
 import { nameCollator } from '@/utils/dispatch/driver-rows';
-import { groupByKey } from '@/utils/dispatch/group-by-key';
 import { formatOfferAnswer } from '@/utils/text/dispatch';
 
 import { Button } from '../common/button';

@@ -1,9 +1,8 @@
-import { findScheduleConflicts, getScheduleAdvice, type Journey, type Profile } from '@landau/domain';
+import { findScheduleConflicts, getScheduleAdvice, groupByKey, type Journey, type Profile } from '@landau/domain';
 import { useMemo } from 'react';
 
 import { useFormatter } from '@/context/formatter-context';
 import { buildDriverChoiceRows } from '@/utils/dispatch/driver-rows';
-import { groupByKey } from '@/utils/dispatch/group-by-key';
 import { formatDriverVerdict } from '@/utils/text/driver-availability';
 
 import { useScheduleParameters } from '../jobs/use-driver-schedule';

@@ -1,5 +1,6 @@
 import {
   getEndTime,
+  groupByKey,
   isAttentionRequired,
   isOfferOpen,
   isScheduledStatus,
@@ -13,7 +14,6 @@ import {
 } from '@landau/domain';
 
 import { listNewestPerDriver } from './driver-documents';
-import { groupByKey } from './group-by-key';
 
 /** A journey with what its offers, its notices and its driver's profile say about it. */
 export interface DispatchEntry {

@@ -1,9 +1,8 @@
-import { isActiveStatus, type Journey, type ZonedCalendar } from '@landau/domain';
+import { groupByKey, isActiveStatus, type Journey, type ZonedCalendar } from '@landau/domain';
 
 import { groupByDay } from '../day-groups';
 import { searchItems } from '../search';
 import type { DispatchEntry, ProfilesById } from './dispatch-entries';
-import { groupByKey } from './group-by-key';
 
 /** An id is random text, which would often contain a shorter search by chance. */
 const MIN_ID_SEARCH_LENGTH = 4;

@@ -2,9 +2,10 @@
 export function groupByKey<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
-    const group = groups.get(getKey(item));
+    const key = getKey(item);
+    const group = groups.get(key);
     if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
+    else groups.set(key, [item]);
   }
   return groups;
 }
