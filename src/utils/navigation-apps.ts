@@ -1,4 +1,10 @@
-import { getEndpointCoordinates, getShortAddress, type Endpoint, type JourneySummary } from '@landau/domain';
+import {
+  getEndpointCoordinates,
+  getShortAddress,
+  type Coordinates,
+  type Endpoint,
+  type JourneySummary,
+} from '@landau/domain';
 
 export type NavigationApp = 'appleMaps' | 'systemMap' | 'googleMaps' | 'waze';
 
@@ -18,12 +24,20 @@ function encodeText(text: string): string {
   return encodeURIComponent(text).replaceAll('(', '%28').replaceAll(')', '%29');
 }
 
+/** toFixed avoids exponent notation for a longitude near the prime meridian. */
+function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(6)},${lng.toFixed(6)}`;
+}
+
 /** Returns the coordinates of `endpoint` as a URL parameter, or its address when it has none. */
 export function formatMapTarget(journey: JourneySummary, endpoint: Endpoint): string {
   const coordinates = getEndpointCoordinates(journey, endpoint);
-  if (!coordinates) return encodeText(journey[`${endpoint}_address`]);
-  // toFixed avoids exponent notation for a longitude near the prime meridian.
-  return `${coordinates.lat.toFixed(6)},${coordinates.lng.toFixed(6)}`;
+  return coordinates ? formatCoordinates(coordinates) : encodeText(journey[`${endpoint}_address`]);
+}
+
+export function getPinUrl(coordinates: Coordinates, platform: string): string {
+  const pair = formatCoordinates(coordinates);
+  return platform === 'ios' ? `https://maps.apple.com/?ll=${pair}&q=${pair}` : `geo:0,0?q=${pair}`;
 }
 
 /** Returns a link that previews the drive between two results of `formatMapTarget`. */
