@@ -15,7 +15,7 @@ import { LiveList } from '../common/live-list';
 import { WrappingRow } from '../common/row';
 import { SectionHeading } from '../common/section-heading';
 import { Text } from '../common/text';
-import { ListHeader } from './list-header';
+import { ListHeader } from '../common/list-header';
 import { getNoMatchState, SearchField } from './search-field';
 
 function CandidateSummary({ journey }: { journey: Journey }) {

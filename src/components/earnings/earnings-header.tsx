@@ -1,10 +1,9 @@
 import { PAYMENT_STATUSES } from '@landau/domain';
-import { StyleSheet, View } from 'react-native';
 
 import type { PaymentStatusFilter } from '@/api-client/queries/earnings';
-import { SPACING } from '@/constants/layout';
 import { translate } from '@/locales/translate';
 
+import { ListHeader } from '../common/list-header';
 import { OptionPicker } from '../common/option-picker';
 import { WrappingRow } from '../common/row';
 import { SectionHeading } from '../common/section-heading';
@@ -24,7 +23,7 @@ interface EarningsHeaderProps {
 /** The totals, which count every payment status, above the filter of the list. */
 export function EarningsHeader({ statusFilter, onSelectFilter }: EarningsHeaderProps) {
   return (
-    <View style={styles.header}>
+    <ListHeader>
       <EarningsTotals />
       <WrappingRow>
         <SectionHeading title={translate('earnings.listTitle')} />
@@ -38,10 +37,6 @@ export function EarningsHeader({ statusFilter, onSelectFilter }: EarningsHeaderP
           onSelect={onSelectFilter}
         />
       </WrappingRow>
-    </View>
+    </ListHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
-});

@@ -1,10 +1,9 @@
 import { SECOND_MS } from '@landau/domain';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '@/context/runtime-context';
 import { getJourneyChanges } from '@/services/trip/stage-state';
 
 import { useIsUploadBehind } from './use-is-upload-behind';
+import { useOutgoingMessages } from './use-message-outbox';
 import { useTripState } from './use-trip-state';
 
 /** Longer than a point waits for its batch on a good connection. */
@@ -23,7 +22,7 @@ export function useUnsentPointCount(): number {
 
 /** Counts the stage changes, location points and messages that the server has yet to confirm. */
 export function useUnsentWork(): { stageCount: number; pointCount: number; messageCount: number } {
-  const messages = useStore(useRuntime().messageOutbox.store);
+  const messages = useOutgoingMessages();
   return {
     stageCount: useTripState((state) => state.stages.pendingChanges.length),
     pointCount: useUnsentPointCount(),

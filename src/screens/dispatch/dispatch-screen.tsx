@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/screen';
 import { ScreenFooter } from '@/components/common/screen-frame';
 import { Text } from '@/components/common/text';
 import { DispatchHeading, DispatchJourneyRow } from '@/components/dispatch/dispatch-list-row';
-import { ListHeader } from '@/components/dispatch/list-header';
+import { ListHeader } from '@/components/common/list-header';
 import { getNoMatchState, SearchField } from '@/components/dispatch/search-field';
 import { useDispatchRows } from '@/hooks/dispatch/use-dispatch-rows';
 import { useDriverNames } from '@/hooks/dispatch/use-drivers';

@@ -13,7 +13,7 @@ import { SectionHeading } from '@/components/common/section-heading';
 import { Text } from '@/components/common/text';
 import { AccessRemovalSheet } from '@/components/dispatch/access-removal-sheet';
 import { DriverNameForm } from '@/components/dispatch/driver-name-form';
-import { ListHeader } from '@/components/dispatch/list-header';
+import { ListHeader } from '@/components/common/list-header';
 import { SignInReset } from '@/components/dispatch/sign-in-reset';
 import { SubmitFooter } from '@/components/dispatch/submit-footer';
 import { getStatusLabel, JourneyCard } from '@/components/jobs/journey-card';

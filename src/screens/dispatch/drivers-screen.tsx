@@ -5,7 +5,7 @@ import { LiveList } from '@/components/common/live-list';
 import { Screen } from '@/components/common/screen';
 import { ScreenFooter } from '@/components/common/screen-frame';
 import { DriverRow } from '@/components/dispatch/driver-row';
-import { ListHeader } from '@/components/dispatch/list-header';
+import { ListHeader } from '@/components/common/list-header';
 import { getNoMatchState, SearchField } from '@/components/dispatch/search-field';
 import { useDriverSearch } from '@/hooks/dispatch/use-drivers';
 import { translate } from '@/locales/translate';
