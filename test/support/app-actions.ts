@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 /** True inside a `TapGuard` that is absorbing touches. */
-export function isTapGuarded(element) {
+function isTapGuarded(element) {
   return (
     element !== null &&
     (StyleSheet.flatten(element.props.style)?.pointerEvents === 'box-only' || isTapGuarded(element.parent))

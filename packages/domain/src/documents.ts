@@ -110,7 +110,7 @@ export type SavedAddress = v.InferOutput<typeof SavedAddressSchema>;
 const ChangedValueSchema = v.fallback(v.nullable(v.union([v.string(), v.number()])), null);
 
 /** A later release can name a field, and give it values, that this one does not know. */
-export const FieldChangeSchema = v.object({
+const FieldChangeSchema = v.object({
   field: v.string(),
   old_value: ChangedValueSchema,
   new_value: ChangedValueSchema,

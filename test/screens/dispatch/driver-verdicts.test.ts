@@ -24,12 +24,12 @@ function buildNeighbour(time, overrides) {
   return buildAssignedJourney({ pickup_time: getOperatorTime(1, time), ...overrides });
 }
 
-const findDaniel = (role = 'checkbox') => screen.findByRole(role, { name: /^Daniel Mensah/ });
+const findDriverChoice = (role = 'checkbox') => screen.findByRole(role, { name: /^Daniel Mensah/ });
 
 test('a driver’s verdict follows their journeys while the list is open', async () => {
   const { server } = await launchOnJourney(buildCandidate());
   await pressButton('Offer');
-  expect(await findDaniel()).toHaveAccessibleName('Daniel Mensah. Free. No conflict');
+  expect(await findDriverChoice()).toHaveAccessibleName('Daniel Mensah. Free. No conflict');
 
   for (const [time, overrides, expected] of [
     ['13:00', { duration_minutes: 240 }, 'Busy. Busy 13:00–17:00'],
@@ -45,7 +45,7 @@ test('a driver’s verdict follows their journeys while the list is open', async
   ]) {
     server.setDocuments({ journeys: [buildNeighbour(time, { id: 'neighbour', ...overrides })] });
     await flushUpdates();
-    expect(await findDaniel()).toHaveAccessibleName(`Daniel Mensah. ${expected}`);
+    expect(await findDriverChoice()).toHaveAccessibleName(`Daniel Mensah. ${expected}`);
   }
 });
 
@@ -55,7 +55,7 @@ test('a driver whose trip has overrun is busy', async () => {
 
   await pressButton('Offer');
 
-  expect(await findDaniel()).toHaveAccessibleName('Daniel Mensah. Busy. On a trip until about 10:01');
+  expect(await findDriverChoice()).toHaveAccessibleName('Daniel Mensah. Busy. On a trip until about 10:01');
 });
 
 test('a journey that is late to start is not said to finish at its booked time', async () => {
@@ -64,7 +64,7 @@ test('a journey that is late to start is not said to finish at its booked time',
 
   await pressButton('Offer');
 
-  expect(await findDaniel()).toHaveAccessibleName(/Late to start their 07:30 journey/);
+  expect(await findDriverChoice()).toHaveAccessibleName(/Late to start their 07:30 journey/);
 });
 
 test.each([
@@ -91,7 +91,7 @@ test('Select all takes the free drivers only, and then clears them', async () =>
 
   await pressButton('Select all 2');
 
-  expect(await findDaniel()).not.toBeChecked();
+  expect(await findDriverChoice()).not.toBeChecked();
   expect(screen.getByRole('button', { name: 'Offer to 2 drivers' })).toBeEnabled();
   await pressButton('Clear all 2');
   expect(screen.getByText('Choose at least one driver')).toBeOnTheScreen();

@@ -22,7 +22,7 @@ export function drainMicrotasks() {
 }
 
 /** `beforeOperation` runs before each operation, and fails it by throwing. */
-export function createFaultyStorage() {
+function createFaultyStorage() {
   const values = new Map();
   const storage = { values, writtenByteCount: 0, beforeOperation() {} };
   const operations = {
